@@ -1,0 +1,40 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  '@?expo',
+  'standard-navigation',
+];
+
+const deviceEnvironment = {
+  preset: 'jest-expo/android',
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/test/setUpDeviceEnvironment.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
+function defineProject(name, environment) {
+  return {
+    displayName: name,
+    roots: ['<rootDir>/src', `<rootDir>/test/${name}`],
+    testRegex: `/test/${name}/.*\\.test\\.tsx?$`,
+    ...environment,
+  };
+}
+
+module.exports = {
+  projects: [
+    defineProject('unit', { testEnvironment: 'node' }),
+    defineProject('integration', deviceEnvironment),
+    defineProject('render', deviceEnvironment),
+  ],
+  testTimeout: 60_000,
+  collectCoverageFrom: ['src/**/*.{ts,tsx}'],
+  coverageReporters: ['text-summary', 'lcov'],
+  coverageThreshold: { global: { statements: 90, branches: 80, functions: 85, lines: 90 } },
+};

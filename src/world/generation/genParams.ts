@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+/** Version 0 is not frozen: a seed may give another world in a later release. */
+export const GENERATOR_VERSION = 0;
+
+export const LAYOUT_IDS = [
+  'continents',
+  'islands',
+  'archipelago',
+  'pangaea',
+  'twin-lands',
+  'ring-atoll',
+  'lake-land',
+] as const;
+export const THEME_IDS = [
+  'natural',
+  'fantasy',
+  'candy',
+  'frozen',
+  'desert',
+  'cursed',
+  'chaos',
+] as const;
+export const SLIDER_IDS = ['land', 'mountains', 'rivers', 'climate', 'rain'] as const;
+export const SIZE_IDS = ['small', 'medium', 'large'] as const;
+
+export type LayoutId = (typeof LAYOUT_IDS)[number];
+export type ThemeId = (typeof THEME_IDS)[number];
+export type SliderId = (typeof SLIDER_IDS)[number];
+export type SizeId = (typeof SIZE_IDS)[number];
+
+export const SIDE_LENGTH_BY_SIZE: Readonly<Record<SizeId, number>> = {
+  small: 256,
+  medium: 384,
+  large: 576,
+};
+
+export const SLIDER_MAXIMUM = 100;
+const sliderSchema = z.int().min(0).max(SLIDER_MAXIMUM);
+
+export const genParamsSchema = z.object({
+  generatorVersion: z.int().nonnegative(),
+  layout: z.enum(LAYOUT_IDS),
+  theme: z.enum(THEME_IDS),
+  size: z.enum(SIZE_IDS),
+  land: sliderSchema,
+  mountains: sliderSchema,
+  rivers: sliderSchema,
+  climate: sliderSchema,
+  rain: sliderSchema,
+});
+
+export type GenParams = z.infer<typeof genParamsSchema>;
+
+export const DEFAULT_GEN_PARAMS: GenParams = {
+  generatorVersion: GENERATOR_VERSION,
+  layout: 'continents',
+  theme: 'natural',
+  size: 'medium',
+  land: 50,
+  mountains: 50,
+  rivers: 50,
+  climate: 50,
+  rain: 50,
+};
+
+export const MAXIMUM_SEED_LENGTH = 64;
+
+/** Seeds that look the same give the same world: outer spaces and Unicode composition are ignored. */
+export const seedSchema = z
+  .string()
+  .trim()
+  .normalize('NFC')
+  .min(1, 'Type a seed or roll the dice')
+  .max(MAXIMUM_SEED_LENGTH, `A seed has at most ${MAXIMUM_SEED_LENGTH} characters`);

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { genParamsSchema } from '../generation/genParams';
+import type { TileGrid } from '../tileGrid';
+
+export const MAXIMUM_NAME_LENGTH = 40;
+
+export const projectNameSchema = z
+  .string()
+  .trim()
+  .min(1, 'Give the world a name')
+  .max(MAXIMUM_NAME_LENGTH, `A name has at most ${MAXIMUM_NAME_LENGTH} characters`);
+
+export const projectSummarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  width: z.int().positive(),
+  height: z.int().positive(),
+  source: z.enum(['real', 'generated', 'template', 'photo', 'import', 'community']),
+  seed: z.string().optional(),
+  genParams: genParamsSchema.optional(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+});
+
+/** A project without its bulk data. */
+export type ProjectSummary = z.infer<typeof projectSummarySchema>;
+
+export interface WorldProject extends Readonly<ProjectSummary>, TileGrid {
+  /** The bytes of the game-written save that the project was imported from. They never change. */
+  readonly sourceSave?: Uint8Array;
+}
+
+/** A world that has no identity yet. */
+export type ProjectDraft = Omit<WorldProject, 'id' | 'createdAt' | 'updatedAt'>;
+
+export function createProject(draft: ProjectDraft, id: string, creationTime: Date): WorldProject {
+  const timestamp = creationTime.toISOString();
+  return { ...draft, id, createdAt: timestamp, updatedAt: timestamp };
+}
+
+export function summarizeProject(project: WorldProject): ProjectSummary {
+  const { tiles, heights, sourceSave, ...summary } = project;
+  return summary;
+}
