@@ -1,0 +1,24 @@
+import { Router, type Response } from 'express';
+import { ApiError } from '../http/ApiError.js';
+import type { HealthRepository } from './repository.js';
+import { getHealthOperation, type HealthResponse } from './schemas.js';
+
+export function createHealthRouter(healthRepository: HealthRepository): Router {
+  const router = Router();
+
+  router.get(getHealthOperation.path, async (_request, response: Response<HealthResponse>) => {
+    response.set('Cache-Control', 'no-store');
+    try {
+      await healthRepository.checkConnection();
+    } catch (cause) {
+      throw new ApiError(
+        'database_unavailable',
+        'Online features are unavailable right now. Please try again soon.',
+        { cause },
+      );
+    }
+    response.json({ status: 'ok' });
+  });
+
+  return router;
+}

@@ -1,0 +1,32 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { Logger } from 'pino';
+import { createApp } from './app.js';
+import type { Config } from './config.js';
+import { formatDatabaseAddress } from './database/address.js';
+import { createPool } from './database/pool.js';
+import { createPostgresHealthRepository } from './health/repository.js';
+import { registerGracefulShutdown } from './shutdown.js';
+
+/** Resolves once the server is listening. The database does not have to be reachable. */
+export async function startServer(config: Config, logger: Logger): Promise<void> {
+  const pool = createPool(config.databaseUrl, logger);
+  const app = createApp({
+    logger,
+    corsOrigins: config.corsOrigins,
+    healthRepository: createPostgresHealthRepository(pool),
+  });
+
+  const server = createServer(app);
+  registerGracefulShutdown(server, {
+    logger,
+    timeoutMs: config.shutdownTimeoutMs,
+    releaseResources: () => pool.end(),
+  });
+  await once(server.listen(config.port, config.host), 'listening');
+
+  logger.info(
+    { address: server.address(), databaseAddress: formatDatabaseAddress(config.databaseUrl) },
+    'Server listening',
+  );
+}
