@@ -1,0 +1,34 @@
+import { createServer } from 'node:http';
+import type { Express } from 'express';
+import supertest from 'supertest';
+import { onTestFinished } from 'vitest';
+import { createApp } from '../../src/app.js';
+import { createPool } from '../../src/database/pool.js';
+import { createPostgresHealthRepository } from '../../src/health/repository.js';
+import { createLogger } from '../../src/logger.js';
+import { reserveDatabaseUrl } from './database.js';
+import { listenOnLoopback } from './listen.js';
+
+export function createMemoryLogger() {
+  const logLines: string[] = [];
+  const logger = createLogger('info', { write: (line) => logLines.push(line) });
+  return { logger, getLog: () => logLines.join('') };
+}
+
+export async function createHttpClient(app: Express) {
+  const port = await listenOnLoopback(createServer(app));
+  return supertest(`http://127.0.0.1:${port}`);
+}
+
+/** Serves the app until the current test ends. By default its database does not exist. */
+export async function startApp({
+  databaseUrl = reserveDatabaseUrl(),
+  corsOrigins = [],
+}: { databaseUrl?: string; corsOrigins?: string[] } = {}) {
+  const { logger, getLog } = createMemoryLogger();
+  const pool = createPool(databaseUrl, logger);
+  onTestFinished(() => pool.end());
+  const healthRepository = createPostgresHealthRepository(pool);
+  const client = await createHttpClient(createApp({ logger, corsOrigins, healthRepository }));
+  return { client, getLog };
+}
