@@ -1,0 +1,24 @@
+import { getInstallSteps, type InstallTarget, PC_SAVE_DIRECTORIES } from './installSteps';
+import { formatZipFileName } from './slots';
+
+/** Returns the text of the zip's README.txt, with CRLF line ends for older Windows editors. */
+export function formatReadme(worldName: string, slot: number): string {
+  const zipFileName = formatZipFileName(worldName, slot);
+  const formatSection = (heading: string, target: InstallTarget): string[] => [
+    heading,
+    ...getInstallSteps(target, slot, zipFileName).map((step, index) => `${index + 1}. ${step}`),
+    '',
+  ];
+
+  return [
+    worldName,
+    'A world for WorldBox, made with Terraquill, an unofficial fan app.',
+    '',
+    ...formatSection('ON ANDROID', 'android'),
+    ...formatSection('FROM AN IPHONE OR IPAD', 'ios'),
+    ...formatSection('ON A COMPUTER', 'pc'),
+    'THE SAVES FOLDER ON A COMPUTER',
+    ...PC_SAVE_DIRECTORIES.map(({ system, path }) => `${system}: ${path}`),
+    '',
+  ].join('\r\n');
+}

@@ -1,0 +1,56 @@
+import type { WorldProject } from '../project/worldProject';
+import { type PngEncoder, renderGridImage } from '../rgbaImage';
+import type { Task } from '../task';
+import { TILES } from '../tiles/tileCatalog';
+import { padToChunks } from './chunks';
+import { deflateInSteps } from './deflateInSteps';
+import { encodeJson } from './jsonBytes';
+import { createSaveDocument, createSaveMetadata, type SaveDocument } from './saveDocument';
+import { scaleProgress } from './scaleProgress';
+import { encodeTerrainRuns } from './terrainRuns';
+
+/** The files of one slot directory of the game, by file name. */
+export type SlotFiles = Record<
+  'map.wbox' | 'map.meta' | 'preview.png' | 'preview_small.png',
+  Uint8Array
+>;
+
+export interface SlotFileOptions {
+  exportTime: Date;
+  encodePng: PngEncoder;
+}
+
+const CATALOG_PALETTE = TILES.map((tile) => tile.key);
+const SMALL_PREVIEW_SIZE = { width: 32, height: 32 };
+const GAME_ZLIB_HEADER = [0x78, 0xda];
+
+/**
+ * Uses the fastest compression level under the header that the game writes. The two headers differ
+ * only in FLEVEL, which RFC 1950 defines as informational.
+ */
+function* compressSaveDocument(document: SaveDocument): Task<Uint8Array> {
+  const bytes = yield* deflateInSteps(encodeJson(document), { level: 1 });
+  bytes.set(GAME_ZLIB_HEADER);
+  return bytes;
+}
+
+export function* encodeSlotFiles(
+  project: WorldProject,
+  { exportTime, encodePng }: SlotFileOptions,
+): Task<SlotFiles> {
+  const grid = padToChunks(project);
+  const { width, height, tiles } = grid;
+  const terrain = { width, height, palette: CATALOG_PALETTE, cells: tiles };
+  const terrainRuns = yield* scaleProgress(encodeTerrainRuns(terrain), 0, 0.2);
+  const document = createSaveDocument(project, grid, terrainRuns);
+  const saveBytes = yield* scaleProgress(compressSaveDocument(document), 0.2, 0.8);
+  yield 0.8;
+  const previewImage = renderGridImage(grid);
+  yield 0.9;
+  return {
+    'map.wbox': saveBytes,
+    'map.meta': encodeJson(createSaveMetadata(document, exportTime)),
+    'preview.png': encodePng(previewImage),
+    'preview_small.png': encodePng(renderGridImage(grid, SMALL_PREVIEW_SIZE)),
+  };
+}

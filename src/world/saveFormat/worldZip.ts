@@ -1,0 +1,50 @@
+import JSZip from 'jszip';
+import type { WorldProject } from '../project/worldProject';
+import { runTask, type Task, TaskCancelledError, type TaskOptions } from '../task';
+import { encodeJson } from './jsonBytes';
+import { createManifest } from './manifest';
+import { formatReadme } from './readme';
+import { scaleProgress } from './scaleProgress';
+import { encodeSlotFiles, type SlotFileOptions } from './slotFiles';
+import { formatSlotDirectoryName, slotSchema } from './slots';
+
+export interface WorldZipOptions extends SlotFileOptions, TaskOptions {
+  slot: number;
+}
+
+function* createArchive(project: WorldProject, options: WorldZipOptions): Task<JSZip> {
+  const directoryName = formatSlotDirectoryName(slotSchema.parse(options.slot));
+  const slotFiles = yield* scaleProgress(encodeSlotFiles(project, options), 0, 0.45);
+  yield 0.45;
+  const manifest = yield* scaleProgress(createManifest(project, slotFiles['map.wbox']), 0.45, 0.9);
+  yield 0.95;
+
+  const date = options.exportTime;
+  const archive = new JSZip().file(directoryName, null, { date, dir: true });
+  for (const [fileName, bytes] of Object.entries(slotFiles)) {
+    archive.file(`${directoryName}/${fileName}`, bytes, { date });
+  }
+  const readmeBytes = new TextEncoder().encode(formatReadme(project.name, options.slot));
+  return archive
+    .file('README.txt', readmeBytes, { date })
+    .file('terraquill.json', encodeJson(manifest), { date });
+}
+
+/**
+ * Returns the zip that holds `project` as a game save for `options.slot`. Rejects with
+ * `TaskCancelledError` once `options.signal` is aborted.
+ */
+export async function exportWorldZip(
+  project: WorldProject,
+  options: WorldZipOptions,
+): Promise<Uint8Array> {
+  // The export spans many turns of the event loop, during which the editor can change the arrays.
+  const snapshot = { ...project, tiles: project.tiles.slice(), heights: project.heights.slice() };
+  const archive = await runTask(createArchive(snapshot, options), options);
+  // Every large entry is compressed already.
+  const zipBytes = await archive.generateAsync({ type: 'uint8array', compression: 'STORE' });
+  if (options.signal?.aborted) {
+    throw new TaskCancelledError();
+  }
+  return zipBytes;
+}
