@@ -42,3 +42,9 @@ export function summarizeProject(project: WorldProject): ProjectSummary {
   const { tiles, heights, sourceSave, ...summary } = project;
   return summary;
 }
+
+/** Sets `updatedAt`, which identifies a revision and so rises even when the clock was set back. */
+export function markProjectUpdated(project: WorldProject, updateTime: Date): WorldProject {
+  const timestamp = Math.max(updateTime.getTime(), Date.parse(project.updatedAt) + 1);
+  return { ...project, updatedAt: new Date(timestamp).toISOString() };
+}

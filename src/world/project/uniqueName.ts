@@ -1,0 +1,20 @@
+import { MAXIMUM_NAME_LENGTH } from './worldProject';
+
+/** Returns `name`, or "name 2", "name 3" and so on when it is in use, within the length limit. */
+export function createUniqueName(name: string, usedNames: readonly string[]): string {
+  const stem = name.replace(/ \d{1,3}$/, '');
+  let candidate = name;
+  for (let copyNumber = 2; usedNames.includes(candidate); copyNumber++) {
+    const suffix = ` ${copyNumber}`;
+    candidate = truncateText(stem, MAXIMUM_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return candidate;
+}
+
+/** Truncates to `length` UTF-16 code units without splitting a surrogate pair. */
+function truncateText(text: string, length: number): string {
+  return text
+    .slice(0, length)
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trimEnd();
+}
