@@ -1,34 +1,72 @@
 import type { Task } from '../task';
 import { createTileGrid, type TileGrid } from '../tileGrid';
-import { getDefaultHeight } from '../tiles/elevation';
-import { getBiome, getTile } from '../tiles/tileCatalog';
+import { assignTiles, createTileTable } from './biomes';
+import { simulateClimate } from './climate';
+import { measureCoastDistance } from './coastDistance';
+import { traceDrainage } from './drainage';
+import { upsampleField } from './field';
 import { SIDE_LENGTH_BY_SIZE, type GenParams } from './genParams';
-import { createRandom, pickNumber } from './random';
+import { createLandMask } from './landMask';
+import { createUplift } from './mountainRanges';
+import { createRandom } from './random';
+import { erodeRelief, levelRelief } from './relief';
+import { carveRivers } from './riverChannels';
+import { traceRivers } from './riverNetwork';
+import { createSeaFloor } from './seaFloor';
+import { removeSpeckle } from './speckle';
+import { reportProgress, type Steps } from './steps';
+import { THEMES } from './themes';
+import { computeTileHeights } from './tileHeights';
+import { createNoise } from './valueNoise';
 
-const TILES_FROM_CENTER = [
-  getTile('mountains'),
-  getBiome('grass').high,
-  getBiome('grass').low,
-  getTile('sand'),
-  getTile('shallow_waters'),
-  getTile('close_ocean'),
-];
-
-export function* generateWorld(seed: string, params: GenParams): Task<TileGrid> {
+function* runStages(seed: string, params: GenParams): Steps<TileGrid> {
+  const landMask = yield* createLandMask(seed, params);
+  const coastDistance = measureCoastDistance(landMask);
+  yield;
+  const uplift = yield* createUplift(createRandom(seed, 'mountains', params.layout), coastDistance);
+  const drainage = yield* traceDrainage(createRandom(seed, 'drainage'), coastDistance, uplift);
+  yield;
+  const surface = levelRelief(erodeRelief(landMask, uplift, drainage), landMask, params.mountains);
+  yield;
+  const seaFloor = yield* createSeaFloor(createRandom(seed, 'sea floor'), coastDistance);
+  const climate = yield* simulateClimate(seed, params, landMask, surface);
+  yield;
+  const rivers = traceRivers(drainage, landMask, climate.rainfall, params.rivers);
+  yield;
   const side = SIDE_LENGTH_BY_SIZE[params.size];
+  const detail = yield* createNoise(
+    createRandom(seed, 'detail'),
+    { frequency: 75, octaveCount: 2, persistence: 0.8 },
+    side,
+  );
   const grid = createTileGrid(side, side);
-  const random = createRandom(seed, params.layout);
-  const bandWidth = side * (pickNumber(random, 0.03, 0.05) + params.land / 4000);
-  for (let y = 0; y < side; y++) {
-    for (let x = 0; x < side; x++) {
-      const distance = Math.sqrt((x - side / 2) * (x - side / 2) + (y - side / 2) * (y - side / 2));
-      const band = Math.floor(distance / bandWidth);
-      if (band < TILES_FROM_CENTER.length) {
-        grid.tiles[y * side + x] = TILES_FROM_CENTER[band].index;
-        grid.heights[y * side + x] = getDefaultHeight(TILES_FROM_CENTER[band].elevation);
-      }
-    }
-    yield (y + 1) / side;
-  }
+  const a = upsampleField(coastDistance, side);
+  yield;
+  const b = upsampleField(surface, side);
+  yield;
+  const c = upsampleField(seaFloor, side);
+  yield;
+  computeTileHeights(grid.heights, a, b, c, detail, 0, side * side);
+  yield;
+  const temperature = upsampleField(climate.temperature, side);
+  yield;
+  const rainfall = upsampleField(climate.rainfall, side);
+  yield;
+  assignTiles(
+    grid,
+    createTileTable(THEMES[params.theme]),
+    { temperature, rainfall },
+    detail,
+    0,
+    side * side,
+  );
+  yield;
+  carveRivers(grid, rivers);
+  yield;
+  removeSpeckle(grid);
   return grid;
+}
+
+export function generateWorld(seed: string, params: GenParams): Task<TileGrid> {
+  return reportProgress(runStages(seed, params), 60);
 }

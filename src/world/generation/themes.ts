@@ -1,12 +1,120 @@
 import { getBiome } from '../tiles/tileCatalog';
+import type { Biome } from '../tiles/tileTypes';
 import type { ThemeId } from './genParams';
 
-export const THEMES: Readonly<Record<ThemeId, { name: string; swatchColor: string }>> = {
-  natural: { name: 'Natural', swatchColor: getBiome('grass').low.color },
-  fantasy: { name: 'Fantasy', swatchColor: getBiome('celestial').low.color },
-  candy: { name: 'Candy', swatchColor: getBiome('candy').low.color },
-  frozen: { name: 'Frozen', swatchColor: getBiome('permafrost').high.color },
-  desert: { name: 'Desert', swatchColor: getBiome('desert').low.color },
-  cursed: { name: 'Cursed', swatchColor: getBiome('corrupted').low.color },
-  chaos: { name: 'Chaos', swatchColor: getBiome('lemon').low.color },
+export interface Theme {
+  readonly name: string;
+  readonly swatchColor: string;
+  /** Rows run from cold to hot, and the columns of a row from dry to wet. */
+  readonly biomes: readonly (readonly Biome[])[];
+  /** Added to the temperatures below which snow and sea ice form. */
+  readonly snowOffset: number;
+  /** Strength of the noise that breaks climate zones into patches; 1 is natural. */
+  readonly patchiness: number;
+}
+
+function parseBiomeRows(...rows: string[]): Biome[][] {
+  return rows.map((row) => row.split(/ +/).map(getBiome));
+}
+
+export const THEMES: Readonly<Record<ThemeId, Theme>> = {
+  natural: {
+    name: 'Natural',
+    swatchColor: getBiome('grass').low.color,
+    biomes: parseBiomeRows(
+      'permafrost permafrost permafrost frozen     frozen     frozen',
+      'permafrost permafrost permafrost permafrost permafrost permafrost',
+      'garlic     garlic     clover     clover     clover     clover',
+      'garlic     grass      grass      grass      clover     clover',
+      'savanna    grass      grass      birch      birch      jungle',
+      'desert     savanna    grass      grass      birch      jungle',
+      'desert     desert     savanna    grass      jungle     jungle',
+      'desert     desert     savanna    savanna    jungle     jungle',
+    ),
+    snowOffset: 0,
+    patchiness: 1,
+  },
+  fantasy: {
+    name: 'Fantasy',
+    swatchColor: getBiome('celestial').low.color,
+    biomes: parseBiomeRows(
+      'permafrost permafrost permafrost permafrost frozen',
+      'permafrost crystal    crystal    crystal    crystal',
+      'celestial  celestial  celestial  clover     clover',
+      'celestial  celestial  enchanted  enchanted  mushroom',
+      'maple      enchanted  enchanted  flower     mushroom',
+      'desert     maple      lemon      flower     jungle',
+    ),
+    snowOffset: 0,
+    patchiness: 1.6,
+  },
+  candy: {
+    name: 'Candy',
+    swatchColor: getBiome('candy').low.color,
+    biomes: parseBiomeRows(
+      'frozen    frozen    frozen frozen  frozen',
+      'celestial celestial crystal crystal crystal',
+      'celestial candy     candy  candy   crystal',
+      'lemon     candy     candy  candy   celestial',
+      'lemon     lemon     candy  candy   enchanted',
+      'desert    lemon     lemon  candy   enchanted',
+    ),
+    snowOffset: 0.1,
+    patchiness: 1.8,
+  },
+  frozen: {
+    name: 'Frozen',
+    swatchColor: getBiome('permafrost').high.color,
+    biomes: parseBiomeRows(
+      'permafrost frozen     frozen     frozen     frozen',
+      'permafrost permafrost frozen     frozen     frozen',
+      'permafrost permafrost permafrost frozen     frozen',
+      'rocklands  permafrost permafrost permafrost crystal',
+      'rocklands  permafrost permafrost permafrost clover',
+      'garlic     permafrost permafrost clover     clover',
+    ),
+    snowOffset: 0.32,
+    patchiness: 1.2,
+  },
+  desert: {
+    name: 'Desert',
+    swatchColor: getBiome('desert').low.color,
+    biomes: parseBiomeRows(
+      'rocklands rocklands rocklands garlic  garlic  clover',
+      'rocklands garlic    desert    garlic  garlic  grass',
+      'desert    desert    desert    savanna savanna grass',
+      'maple     desert    desert    desert  savanna grass',
+      'maple     desert    desert    desert  savanna jungle',
+    ),
+    snowOffset: -0.25,
+    patchiness: 1.2,
+  },
+  cursed: {
+    name: 'Cursed',
+    swatchColor: getBiome('corrupted').low.color,
+    biomes: parseBiomeRows(
+      'rocklands rocklands permafrost permafrost permafrost',
+      'rocklands wasteland wasteland  wasteland  mushroom',
+      'wasteland wasteland corrupted  corrupted  singularity',
+      'paradox   corrupted corrupted  corrupted  singularity',
+      'infernal  infernal  corrupted  corrupted  swamp',
+      'infernal  infernal  infernal   infernal   swamp',
+    ),
+    snowOffset: -0.15,
+    patchiness: 1.5,
+  },
+  chaos: {
+    name: 'Chaos',
+    swatchColor: getBiome('infernal').low.color,
+    biomes: parseBiomeRows(
+      'rocklands permafrost frozen    crystal   permafrost',
+      'paradox   crystal    celestial clover    singularity',
+      'wasteland maple      enchanted candy     mushroom',
+      'corrupted lemon      infernal  flower    celestial',
+      'desert    candy      savanna   corrupted jungle',
+      'infernal  desert     crystal   jungle    swamp',
+    ),
+    snowOffset: 0,
+    patchiness: 3.5,
+  },
 };

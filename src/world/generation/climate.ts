@@ -1,0 +1,126 @@
+import { ELEVATION, getMinimumHeight } from '../tiles/elevation';
+import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
+import type { GenParams } from './genParams';
+import type { LandMask } from './landMask';
+import { createRandom, pickNumber, type Random } from './random';
+import { mapSlider, type SliderRange } from './sliderRange';
+import type { Steps } from './steps';
+import { THEMES } from './themes';
+import { createNoise } from './valueNoise';
+
+/** Both fields run from about 0 (polar, arid) to about 1 (tropical, drenched). */
+export interface Climate {
+  readonly temperature: Field;
+  readonly rainfall: Field;
+}
+
+const OCTAVE_COUNT = 4;
+const PERSISTENCE = 0.6;
+const LOWLAND_HEIGHT = getMinimumHeight(ELEVATION.lowSoil);
+
+const MEAN_TEMPERATURE: SliderRange = [0.08, 0.6, 1.05];
+/** Temperature difference from the top of the map to the bottom. */
+const LATITUDE_GRADIENT = 0.72;
+/** Largest difference from left to right, which keeps climate zones from lying level. */
+const MAXIMUM_TILT = 0.25;
+const TEMPERATURE_NOISE = 0.2;
+const COOLING_PER_HEIGHT = 0.0016;
+
+const MEAN_RAINFALL: SliderRange = [-0.05, 0.5, 1.05];
+const RAINFALL_NOISE = 0.55;
+const RAINFALL_PER_HUMIDITY = 0.55;
+const MEAN_HUMIDITY = 0.62;
+// Fractions by which the air's humidity changes in one cell.
+const EVAPORATION_RATE = 0.09;
+const LOWLAND_DRYING_RATE = 0.008;
+const DRYING_RATE_PER_SQUARED_HEIGHT = 0.000009;
+
+function computeTemperature(
+  random: Random,
+  heights: Field,
+  noise: Field,
+  noiseScale: number,
+  mean: number,
+): Field {
+  const side = FIELD_SIDE;
+  const tilt = pickNumber(random, -MAXIMUM_TILT, MAXIMUM_TILT);
+  const temperature = new Float32Array(FIELD_CELL_COUNT);
+  for (let y = 0, index = 0; y < side; y++) {
+    const rowTemperature = mean + (y / side - 0.5) * LATITUDE_GRADIENT;
+    for (let x = 0; x < side; x++, index++) {
+      temperature[index] =
+        rowTemperature +
+        (x / side - 0.5) * tilt +
+        noise[index] * noiseScale * TEMPERATURE_NOISE -
+        (heights[index] - LOWLAND_HEIGHT) * COOLING_PER_HEIGHT;
+    }
+  }
+  return temperature;
+}
+
+/**
+ * Blows air diagonally across the map. It gains humidity over water and loses it over land, most
+ * of all over mountains, which leaves a rain shadow behind them.
+ */
+function computeHumidity(random: Random, landMask: LandMask, heights: Field): Field {
+  const side = FIELD_SIDE;
+  const stepX = random() < 0.5 ? 1 : -1;
+  const stepY = random() < 0.5 ? 1 : -1;
+  const crosswind = pickNumber(random, 0.25, 0.5);
+  const humidity = new Float32Array(FIELD_CELL_COUNT).fill(1);
+  for (let row = 1; row < side; row++) {
+    let index = (stepY > 0 ? row : side - 1 - row) * side + (stepX > 0 ? 1 : side - 2);
+    let air = 1;
+    for (let column = 1; column < side; column++, index += stepX) {
+      air += (humidity[index - stepY * side] - air) * crosswind;
+      if (landMask[index]) {
+        const altitude = heights[index] - LOWLAND_HEIGHT;
+        air -= air * (LOWLAND_DRYING_RATE + altitude * altitude * DRYING_RATE_PER_SQUARED_HEIGHT);
+      } else {
+        air += (1 - air) * EVAPORATION_RATE;
+      }
+      humidity[index] = air;
+    }
+  }
+  return humidity;
+}
+
+function computeRainfall(humidity: Field, noise: Field, noiseScale: number, mean: number): Field {
+  const rainfall = new Float32Array(FIELD_CELL_COUNT);
+  for (let index = 0, count = rainfall.length; index < count; index++) {
+    rainfall[index] =
+      mean +
+      (humidity[index] - MEAN_HUMIDITY) * RAINFALL_PER_HUMIDITY +
+      noise[index] * noiseScale * RAINFALL_NOISE;
+  }
+  return rainfall;
+}
+
+export function* simulateClimate(
+  seed: string,
+  params: GenParams,
+  landMask: LandMask,
+  heights: Field,
+): Steps<Climate> {
+  const random = createRandom(seed, 'climate');
+  const { patchiness } = THEMES[params.theme];
+  const spectrum = {
+    frequency: 4 + patchiness,
+    octaveCount: OCTAVE_COUNT,
+    persistence: PERSISTENCE,
+  };
+  const temperatureNoise = yield* createNoise(random, spectrum);
+  const rainfallNoise = yield* createNoise(random, spectrum);
+  const meanTemperature = mapSlider(params.climate, MEAN_TEMPERATURE);
+  const temperature = computeTemperature(
+    random,
+    heights,
+    temperatureNoise,
+    patchiness,
+    meanTemperature,
+  );
+  yield;
+  const humidity = computeHumidity(random, landMask, heights);
+  const meanRainfall = mapSlider(params.rain, MEAN_RAINFALL);
+  return { temperature, rainfall: computeRainfall(humidity, rainfallNoise, 1, meanRainfall) };
+}

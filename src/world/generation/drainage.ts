@@ -1,0 +1,124 @@
+import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
+import type { Random } from './random';
+import type { Steps } from './steps';
+import { createNoise, type NoiseSpectrum } from './valueNoise';
+
+/** A forest of flow paths whose roots are cells of open water. */
+export interface Drainage {
+  /** The cell that each cell drains into; a root drains into itself. */
+  readonly receivers: Int32Array;
+  /** Every cell but the roots, each after its receiver. */
+  readonly upstreamOrder: Int32Array;
+}
+
+/** Water this many cells from the coast stays water at any tile resolution, so paths end there. */
+const OUTLET_DISTANCE = 1.4;
+
+const VALLEY_SPECTRUM: NoiseSpectrum = { frequency: 14, octaveCount: 3, persistence: 0.7 };
+
+// Contributions to the priority of a land cell, where water takes the lowest first.
+const BASE_PRIORITY = 120;
+const PRIORITY_PER_UPLIFT = 330;
+const PRIORITY_PER_VALLEY_NOISE = 90;
+const PRIORITY_PER_COAST_DISTANCE = 1.5;
+const PRIORITY_JITTER = 36;
+const COAST_PRIORITY = 60;
+const PRIORITY_COUNT = 1024;
+
+const NO_CELL = -1;
+const NEIGHBOR_OFFSETS = Int32Array.of(
+  -1,
+  1,
+  -FIELD_SIDE,
+  FIELD_SIDE,
+  -FIELD_SIDE - 1,
+  -FIELD_SIDE + 1,
+  FIELD_SIDE - 1,
+  FIELD_SIDE + 1,
+);
+
+function rankCells(random: Random, coastDistance: Field, uplift: Field, noise: Field): Uint16Array {
+  const priorities = new Uint16Array(FIELD_CELL_COUNT);
+  for (let index = 0, count = priorities.length; index < count; index++) {
+    const jitter = random() * PRIORITY_JITTER;
+    const distance = coastDistance[index];
+    if (distance > 0) {
+      priorities[index] =
+        BASE_PRIORITY +
+        uplift[index] * PRIORITY_PER_UPLIFT +
+        noise[index] * PRIORITY_PER_VALLEY_NOISE +
+        distance * PRIORITY_PER_COAST_DISTANCE +
+        COAST_PRIORITY / (1 + distance) +
+        jitter;
+    }
+  }
+  return priorities;
+}
+
+/**
+ * Priority flood from the outlets with a bucket queue. A cell drains into the neighbour that
+ * reached it first, so paths follow valleys and leave a depression over its lowest pass.
+ */
+function floodFromOutlets(coastDistance: Field, priorities: Uint16Array): Drainage {
+  const cellCount = FIELD_CELL_COUNT;
+  const receivers = new Int32Array(cellCount).fill(NO_CELL);
+  const upstreamOrder = new Int32Array(cellCount);
+  const bucketHeads = new Int32Array(PRIORITY_COUNT).fill(NO_CELL);
+  const nextInBucket = new Int32Array(cellCount);
+  const offsets = NEIGHBOR_OFFSETS;
+  const neighborCount = offsets.length;
+  for (let index = 0; index < cellCount; index++) {
+    const distance = coastDistance[index];
+    if (distance < -OUTLET_DISTANCE) {
+      receivers[index] = index;
+      if (distance > -OUTLET_DISTANCE - 1) {
+        nextInBucket[index] = bucketHeads[0];
+        bucketHeads[0] = index;
+      }
+    }
+  }
+  let orderLength = 0;
+  let lowestPriority = 0;
+  while (lowestPriority < PRIORITY_COUNT) {
+    const cell = bucketHeads[lowestPriority];
+    if (cell === NO_CELL) {
+      lowestPriority++;
+      continue;
+    }
+    bucketHeads[lowestPriority] = nextInBucket[cell];
+    for (let direction = 0; direction < neighborCount; direction++) {
+      const neighbor = cell + offsets[direction];
+      if (receivers[neighbor] === NO_CELL) {
+        const priority = priorities[neighbor];
+        receivers[neighbor] = cell;
+        upstreamOrder[orderLength++] = neighbor;
+        nextInBucket[neighbor] = bucketHeads[priority];
+        bucketHeads[priority] = neighbor;
+        lowestPriority = priority < lowestPriority ? priority : lowestPriority;
+      }
+    }
+  }
+  return { receivers, upstreamOrder: upstreamOrder.subarray(0, orderLength) };
+}
+
+export function* traceDrainage(
+  random: Random,
+  coastDistance: Field,
+  uplift: Field,
+): Steps<Drainage> {
+  const valleyNoise = yield* createNoise(random, VALLEY_SPECTRUM);
+  const priorities = rankCells(random, coastDistance, uplift, valleyNoise);
+  yield;
+  return floodFromOutlets(coastDistance, priorities);
+}
+
+/** Returns, for each cell, the sum of `runoff` over that cell and all cells upstream of it. */
+export function accumulateFlow(drainage: Drainage, runoff: ArrayLike<number>): Field {
+  const { receivers, upstreamOrder } = drainage;
+  const flow = new Float32Array(runoff);
+  for (let position = upstreamOrder.length - 1; position >= 0; position--) {
+    const cell = upstreamOrder[position];
+    flow[receivers[cell]] += flow[cell];
+  }
+  return flow;
+}

@@ -1,0 +1,74 @@
+import { clamp } from './arithmetic';
+import type { Field } from './field';
+import type { Disc, Outline } from './outlines';
+
+/** Distances are fractions of the map's width. */
+export interface OutlineFields {
+  /** Distance inside the nearest landmass; negative outside it. */
+  readonly depth: Field;
+  /** Distance to the nearest point that must stay water: a basin or the middle of a strait. */
+  readonly clearance: Field;
+}
+
+/** Outlines are smooth, so a low resolution is enough. */
+const OUTLINE_SIDE = 96;
+
+interface Ranking {
+  readonly depth: Field;
+  readonly owners: Uint8Array;
+  /** Greatest depth in any landmass but the owner. */
+  readonly rivalDepth: Field;
+}
+
+function createRanking(reach: number): Ranking {
+  const depth = new Float32Array(OUTLINE_SIDE * OUTLINE_SIDE).fill(-reach);
+  return { depth, owners: new Uint8Array(depth.length), rivalDepth: depth.slice() };
+}
+
+function stampDisc(ranking: Ranking, disc: Disc, owner: number, reach: number): void {
+  const { depth, owners, rivalDepth } = ranking;
+  const { x: centerX, y: centerY, radius } = disc;
+  const { sqrt } = Math;
+  const side = OUTLINE_SIDE;
+  const toCell = (position: number): number => clamp(Math.floor(position * side), 0, side - 1);
+  const extent = radius + reach;
+  const left = toCell(centerX - extent);
+  const right = toCell(centerX + extent);
+  const bottom = toCell(centerY + extent);
+  for (let y = toCell(centerY - extent); y <= bottom; y++) {
+    const deltaY = y / side - centerY;
+    for (let x = left, index = y * side + left; x <= right; x++, index++) {
+      const deltaX = x / side - centerX;
+      const discDepth = radius - sqrt(deltaX * deltaX + deltaY * deltaY);
+      if (discDepth > depth[index]) {
+        if (owners[index] !== owner) {
+          rivalDepth[index] = depth[index];
+          owners[index] = owner;
+        }
+        depth[index] = discDepth;
+      } else if (owners[index] !== owner && discDepth > rivalDepth[index]) {
+        rivalDepth[index] = discDepth;
+      }
+    }
+  }
+}
+
+function rankDiscGroups(groups: Outline['landmasses'], reach: number): Ranking {
+  const ranking = createRanking(reach);
+  groups.forEach((discs, owner) => {
+    discs.forEach((disc) => stampDisc(ranking, disc, owner, reach));
+  });
+  return ranking;
+}
+
+/** Distances are exact up to `reach` outside each disc. */
+export function rasterizeOutline(outline: Outline, reach: number): OutlineFields {
+  const { depth, rivalDepth } = rankDiscGroups(outline.landmasses, reach);
+  const basinDepth = rankDiscGroups([outline.basins], BASIN_REACH).depth;
+  const clearance = depth.map((cellDepth, index) => {
+    const straitDistance = (cellDepth - rivalDepth[index]) / 2;
+    return straitDistance < -basinDepth[index] ? straitDistance : -basinDepth[index];
+  });
+  return { depth, clearance };
+}
+const BASIN_REACH = 0.08;

@@ -1,0 +1,63 @@
+import { ELEVATION, ELEVATION_COUNT, getMinimumHeight } from '../tiles/elevation';
+import { accumulateFlow, type Drainage } from './drainage';
+import { blurField, FIELD_CELL_COUNT, type Field } from './field';
+import type { LandMask } from './landMask';
+import { findThresholds } from './quantiles';
+import { mapSlider, type SliderRange } from './sliderRange';
+
+/** Slope of land without uplift, which gives plains their shallow valleys. */
+const PLAIN_SLOPE = 0.1;
+const UPLIFT_WEIGHT = 1.2;
+
+/**
+ * Returns the relative altitude at which erosion balances uplift. By the stream power law, slope
+ * falls with the square root of the drained area, which cuts branching valleys into the ranges.
+ */
+export function erodeRelief(landMask: LandMask, uplift: Field, drainage: Drainage): Field {
+  const { receivers, upstreamOrder } = drainage;
+  const { sqrt } = Math;
+  const drainedArea = accumulateFlow(drainage, landMask);
+  const altitude = new Float32Array(FIELD_CELL_COUNT);
+  const relief = new Float32Array(FIELD_CELL_COUNT);
+  for (let position = 0, count = upstreamOrder.length; position < count; position++) {
+    const cell = upstreamOrder[position];
+    if (landMask[cell]) {
+      const cellUplift = uplift[cell];
+      const slope = (PLAIN_SLOPE + cellUplift * cellUplift) / sqrt(drainedArea[cell]);
+      altitude[cell] = altitude[receivers[cell]] + slope;
+      relief[cell] = altitude[cell] + cellUplift * UPLIFT_WEIGHT;
+    }
+  }
+  return blurField(relief);
+}
+
+/** Fraction of the land at or above each elevation from high soil up, by the mountains slider. */
+const SHARES_FROM_HIGH_SOIL: readonly SliderRange[] = [
+  [0.25, 0.5, 0.72],
+  [0, 0.15, 0.4],
+  [0, 0.08, 0.26],
+  [0, 0.028, 0.09],
+  [0, 0, 0],
+];
+
+/** Maps `relief` to heights by quantile, so each elevation takes its share of any land. */
+export function levelRelief(relief: Field, landMask: LandMask, mountains: number): Field {
+  const landCellCount = landMask.reduce((sum, isLand) => sum + isLand, 0);
+  const counts = SHARES_FROM_HIGH_SOIL.map((share) => mapSlider(mountains, share) * landCellCount);
+  const thresholds = [0, ...findThresholds(relief, landMask, counts)];
+  const lowestHeight = getMinimumHeight(ELEVATION.lowSoil);
+  const heightsPerLevel = getMinimumHeight(ELEVATION_COUNT) / ELEVATION_COUNT;
+  const heights = new Float32Array(FIELD_CELL_COUNT).fill(lowestHeight);
+  for (let index = 0, count = heights.length; index < count; index++) {
+    if (landMask[index]) {
+      const value = relief[index];
+      let level = 0;
+      while (value >= thresholds[level + 1]) {
+        level++;
+      }
+      const fraction = (value - thresholds[level]) / (thresholds[level + 1] - thresholds[level]);
+      heights[index] += (level + fraction) * heightsPerLevel;
+    }
+  }
+  return heights;
+}
