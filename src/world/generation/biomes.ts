@@ -8,7 +8,8 @@ import {
 import { DEEP_OCEAN, getTile } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
 import type { Climate } from './climate';
-import type { Field } from './field';
+import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
+import { processInStrips, type RowRange, type Steps } from './steps';
 import type { Theme } from './themes';
 
 interface Terrain {
@@ -27,23 +28,27 @@ const TERRAIN_BY_ELEVATION: Readonly<Partial<Record<number, Terrain>>> = {
     snowLine: 0.17,
   },
   [ELEVATION.sand]: { bare: getTile('sand'), snowy: getTile('sand:snow_sand'), snowLine: 0.26 },
-  [ELEVATION.hills]: { bare: getTile('hills'), snowy: getTile('hills:snow_hills'), snowLine: -0.1 },
+  [ELEVATION.hills]: {
+    bare: getTile('hills'),
+    snowy: getTile('hills:snow_hills'),
+    snowLine: -0.25,
+  },
   [ELEVATION.mountains]: {
     bare: getTile('mountains'),
     snowy: getTile('mountains:snow_block'),
-    snowLine: 0.1,
+    snowLine: 0,
   },
   [ELEVATION.summit]: {
     bare: getTile('summit'),
     snowy: getTile('summit:snow_summit'),
-    snowLine: 0.7,
+    snowLine: 0.8,
   },
 };
 
 /** Temperature and rainfall are rounded to this many steps for the tile table. */
 const STEP_COUNT = 30;
-const TEMPERATURE_ROUGHNESS = 0.03;
-const RAINFALL_ROUGHNESS = 0.05;
+/** The most that detail noise moves a biome border, in field cells. */
+const BORDER_ROUGHNESS = 2;
 
 function selectTile(theme: Theme, elevation: number, temperature: number, rainfall: number): Tile {
   const terrain = TERRAIN_BY_ELEVATION[elevation];
@@ -57,7 +62,7 @@ function selectTile(theme: Theme, elevation: number, temperature: number, rainfa
 }
 
 /** Returns the tile index for each elevation, temperature step and rainfall step. */
-export function createTileTable(theme: Theme): Uint8Array {
+function createTileTable(theme: Theme): Uint8Array {
   const table = new Uint8Array(ELEVATION_COUNT * STEP_COUNT * STEP_COUNT);
   for (let elevation = 0, index = 0; elevation < ELEVATION_COUNT; elevation++) {
     for (let temperature = 0.5; temperature < STEP_COUNT; temperature++) {
@@ -80,27 +85,59 @@ const TABLE_OFFSET_BY_HEIGHT = Uint16Array.from(
 );
 const SHALLOW_WATER_HEIGHT = getMinimumHeight(ELEVATION.shallowWater);
 
-export function assignTiles(
-  { tiles, heights }: TileGrid,
-  table: Uint8Array,
-  { temperature, rainfall }: Climate,
-  detail: Field,
-  start: number,
-  end: number,
-): void {
-  const lastIndex = tiles.length - 1;
+/** Returns each field cell's offset within one elevation of the tile table. */
+function classifyClimate({ temperature, rainfall }: Climate): Uint16Array {
   const lastStep = STEP_COUNT - 1;
-  for (let index = start; index < end; index++) {
-    const height = heights[index];
-    let tableIndex = TABLE_OFFSET_BY_HEIGHT[height];
-    if (height >= SHALLOW_WATER_HEIGHT) {
-      const noise = detail[lastIndex - index];
-      const row = ((temperature[index] + noise * TEMPERATURE_ROUGHNESS) * STEP_COUNT) | 0;
-      const column = ((rainfall[index] + noise * RAINFALL_ROUGHNESS) * STEP_COUNT) | 0;
-      tableIndex +=
-        (row < 0 ? 0 : row > lastStep ? lastStep : row) * STEP_COUNT +
-        (column < 0 ? 0 : column > lastStep ? lastStep : column);
-    }
-    tiles[index] = table[tableIndex];
+  const offsets = new Uint16Array(FIELD_CELL_COUNT);
+  for (let index = 0, count = offsets.length; index < count; index++) {
+    const row = (temperature[index] * STEP_COUNT) | 0;
+    const column = (rainfall[index] * STEP_COUNT) | 0;
+    offsets[index] =
+      (row < 0 ? 0 : row > lastStep ? lastStep : row) * STEP_COUNT +
+      (column < 0 ? 0 : column > lastStep ? lastStep : column);
   }
+  return offsets;
+}
+
+function writeTiles(
+  { tiles, heights, width: side }: TileGrid,
+  table: Uint8Array,
+  climateOffsets: Uint16Array,
+  detail: Field,
+  rows: RowRange,
+): void {
+  const fieldSide = FIELD_SIDE;
+  const scale = fieldSide / side;
+  const lastIndex = tiles.length - 1;
+  const lastCell = climateOffsets.length - 1;
+  for (let y = rows.start, index = y * side; y < rows.end; y++) {
+    const mirroredRowOffset = (side - 1 - y) * side;
+    for (let x = 0; x < side; x++, index++) {
+      const height = heights[index];
+      let tableIndex = TABLE_OFFSET_BY_HEIGHT[height];
+      if (height >= SHALLOW_WATER_HEIGHT) {
+        // Mirrored reads give two displacements that are unrelated to the detail of the heights.
+        const column = ((x + 0.5) * scale + detail[lastIndex - index] * BORDER_ROUGHNESS) | 0;
+        const row = ((y + 0.5) * scale + detail[mirroredRowOffset + x] * BORDER_ROUGHNESS) | 0;
+        const cell = row * fieldSide + column;
+        tableIndex += climateOffsets[cell < 0 ? 0 : cell > lastCell ? lastCell : cell];
+      }
+      tiles[index] = table[tableIndex];
+    }
+  }
+}
+
+/** Writes the tile of each cell of `grid` from its height, its climate and the theme. */
+export function* assignTiles(
+  grid: TileGrid,
+  theme: Theme,
+  climate: Climate,
+  detail: Field,
+): Steps<void> {
+  const table = createTileTable(theme);
+  const climateOffsets = classifyClimate(climate);
+  yield;
+  yield* processInStrips(grid.width, (rows) =>
+    writeTiles(grid, table, climateOffsets, detail, rows),
+  );
 }

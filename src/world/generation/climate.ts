@@ -26,8 +26,8 @@ const MAXIMUM_TILT = 0.25;
 const TEMPERATURE_NOISE = 0.2;
 const COOLING_PER_HEIGHT = 0.0016;
 
-const MEAN_RAINFALL: SliderRange = [-0.05, 0.5, 1.05];
-const RAINFALL_NOISE = 0.55;
+const MEAN_RAINFALL: SliderRange = [-0.05, 0.52, 1.05];
+const RAINFALL_NOISE = 0.62;
 const RAINFALL_PER_HUMIDITY = 0.55;
 const MEAN_HUMIDITY = 0.62;
 // Fractions by which the air's humidity changes in one cell.

@@ -5,25 +5,25 @@ const DIAGONAL_LENGTH = Math.sqrt(2);
 /** The coast runs between two cells, half a cell from each centre. */
 const COAST_OFFSET = 0.5;
 
-/** One chamfer sweep: from the first cell for `direction` 1, from the last for -1. */
+/** One chamfer sweep: from the top left for `direction` 1, from the bottom right for -1. */
 function sweepDistances(distances: Field, direction: number): void {
   const side = FIELD_SIDE;
   const rowStep = direction * side;
-  let index = direction > 0 ? side + 1 : FIELD_CELL_COUNT - side - 2;
-  for (
-    let remaining = FIELD_CELL_COUNT - side - 1;
-    remaining > 0;
-    remaining--, index += direction
-  ) {
-    const above = index - rowStep;
-    const behind = distances[index - direction];
-    const straight = (behind < distances[above] ? behind : distances[above]) + 1;
-    const aboveLeft = distances[above - 1];
-    const aboveRight = distances[above + 1];
-    const diagonal = (aboveLeft < aboveRight ? aboveLeft : aboveRight) + DIAGONAL_LENGTH;
-    const nearest = straight < diagonal ? straight : diagonal;
-    if (nearest < distances[index]) {
-      distances[index] = nearest;
+  for (let row = 1; row < side; row++) {
+    const rowStart = direction > 0 ? row * side : FIELD_CELL_COUNT - 1 - row * side;
+    let previous = Infinity;
+    let aboveBehind = Infinity;
+    let above = distances[rowStart - rowStep];
+    for (let column = 0, index = rowStart; column < side; column++, index += direction) {
+      const aboveAhead = column < side - 1 ? distances[index - rowStep + direction] : Infinity;
+      const straight = (previous < above ? previous : above) + 1;
+      const diagonal = (aboveBehind < aboveAhead ? aboveBehind : aboveAhead) + DIAGONAL_LENGTH;
+      const nearest = straight < diagonal ? straight : diagonal;
+      const current = distances[index];
+      previous = nearest < current ? nearest : current;
+      distances[index] = previous;
+      aboveBehind = above;
+      above = aboveAhead;
     }
   }
 }

@@ -1,7 +1,8 @@
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
-import type { Random } from './random';
+import { createRandom } from './random';
 import type { Steps } from './steps';
-import { createNoise, type NoiseSpectrum } from './valueNoise';
+import { COAST_ROUGHNESS } from './tileHeights';
+import { createNoise, createWhiteNoise, type NoiseSpectrum } from './valueNoise';
 
 /** A forest of flow paths whose roots are cells of open water. */
 export interface Drainage {
@@ -12,17 +13,22 @@ export interface Drainage {
 }
 
 /** Water this many cells from the coast stays water at any tile resolution, so paths end there. */
-const OUTLET_DISTANCE = 1.4;
+const OUTLET_DISTANCE = COAST_ROUGHNESS;
+/** Only outlets in this rim can have a neighbour that is not an outlet. */
+const OUTLET_RIM_WIDTH = 1.5;
 
 const VALLEY_SPECTRUM: NoiseSpectrum = { frequency: 14, octaveCount: 3, persistence: 0.7 };
 
-// Contributions to the priority of a land cell, where water takes the lowest first.
-const BASE_PRIORITY = 120;
-const PRIORITY_PER_UPLIFT = 330;
+/** Cells this close to the coast drain straight to it, so no river runs along a beach. */
+const SHORE_WIDTH = 2;
+const PRIORITY_PER_SHORE_DISTANCE = 3;
+
+// Terms of an inland cell's priority. Water takes the lowest route, and the sum is never negative.
+const INLAND_PRIORITY = 140;
+const PRIORITY_PER_UPLIFT = 240;
 const PRIORITY_PER_VALLEY_NOISE = 90;
-const PRIORITY_PER_COAST_DISTANCE = 1.5;
-const PRIORITY_JITTER = 36;
-const COAST_PRIORITY = 60;
+const PRIORITY_PER_COAST_DISTANCE = 0.8;
+const PRIORITY_PER_JITTER = 22;
 const PRIORITY_COUNT = 1024;
 
 const NO_CELL = -1;
@@ -37,19 +43,24 @@ const NEIGHBOR_OFFSETS = Int32Array.of(
   FIELD_SIDE + 1,
 );
 
-function rankCells(random: Random, coastDistance: Field, uplift: Field, noise: Field): Uint16Array {
+function rankCells(
+  coastDistance: Field,
+  uplift: Field,
+  valleyNoise: Field,
+  jitter: Field,
+): Uint16Array {
   const priorities = new Uint16Array(FIELD_CELL_COUNT);
   for (let index = 0, count = priorities.length; index < count; index++) {
-    const jitter = random() * PRIORITY_JITTER;
     const distance = coastDistance[index];
-    if (distance > 0) {
+    if (distance >= SHORE_WIDTH) {
       priorities[index] =
-        BASE_PRIORITY +
+        INLAND_PRIORITY +
         uplift[index] * PRIORITY_PER_UPLIFT +
-        noise[index] * PRIORITY_PER_VALLEY_NOISE +
+        valleyNoise[index] * PRIORITY_PER_VALLEY_NOISE +
         distance * PRIORITY_PER_COAST_DISTANCE +
-        COAST_PRIORITY / (1 + distance) +
-        jitter;
+        jitter[index] * PRIORITY_PER_JITTER;
+    } else if (distance >= -OUTLET_DISTANCE) {
+      priorities[index] = 1 + (distance + OUTLET_DISTANCE) * PRIORITY_PER_SHORE_DISTANCE;
     }
   }
   return priorities;
@@ -71,7 +82,7 @@ function floodFromOutlets(coastDistance: Field, priorities: Uint16Array): Draina
     const distance = coastDistance[index];
     if (distance < -OUTLET_DISTANCE) {
       receivers[index] = index;
-      if (distance > -OUTLET_DISTANCE - 1) {
+      if (distance > -OUTLET_DISTANCE - OUTLET_RIM_WIDTH) {
         nextInBucket[index] = bucketHeads[0];
         bucketHeads[0] = index;
       }
@@ -101,13 +112,11 @@ function floodFromOutlets(coastDistance: Field, priorities: Uint16Array): Draina
   return { receivers, upstreamOrder: upstreamOrder.subarray(0, orderLength) };
 }
 
-export function* traceDrainage(
-  random: Random,
-  coastDistance: Field,
-  uplift: Field,
-): Steps<Drainage> {
+export function* traceDrainage(seed: string, coastDistance: Field, uplift: Field): Steps<Drainage> {
+  const random = createRandom(seed, 'drainage');
   const valleyNoise = yield* createNoise(random, VALLEY_SPECTRUM);
-  const priorities = rankCells(random, coastDistance, uplift, valleyNoise);
+  const jitter = createWhiteNoise(random, FIELD_SIDE, 1);
+  const priorities = rankCells(coastDistance, uplift, valleyNoise, jitter);
   yield;
   return floodFromOutlets(coastDistance, priorities);
 }

@@ -1,72 +1,114 @@
-import { createDomainWarp, warpField } from './domainWarp';
+import { createDomainWarp, OBLIQUE_AXIS, warpField, type DomainWarp } from './domainWarp';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
 import type { GenParams } from './genParams';
 import { LAYOUTS, type Layout } from './layouts';
-import { rasterizeOutline } from './outlineFields';
+import { rasterizeOutline, type OutlineFields } from './outlineFields';
 import { findThresholds } from './quantiles';
-import { createRandom } from './random';
+import { createRandom, type Random } from './random';
 import { mapSlider } from './sliderRange';
 import type { Steps } from './steps';
-import { createNoise } from './valueNoise';
+import { createNoise, type NoiseSpectrum } from './valueNoise';
 
 /** One byte per field cell: 1 for land and 0 for water. */
 export type LandMask = Uint8Array;
 
-const COAST_OCTAVE_COUNT = 4;
-const COAST_PERSISTENCE = 0.68;
-const NOISE_WARP_AMPLITUDE = 0.08;
-const MINIMUM_CLEARANCE = 0.008;
-const MINIMUM_EDGE_DISTANCE = 0.02;
-const EDGE_DISTANCE = 0.04;
-const EDGE_NOISE_AMPLITUDE = 0.07;
-const CLEARANCE_NOISE_RATIO = 2;
-const SLOPE_WIDTH = 0.07;
-const SLOPE = 9;
+const BAY_OCTAVE_COUNT = 3;
+const BAY_PERSISTENCE = 0.65;
+const INLET_SPECTRUM: NoiseSpectrum = { frequency: 42, octaveCount: 2, persistence: 0.6 };
+const RUGGEDNESS_SPECTRUM: NoiseSpectrum = { frequency: 6, octaveCount: 1, persistence: 1 };
+const MEAN_INLET_WEIGHT = 0.42;
+const INLET_WEIGHT_VARIATION = 0.38;
+const BAY_DAMPING = 2.5;
+const NOISE_WARP_AMPLITUDE = 0.05;
 
-function shapePotential(
-  depth: Field,
-  clearance: Field,
-  noise: Field,
-  layout: Layout,
-): { potential: Field; allowed: Uint8Array } {
+// Lengths are fractions of the map's width.
+const MINIMUM_EDGE_DISTANCE = 0.015;
+const TYPICAL_EDGE_DISTANCE = 0.04;
+const EDGE_NOISE_AMPLITUDE = 0.05;
+const CLEARANCE_NOISE_RATIO = 1.6;
+const STRAIT_SLOPE_RATIO = 2.5;
+/** Land is lowered outside a rounded square, so that coasts rarely run along the map's edge. */
+const EDGE_SLOPE_START = 0.38;
+const EDGE_SLOPE_CURVATURE = 9;
+
+function addInlets(bayNoise: Field, inletNoise: Field, ruggedness: Field): void {
+  for (let index = 0, count = bayNoise.length; index < count; index++) {
+    const weight = MEAN_INLET_WEIGHT + ruggedness[index] * INLET_WEIGHT_VARIATION;
+    bayNoise[index] += inletNoise[index] * weight;
+  }
+}
+
+/** Returns broad bays everywhere, with inlets and islets on some stretches of coast. */
+function* createCoastNoise(random: Random, layout: Layout, warp: DomainWarp): Steps<Field> {
+  const noise = yield* createNoise(random, {
+    frequency: layout.noiseFrequency,
+    octaveCount: BAY_OCTAVE_COUNT,
+    persistence: BAY_PERSISTENCE,
+  });
+  const inletNoise = yield* createNoise(random, INLET_SPECTRUM);
+  const ruggedness = yield* createNoise(random, RUGGEDNESS_SPECTRUM);
+  addInlets(noise, inletNoise, ruggedness);
+  return warpField(noise, warp, NOISE_WARP_AMPLITUDE, OBLIQUE_AXIS);
+}
+
+/** Returns the cells that may be land: those clear of straits, basins and the map's edge. */
+function findCandidateCells(clearance: Field, noise: Field, layout: Layout): LandMask {
   const side = FIELD_SIDE;
-  const { noiseAmplitude, clearance: typicalClearance } = layout;
-  const potential = new Float32Array(FIELD_CELL_COUNT);
-  const allowed = new Uint8Array(FIELD_CELL_COUNT);
-  const slopeWidth = typicalClearance * 2.5;
-  const edgeDistances = Float32Array.from({ length: side }, (_, index) =>
-    index < side / 2 ? index / side : (side - 1 - index) / side,
+  const { minimumClearance, typicalClearance } = layout;
+  const candidates = new Uint8Array(FIELD_CELL_COUNT);
+  const edgeDistances = Float32Array.from({ length: side }, (_, position) =>
+    position < side / 2 ? position / side : (side - 1 - position) / side,
   );
   for (let y = 0, index = 0; y < side; y++) {
     const edgeY = edgeDistances[y];
     for (let x = 0; x < side; x++, index++) {
       const edgeX = edgeDistances[x];
-      const edge = edgeX < edgeY ? edgeX : edgeY;
-      const cellNoise = noise[index];
-      const cellClearance = clearance[index];
+      const edgeDistance = edgeX < edgeY ? edgeX : edgeY;
       if (
-        edge > MINIMUM_EDGE_DISTANCE &&
-        edge + cellNoise * EDGE_NOISE_AMPLITUDE > EDGE_DISTANCE &&
-        cellClearance > MINIMUM_CLEARANCE &&
-        cellClearance > typicalClearance * (1 - cellNoise * CLEARANCE_NOISE_RATIO)
+        edgeDistance > MINIMUM_EDGE_DISTANCE &&
+        edgeDistance > TYPICAL_EDGE_DISTANCE - noise[index] * EDGE_NOISE_AMPLITUDE &&
+        clearance[index] > minimumClearance &&
+        clearance[index] > typicalClearance * (1 - noise[index] * CLEARANCE_NOISE_RATIO)
       ) {
-        allowed[index] = 1;
-        let value = depth[index] + cellNoise * noiseAmplitude;
-        const edgeOverlap = EDGE_DISTANCE + SLOPE_WIDTH - edge;
-        if (edgeOverlap > 0) value -= edgeOverlap * edgeOverlap * SLOPE;
-        const overlap = slopeWidth - cellClearance;
-        if (overlap > 0) value -= overlap;
-        potential[index] = value;
+        candidates[index] = 1;
       }
     }
   }
-  return { potential, allowed };
+  return candidates;
 }
 
-function floodBelow(mask: LandMask, potential: Field, seaLevel: number): void {
-  for (let index = 0, count = mask.length; index < count; index++) {
+/** Returns how high each cell stands; the highest candidates become land. */
+function computePotential(
+  { depth, clearance }: OutlineFields,
+  noise: Field,
+  layout: Layout,
+): Field {
+  const side = FIELD_SIDE;
+  const { noiseAmplitude } = layout;
+  const straitSlopeWidth = layout.typicalClearance * STRAIT_SLOPE_RATIO;
+  const edgeSlopes = Float32Array.from({ length: side }, (_, position) => {
+    const offset = (position + 0.5) / side - 0.5;
+    const excess = (offset < 0 ? -offset : offset) - EDGE_SLOPE_START;
+    return excess > 0 ? excess * excess * EDGE_SLOPE_CURVATURE : 0;
+  });
+  const potential = new Float32Array(FIELD_CELL_COUNT);
+  for (let y = 0, index = 0; y < side; y++) {
+    for (let x = 0; x < side; x++, index++) {
+      const straitSlope = straitSlopeWidth - clearance[index];
+      const lowering = edgeSlopes[x] + edgeSlopes[y] + (straitSlope > 0 ? straitSlope : 0);
+      // Bays fade towards the core of a landmass, so that they do not cut it in two.
+      const coreDepth = depth[index] > 0 && noise[index] < 0 ? depth[index] / noiseAmplitude : 0;
+      const displacement = (noise[index] * noiseAmplitude) / (1 + coreDepth * BAY_DAMPING);
+      potential[index] = depth[index] + displacement - lowering;
+    }
+  }
+  return potential;
+}
+
+function floodBelow(landMask: LandMask, potential: Field, seaLevel: number): void {
+  for (let index = 0, count = landMask.length; index < count; index++) {
     if (potential[index] < seaLevel) {
-      mask[index] = 0;
+      landMask[index] = 0;
     }
   }
 }
@@ -77,22 +119,20 @@ export function* createLandMask(seed: string, params: GenParams): Steps<LandMask
   const random = createRandom(seed, 'land', params.layout);
   const outline = layout.drawOutline(random);
   yield;
-  const fields = rasterizeOutline(outline, layout.noiseAmplitude * 1.2);
+  const { depth, clearance } = rasterizeOutline(outline, layout.noiseAmplitude * 1.3);
   yield;
   const warp = yield* createDomainWarp(random);
-  const depth = warpField(fields.depth, warp, layout.warpAmplitude);
-  const clearance = warpField(fields.clearance, warp, layout.warpAmplitude);
-  const noise = yield* createNoise(random, {
-    frequency: layout.noiseFrequency,
-    octaveCount: COAST_OCTAVE_COUNT,
-    persistence: COAST_PERSISTENCE,
-  });
-  const warpedNoise = warpField(noise, warp, NOISE_WARP_AMPLITUDE);
+  const warpedOutline = {
+    depth: warpField(depth, warp, layout.warpAmplitude),
+    clearance: warpField(clearance, warp, layout.warpAmplitude),
+  };
   yield;
-  const { potential, allowed } = shapePotential(depth, clearance, warpedNoise, layout);
+  const noise = yield* createCoastNoise(random, layout, warp);
+  yield;
+  const landMask = findCandidateCells(warpedOutline.clearance, noise, layout);
+  const potential = computePotential(warpedOutline, noise, layout);
   const landCellCount = mapSlider(params.land, layout.landShare) * FIELD_CELL_COUNT;
-  const [seaLevel] = findThresholds(potential, allowed, [landCellCount]);
-  floodBelow(allowed, potential, seaLevel);
-  yield;
-  return allowed;
+  const [seaLevel] = findThresholds(potential, landMask, [landCellCount]);
+  floodBelow(landMask, potential, seaLevel);
+  return landMask;
 }

@@ -1,6 +1,7 @@
 import { clamp } from './arithmetic';
 import type { Field } from './field';
-import type { Disc, Outline } from './outlines';
+import type { Disc } from './discs';
+import type { Outline } from './outlines';
 
 /** Distances are fractions of the map's width. */
 export interface OutlineFields {
@@ -12,6 +13,8 @@ export interface OutlineFields {
 
 /** Outlines are smooth, so a low resolution is enough. */
 const OUTLINE_SIDE = 96;
+/** Basins have no effect on land that is farther away than this. */
+const BASIN_REACH = 1 / 32;
 
 interface Ranking {
   readonly depth: Field;
@@ -64,11 +67,13 @@ function rankDiscGroups(groups: Outline['landmasses'], reach: number): Ranking {
 /** Distances are exact up to `reach` outside each disc. */
 export function rasterizeOutline(outline: Outline, reach: number): OutlineFields {
   const { depth, rivalDepth } = rankDiscGroups(outline.landmasses, reach);
-  const basinDepth = rankDiscGroups([outline.basins], BASIN_REACH).depth;
+  const basinDepth = rankDiscGroups([outline.basins ?? []], BASIN_REACH).depth;
   const clearance = depth.map((cellDepth, index) => {
     const straitDistance = (cellDepth - rivalDepth[index]) / 2;
-    return straitDistance < -basinDepth[index] ? straitDistance : -basinDepth[index];
+    const basinDistance = -basinDepth[index];
+    return basinDistance < BASIN_REACH && basinDistance < straitDistance
+      ? basinDistance
+      : straitDistance;
   });
   return { depth, clearance };
 }
-const BASIN_REACH = 0.08;

@@ -1,193 +1,82 @@
-import { pickInteger, pickNumber, type Random } from './random';
 import {
-  FULL_TURN,
-  getDistance,
-  pickDirection,
-  rotateVector,
-  translatePoint,
-  type Vector,
-} from './vector';
+  arrangeInChains,
+  arrangeInCircle,
+  growArms,
+  MAP_CENTER,
+  scatterDiscs,
+  type Disc,
+} from './discs';
+import { pickItem, type Random } from './random';
 
-/** Positions and lengths are fractions of the map's width. */
-export interface Disc extends Vector {
-  readonly radius: number;
-}
-
-/** The rough plan of a world, before noise. */
+/** The rough plan of a layout, before noise. */
 export interface Outline {
   /** Each landmass is a union of discs. Different landmasses never join. */
   readonly landmasses: readonly (readonly Disc[])[];
   /** Discs that always stay water. */
-  readonly basins: readonly Disc[];
+  readonly basins?: readonly Disc[];
 }
 
-type Range = readonly [minimum: number, maximum: number];
-
-const MAP_CENTER: Vector = { x: 0.5, y: 0.5 };
-
-const ARM_DISC_COUNT = 4;
-const ARM_TAPER: Range = [0.66, 0.86];
-/** Distance to the next disc of an arm, in radii. */
-const ARM_STRIDE = 0.8;
-const ARM_MAXIMUM_TURN = 0.65;
-const ARM_DIRECTION_JITTER = 0.55;
-
-/** Returns `core` and tapering, curved arms around it, which become peninsulas. */
-function growLandmass(random: Random, core: Disc, armCount: number): Disc[] {
-  const discs = [core];
-  const firstDirection = pickDirection(random);
-  for (let armIndex = 0; armIndex < armCount; armIndex++) {
-    const jitter = pickNumber(random, -ARM_DIRECTION_JITTER, ARM_DIRECTION_JITTER);
-    let direction = rotateVector(firstDirection, (FULL_TURN * armIndex) / armCount + jitter);
-    const turn = pickNumber(random, -ARM_MAXIMUM_TURN, ARM_MAXIMUM_TURN);
-    const taper = pickNumber(random, ...ARM_TAPER);
-    let disc = core;
-    for (let discIndex = 0; discIndex < ARM_DISC_COUNT; discIndex++) {
-      const center = translatePoint(disc, direction, disc.radius * ARM_STRIDE);
-      disc = { ...center, radius: disc.radius * taper };
-      discs.push(disc);
-      direction = rotateVector(direction, turn);
-    }
-  }
-  return discs;
+export function drawContinents(random: Random): Outline {
+  const cores = scatterDiscs(random, { count: [4, 5], radius: [0.105, 0.15], margin: 0.08 });
+  return { landmasses: cores.map((core) => growArms(random, core, 3)) };
 }
 
-function getGap(disc: Disc, others: readonly Disc[]): number {
-  return others.reduce((smallestGap, other) => {
-    const gap = getDistance(disc, other) - other.radius;
-    return gap < smallestGap ? gap : smallestGap;
-  }, Infinity);
+export function drawIslands(random: Random): Outline {
+  const cores = scatterDiscs(random, { count: [13, 17], radius: [0.03, 0.08], margin: 0.07 });
+  return { landmasses: cores.map((core) => growArms(random, core, 2)) };
 }
 
-const CANDIDATE_COUNT = 12;
-
-/** Best-candidate sampling: returns the candidate whose discs keep farthest from `occupied`. */
-function pickFarthest(occupied: readonly Disc[], createCandidate: () => Disc[]): Disc[] {
-  return Array.from({ length: CANDIDATE_COUNT }, createCandidate)
-    .map((discs) => ({
-      discs,
-      gap: discs.map((disc) => getGap(disc, occupied)).reduce((a, b) => (a < b ? a : b)),
-    }))
-    .reduce((best, candidate) => (candidate.gap > best.gap ? candidate : best)).discs;
-}
-
-function pickPoint(random: Random, margin: number): Vector {
-  return { x: pickNumber(random, margin, 1 - margin), y: pickNumber(random, margin, 1 - margin) };
-}
-
-export interface ScatterOptions {
-  readonly count: Range;
-  readonly radius: Range;
-  /** Smallest distance from a centre to the map's edge. */
-  readonly margin: number;
-}
-
-/** Returns well-spaced discs from the largest radius to the smallest; most are small. */
-function scatterDiscs(random: Random, options: ScatterOptions, occupied: Disc[] = []): Disc[] {
-  const count = pickInteger(random, ...options.count);
-  const [minimumRadius, maximumRadius] = options.radius;
-  const discs: Disc[] = [];
-  for (let index = 0; index < count; index++) {
-    const rank = 1 - index / count;
-    const radius = minimumRadius + (maximumRadius - minimumRadius) * rank * rank;
-    const createCandidate = (): Disc[] => [
-      { ...pickPoint(random, options.margin + radius), radius },
-    ];
-    discs.push(...pickFarthest([...occupied, ...discs], createCandidate));
-  }
-  return discs;
-}
-
-export interface OrbitOptions {
-  readonly count: Range;
-  readonly radius: Range;
-  /** Distance from the map's centre. */
-  readonly distance: Range;
-}
-
-function arrangeInCircle(random: Random, options: OrbitOptions): Disc[] {
-  const count = pickInteger(random, ...options.count);
-  const firstDirection = pickDirection(random);
-  return Array.from({ length: count }, (_, index) => {
-    const direction = rotateVector(firstDirection, (FULL_TURN * index) / count);
-    const center = translatePoint(MAP_CENTER, direction, pickNumber(random, ...options.distance));
-    return { ...center, radius: pickNumber(random, ...options.radius) };
+/** Each island is a run of one to three discs, so the longer ones lie along their chain. */
+export function drawArchipelago(random: Random): Outline {
+  const chains = arrangeInChains(random, {
+    chainCount: 5,
+    discsPerChain: 14,
+    radius: [0.009, 0.036],
+    spacing: 0.044,
+    turnRadians: [0.05, 0.17],
+    margin: 0.07,
   });
-}
-
-export function drawScatteredLands(
-  random: Random,
-  options: ScatterOptions & { armCount: number },
-): Outline {
-  const cores = scatterDiscs(random, options);
-  const landmasses = cores.map((core) => growLandmass(random, core, options.armCount));
-  return { landmasses, basins: [] };
-}
-
-export function drawCenteredLands(
-  random: Random,
-  options: OrbitOptions & { armCount: number },
-): Outline {
-  const cores = arrangeInCircle(random, options);
-  const landmasses = cores.map((core) => growLandmass(random, core, options.armCount));
-  return { landmasses, basins: [] };
-}
-
-export interface ChainOptions {
-  readonly chainCount: number;
-  readonly islandsPerChain: number;
-  readonly radius: Range;
-  readonly spacing: number;
-  readonly turn: Range;
-  readonly margin: number;
-}
-
-export function drawIslandChains(random: Random, options: ChainOptions): Outline {
-  const islands: Disc[] = [];
-  for (let chainIndex = 0; chainIndex < options.chainCount; chainIndex++) {
-    islands.push(...pickFarthest(islands, () => createChain(random, options)));
-  }
-  return { landmasses: islands.map((core) => growLandmass(random, core, 2)), basins: [] };
-}
-
-/** Returns discs along an arc that stays inside the margin. */
-function createChain(random: Random, options: ChainOptions): Disc[] {
-  const { islandsPerChain, spacing, margin } = options;
-  const isInside = ({ x, y }: Vector): boolean =>
-    x > margin && x < 1 - margin && y > margin && y < 1 - margin;
-  let chain: Disc[] = [];
-  while (chain.length < islandsPerChain) {
-    chain = [];
-    let center = pickPoint(random, margin);
-    let direction = pickDirection(random);
-    const turn = pickNumber(random, ...options.turn);
-    while (chain.length < islandsPerChain && isInside(center)) {
-      const radius = pickNumber(random, ...options.radius);
-      chain.push({ ...center, radius });
-      center = translatePoint(center, direction, spacing);
-      direction = rotateVector(direction, turn);
+  const landmasses: Disc[][] = [];
+  for (const chain of chains) {
+    while (chain.length > 0) {
+      landmasses.push(chain.splice(0, pickItem(random, [1, 1, 2, 2, 3])));
     }
   }
-  return chain;
+  return { landmasses };
 }
 
-export function drawRing(
-  random: Random,
-  options: OrbitOptions & { lagoonRadius: number },
-): Outline {
+export function drawPangaea(random: Random): Outline {
+  return { landmasses: [growArms(random, { ...MAP_CENTER, radius: 0.24 }, 4)] };
+}
+
+/** The second land is the first turned half around the map's centre, so both have one area. */
+export function drawTwinLands(random: Random): Outline {
+  const [core] = arrangeInCircle(random, {
+    count: 1,
+    radius: [0.17, 0.18],
+    distance: [0.24, 0.27],
+  });
+  const land = growArms(random, core, 4);
+  return { landmasses: [land, land.map(({ x, y, radius }) => ({ x: 1 - x, y: 1 - y, radius }))] };
+}
+
+export function drawRingAtoll(random: Random): Outline {
+  const ring = arrangeInCircle(random, {
+    count: 36,
+    radius: [0.065, 0.09],
+    distance: [0.31, 0.35],
+  });
+  const islets = arrangeInCircle(random, { count: 5, radius: [0, 0.018], distance: [0.1, 0.15] });
   return {
-    landmasses: [arrangeInCircle(random, options)],
-    basins: [{ ...MAP_CENTER, radius: options.lagoonRadius }],
+    landmasses: [ring, ...islets.map((core) => growArms(random, core, 1))],
+    basins: [{ ...MAP_CENTER, radius: 0.05 }],
   };
 }
 
-export function drawLakes(
-  random: Random,
-  options: { landRadius: number; lakes: ScatterOptions },
-): Outline {
-  const lakes = scatterDiscs(random, options.lakes);
+export function drawLakeLand(random: Random): Outline {
+  const lakes = scatterDiscs(random, { count: [18, 23], radius: [0.004, 0.032], margin: 0.16 });
   return {
-    landmasses: [[{ ...MAP_CENTER, radius: options.landRadius }]],
-    basins: lakes.flatMap((core) => growLandmass(random, core, 2)),
+    landmasses: [[{ ...MAP_CENTER, radius: 0.47 }]],
+    basins: lakes.flatMap((core) => growArms(random, core, 3)),
   };
 }

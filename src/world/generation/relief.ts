@@ -6,8 +6,10 @@ import { findThresholds } from './quantiles';
 import { mapSlider, type SliderRange } from './sliderRange';
 
 /** Slope of land without uplift, which gives plains their shallow valleys. */
-const PLAIN_SLOPE = 0.1;
-const UPLIFT_WEIGHT = 1.2;
+const PLAIN_SLOPE = 0.06;
+/** Below 1, so that long slopes do not pile up into one massif that outranks every ridge. */
+const ALTITUDE_RETENTION = 0.85;
+const UPLIFT_WEIGHT = 0.15;
 
 /**
  * Returns the relative altitude at which erosion balances uplift. By the stream power law, slope
@@ -24,7 +26,7 @@ export function erodeRelief(landMask: LandMask, uplift: Field, drainage: Drainag
     if (landMask[cell]) {
       const cellUplift = uplift[cell];
       const slope = (PLAIN_SLOPE + cellUplift * cellUplift) / sqrt(drainedArea[cell]);
-      altitude[cell] = altitude[receivers[cell]] + slope;
+      altitude[cell] = altitude[receivers[cell]] * ALTITUDE_RETENTION + slope;
       relief[cell] = altitude[cell] + cellUplift * UPLIFT_WEIGHT;
     }
   }
@@ -34,9 +36,9 @@ export function erodeRelief(landMask: LandMask, uplift: Field, drainage: Drainag
 /** Fraction of the land at or above each elevation from high soil up, by the mountains slider. */
 const SHARES_FROM_HIGH_SOIL: readonly SliderRange[] = [
   [0.25, 0.5, 0.72],
-  [0, 0.15, 0.4],
-  [0, 0.08, 0.26],
-  [0, 0.028, 0.09],
+  [0, 0.16, 0.4],
+  [0, 0.085, 0.26],
+  [0, 0.026, 0.09],
   [0, 0, 0],
 ];
 

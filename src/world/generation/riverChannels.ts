@@ -7,7 +7,7 @@ const RIVER_TILE_INDEX = getTile('shallow_waters').index;
 const RIVER_HEIGHT = getDefaultHeight(ELEVATION.shallowWater);
 const LAND_HEIGHT = getMinimumHeight(ELEVATION.sand);
 /** Width in map widths of a river with a flow of 1. Width grows with the square root of flow. */
-const UNIT_WIDTH = 0.00024;
+const UNIT_WIDTH = 0.0002;
 
 function floodSquare(grid: TileGrid, x: number, y: number, width: number): void {
   const { tiles, heights } = grid;

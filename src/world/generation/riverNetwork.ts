@@ -4,18 +4,21 @@ import type { LandMask } from './landMask';
 import { mapSlider, type SliderRange } from './sliderRange';
 import type { Vector } from './vector';
 
-/** A point of a river, in fractions of the map's width. */
-export interface RiverPoint extends Vector {
+/** A straight piece of a river. Positions are fractions of the map's width. */
+export interface RiverSegment {
+  readonly start: Vector;
+  /** Open water, or the start of another segment. */
+  readonly end: Vector;
+  /** About the number of field cells that drain through the segment, at average rainfall. */
   readonly flow: number;
 }
 
-/** A course from a source to open water or to a point of a larger river. */
-export type River = readonly RiverPoint[];
-
 const MINIMUM_RUNOFF = 0.25;
 const RUNOFF_PER_RAINFALL = 1.4;
-const SOURCE_FLOW = 14;
-const RIVER_DENSITY: SliderRange = [0, 1 / 85, 1 / 26];
+/** A river is followed upstream until its flow falls below this. */
+const SOURCE_FLOW = 12;
+/** The reciprocal of the smallest flow that makes a river or tributary, by the rivers slider. */
+const RIVER_DENSITY: SliderRange = [0, 1 / 75, 1 / 20];
 
 function computeRunoff(landMask: LandMask, rainfall: Field): Field {
   const runoff = new Float32Array(FIELD_CELL_COUNT);
@@ -28,29 +31,33 @@ function computeRunoff(landMask: LandMask, rainfall: Field): Field {
   return runoff;
 }
 
-const NO_CELL = -1;
-
-/** Returns for each cell the upstream neighbour with the largest flow. */
-function findMainDonors({ receivers, upstreamOrder }: Drainage, flow: Field): Int32Array {
-  const donors = new Int32Array(FIELD_CELL_COUNT).fill(NO_CELL);
-  for (let position = 0, count = upstreamOrder.length; position < count; position++) {
-    const cell = upstreamOrder[position];
-    if (flow[cell] >= SOURCE_FLOW) {
-      const donor = donors[receivers[cell]];
-      if (donor === NO_CELL || flow[cell] > flow[donor]) {
-        donors[receivers[cell]] = cell;
-      }
+/** Maps a cell to the upstream neighbour that gives it the most flow, unless it is a source. */
+function findMainDonors(
+  receivers: Int32Array,
+  streamCells: Int32Array,
+  flow: Field,
+): Map<number, number> {
+  const donors = new Map<number, number>();
+  for (const cell of streamCells) {
+    const donor = donors.get(receivers[cell]);
+    if (donor === undefined || flow[cell] > flow[donor]) {
+      donors.set(receivers[cell], cell);
     }
   }
   return donors;
 }
 
-export interface RiverSegment {
-  readonly start: Vector;
-  readonly end: Vector;
-  readonly flow: number;
+function getCentroid(cells: readonly number[]): Vector {
+  let x = 0;
+  let y = 0;
+  for (const cell of cells) {
+    x += (cell % FIELD_SIDE) + 0.5;
+    y += Math.floor(cell / FIELD_SIDE) + 0.5;
+  }
+  return { x: x / cells.length / FIELD_SIDE, y: y / cells.length / FIELD_SIDE };
 }
 
+/** Selects the flow paths that become rivers. A higher `rivers` slider only adds segments. */
 export function traceRivers(
   drainage: Drainage,
   landMask: LandMask,
@@ -59,28 +66,19 @@ export function traceRivers(
 ): RiverSegment[] {
   const { receivers, upstreamOrder } = drainage;
   const flow = accumulateFlow(drainage, computeRunoff(landMask, rainfall));
-  const donors = findMainDonors(drainage, flow);
-  const mouthFlow = 1 / mapSlider(rivers, RIVER_DENSITY);
-  const getPoint = (cell: number): Vector => {
-    const receiver = receivers[cell];
-    const donor = donors[cell] === NO_CELL || receiver === cell ? cell : donors[cell];
-    const cells = [donor, cell, receiver];
-    let x = 0;
-    let y = 0;
-    for (const each of cells) {
-      x += (each % FIELD_SIDE) + 0.5;
-      y += Math.floor(each / FIELD_SIDE) + 0.5;
-    }
-    return { x: x / 3 / FIELD_SIDE, y: y / 3 / FIELD_SIDE };
-  };
-  const isRiver = new Uint8Array(FIELD_CELL_COUNT);
+  const streamCells = upstreamOrder.filter((cell) => flow[cell] >= SOURCE_FLOW);
+  const donors = findMainDonors(receivers, streamCells, flow);
+  const density = mapSlider(rivers, RIVER_DENSITY);
+  const pointByCell = new Map<number, Vector>();
   const segments: RiverSegment[] = [];
-  for (let position = 0, count = upstreamOrder.length; position < count; position++) {
-    const cell = upstreamOrder[position];
+  for (const cell of streamCells) {
     const receiver = receivers[cell];
-    if (flow[cell] >= mouthFlow || (isRiver[receiver] && donors[receiver] === cell)) {
-      isRiver[cell] = 1;
-      segments.push({ start: getPoint(cell), end: getPoint(receiver), flow: flow[cell] });
+    const downstreamPoint = pointByCell.get(receiver);
+    if (flow[cell] * density >= 1 || (downstreamPoint && donors.get(receiver) === cell)) {
+      // Averaging along the course rounds the grid's corners into bends.
+      const start = getCentroid([donors.get(cell) ?? cell, cell, receiver]);
+      pointByCell.set(cell, start);
+      segments.push({ start, end: downstreamPoint ?? getCentroid([receiver]), flow: flow[cell] });
     }
   }
   return segments;

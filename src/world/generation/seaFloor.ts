@@ -1,29 +1,28 @@
-import { FIELD_CELL_COUNT, type Field } from './field';
-import type { Random } from './random';
+import { ELEVATION, getDefaultHeight, getMinimumHeight } from '../tiles/elevation';
+import type { Field } from './field';
+import { createRandom } from './random';
 import type { Steps } from './steps';
 import { createNoise, type NoiseSpectrum } from './valueNoise';
 
-const SHELF_SPECTRUM: NoiseSpectrum = { frequency: 7, octaveCount: 4, persistence: 0.6 };
+const SHELF_SPECTRUM: NoiseSpectrum = { frequency: 8, octaveCount: 4, persistence: 0.65 };
 
-const SHORE_HEIGHT = 70;
-const ABYSS_HEIGHT = 8;
-const SHELF_WIDTH = 4.2;
-const SHELF_VARIATION = 1;
+const SHORE_HEIGHT = getMinimumHeight(ELEVATION.shallowWater) + 6;
+const ABYSS_HEIGHT = getDefaultHeight(ELEVATION.deepOcean) / 2;
+/** Distance in cells from the coast at which the floor has dropped halfway to the abyss. */
+const MEAN_SHELF_WIDTH = 3.6;
 
-function lowerSeaFloor(coastDistance: Field, noise: Field): Field {
-  const seaFloor = new Float32Array(FIELD_CELL_COUNT).fill(SHORE_HEIGHT);
-  for (let index = 0, count = seaFloor.length; index < count; index++) {
-    const distance = -coastDistance[index];
-    if (distance > 0) {
-      const scale = 1 + noise[index] * SHELF_VARIATION;
-      const relativeDistance = distance / (SHELF_WIDTH * scale * scale);
-      seaFloor[index] =
-        ABYSS_HEIGHT + (SHORE_HEIGHT - ABYSS_HEIGHT) / (1 + relativeDistance * relativeDistance);
+function lowerSeaFloor(heights: Field, coastDistance: Field, noise: Field): void {
+  for (let index = 0, count = heights.length; index < count; index++) {
+    if (coastDistance[index] < 0) {
+      const widthFactor = 1 + noise[index];
+      const offshore = coastDistance[index] / (MEAN_SHELF_WIDTH * widthFactor * widthFactor);
+      heights[index] = ABYSS_HEIGHT + (SHORE_HEIGHT - ABYSS_HEIGHT) / (1 + offshore * offshore);
     }
   }
-  return seaFloor;
 }
 
-export function* createSeaFloor(random: Random, coastDistance: Field): Steps<Field> {
-  return lowerSeaFloor(coastDistance, yield* createNoise(random, SHELF_SPECTRUM));
+/** Writes the water cells of `heights`: a shelf of varying width that drops to the deep ocean. */
+export function* shapeSeaFloor(seed: string, heights: Field, coastDistance: Field): Steps<void> {
+  const noise = yield* createNoise(createRandom(seed, 'sea floor'), SHELF_SPECTRUM);
+  lowerSeaFloor(heights, coastDistance, noise);
 }

@@ -1,46 +1,58 @@
 import { ELEVATION, ELEVATION_COUNT, getMinimumHeight } from '../tiles/elevation';
 import type { Field } from './field';
+import type { RowRange } from './steps';
 
-const SHALLOW_WATER_HEIGHT = getMinimumHeight(ELEVATION.shallowWater);
+/** Fields with one value per tile. */
+export interface TerrainSamples {
+  /** In field cells. */
+  readonly coastDistance: Field;
+  readonly heights: Field;
+  /** Noise from -1 to 1 for features that are smaller than a field cell. */
+  readonly detail: Field;
+}
+
 const SAND_HEIGHT = getMinimumHeight(ELEVATION.sand);
 const SOIL_HEIGHT = getMinimumHeight(ELEVATION.lowSoil);
-const HILLS_HEIGHT = getMinimumHeight(ELEVATION.hills);
+const MAXIMUM_WATER_HEIGHT = SAND_HEIGHT - 1;
 const MAXIMUM_HEIGHT = getMinimumHeight(ELEVATION_COUNT) - 1;
 
-const COAST_ROUGHNESS = 1.25;
-const HEIGHT_PER_SHORE_DISTANCE = 18;
-const BEACH_WIDTH = 0.75;
-const BEACH_NARROWING_PER_HEIGHT = 0.03;
-const PLAIN_ROUGHNESS = 4;
-const ROUGHNESS_PER_HEIGHT = 0.2;
+/** The most that detail noise moves the coast, in field cells. */
+export const COAST_ROUGHNESS = 1.4;
+/** The steepest drop from the shore per field cell. It keeps deep ocean away from land. */
+const SHORE_SLOPE = 19;
 const SEA_FLOOR_ROUGHNESS = 4;
 
-export function computeTileHeights(
-  heights: Uint8Array,
-  coastDistance: Field,
-  surface: Field,
-  seaFloor: Field,
-  detail: Field,
-  start: number,
-  end: number,
+/** In field cells. Beaches narrow as the land behind them rises, and cliffs have none. */
+const BEACH_WIDTH = 0.95;
+const BEACH_NARROWING_PER_HEIGHT = 0.04;
+const PLAIN_ROUGHNESS = 4;
+const ROUGHNESS_PER_HEIGHT = 0.22;
+
+/** Writes the height of each tile in `rows`, which also decides its coast band or elevation. */
+export function writeTileHeights(
+  target: Uint8Array,
+  samples: TerrainSamples,
+  rows: RowRange,
 ): void {
-  for (let index = start; index < end; index++) {
+  const { coastDistance, heights, detail } = samples;
+  const side = Math.sqrt(target.length);
+  for (let index = rows.start * side, end = rows.end * side; index < end; index++) {
     const noise = detail[index];
     const distance = coastDistance[index] + noise * COAST_ROUGHNESS;
     if (distance <= 0) {
-      const shore = SAND_HEIGHT - 1 + distance * HEIGHT_PER_SHORE_DISTANCE;
-      const floor = seaFloor[index] + noise * SEA_FLOOR_ROUGHNESS;
-      heights[index] = shore > floor ? shore : floor;
-    } else {
-      const altitude = surface[index] - SOIL_HEIGHT;
-      if (distance < BEACH_WIDTH - altitude * BEACH_NARROWING_PER_HEIGHT) {
-        heights[index] = SAND_HEIGHT + (distance / BEACH_WIDTH) * (SOIL_HEIGHT - SAND_HEIGHT);
-      } else {
-        const height =
-          SOIL_HEIGHT + altitude + noise * (PLAIN_ROUGHNESS + altitude * ROUGHNESS_PER_HEIGHT);
-        heights[index] =
-          height < SOIL_HEIGHT ? SOIL_HEIGHT : height > MAXIMUM_HEIGHT ? MAXIMUM_HEIGHT : height;
-      }
+      const shore = MAXIMUM_WATER_HEIGHT + distance * SHORE_SLOPE;
+      const floor = heights[index] + noise * SEA_FLOOR_ROUGHNESS;
+      target[index] = floor > shore && floor < SAND_HEIGHT ? floor : shore;
+      continue;
     }
+    const altitude = heights[index] > SOIL_HEIGHT ? heights[index] - SOIL_HEIGHT : 0;
+    if (distance < BEACH_WIDTH - altitude * BEACH_NARROWING_PER_HEIGHT) {
+      target[index] = SAND_HEIGHT + (distance / BEACH_WIDTH) * (SOIL_HEIGHT - SAND_HEIGHT);
+      continue;
+    }
+    const roughness = PLAIN_ROUGHNESS + altitude * ROUGHNESS_PER_HEIGHT;
+    const height = SOIL_HEIGHT + altitude + noise * roughness;
+    target[index] =
+      height < SOIL_HEIGHT ? SOIL_HEIGHT : height > MAXIMUM_HEIGHT ? MAXIMUM_HEIGHT : height;
   }
 }

@@ -23,13 +23,18 @@ const LACUNARITY = 1.93;
 /** Lattice points beyond the frequency: for rounding, the random offset and the last cell. */
 const LATTICE_PADDING = 3;
 
+/** Returns independent values from `-amplitude` to `amplitude`. */
+export function createWhiteNoise(random: Random, side: number, amplitude: number): Field {
+  const noise = new Float32Array(side * side);
+  for (let index = 0, count = noise.length; index < count; index++) {
+    noise[index] = (random() * 2 - 1) * amplitude;
+  }
+  return noise;
+}
+
 function addOctave(target: Field, random: Random, frequency: number, amplitude: number): void {
   const side = getSide(target);
-  const latticeSide = Math.floor(frequency) + LATTICE_PADDING;
-  const lattice = new Float32Array(latticeSide * latticeSide);
-  for (let index = 0, count = lattice.length; index < count; index++) {
-    lattice[index] = (random() * 2 - 1) * amplitude;
-  }
+  const lattice = createWhiteNoise(random, Math.floor(frequency) + LATTICE_PADDING, amplitude);
   const createSamples = (offset: number): AxisSamples =>
     createAxisSamples(side, (index) => offset + ((index + 0.5) * frequency) / side, smoothstep);
   addInterpolated(target, lattice, createSamples(random()), createSamples(random()));

@@ -5,35 +5,25 @@ export interface Vector {
   readonly y: number;
 }
 
-export function getDistance(from: Vector, to: Vector): number {
-  const deltaX = to.x - from.x;
-  const deltaY = to.y - from.y;
-  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
-}
-
 export function translatePoint(point: Vector, direction: Vector, distance: number): Vector {
   return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
 }
 
-export function interpolatePoint(start: Vector, end: Vector, fraction: number): Vector {
-  return translatePoint(start, { x: end.x - start.x, y: end.y - start.y }, fraction);
-}
-
 export const FULL_TURN = 6.283185307179586;
-const ROTATION_STEP_COUNT = 16;
+/** The angle is halved this often; the approximation is close for angles of that size. */
+const HALVING_COUNT = 5;
 
-/** Approximates the rotation by small rational ones, since sine and cosine differ by engine. */
-export function rotateVector(vector: Vector, radians: number): Vector {
-  const tangent = radians / ROTATION_STEP_COUNT / 2;
-  const cosine = (1 - tangent * tangent) / (1 + tangent * tangent);
-  const sine = (2 * tangent) / (1 + tangent * tangent);
-  let { x, y } = vector;
-  for (let step = 0; step < ROTATION_STEP_COUNT; step++) {
-    const rotatedX = x * cosine - y * sine;
-    y = x * sine + y * cosine;
-    x = rotatedX;
+/** Uses a rational approximation and the double-angle formulas, as sine differs by engine. */
+export function rotateVector({ x, y }: Vector, radians: number): Vector {
+  const tangent = radians / (2 << HALVING_COUNT);
+  let cosine = (1 - tangent * tangent) / (1 + tangent * tangent);
+  let sine = (2 * tangent) / (1 + tangent * tangent);
+  for (let step = 0; step < HALVING_COUNT; step++) {
+    const doubledSine = 2 * sine * cosine;
+    cosine = cosine * cosine - sine * sine;
+    sine = doubledSine;
   }
-  return { x, y };
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
 export function pickDirection(random: Random): Vector {
