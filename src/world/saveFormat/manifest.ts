@@ -1,9 +1,8 @@
 import { fromByteArray } from 'base64-js';
-import { Z_RLE } from 'pako';
 import type { GenParams } from '../generation/genParams';
 import type { WorldProject } from '../project/worldProject';
 import type { Task } from '../task';
-import { deflateInSteps } from './deflateInSteps';
+import { encodeHeights } from './heightCoding';
 
 const MANIFEST_FORMAT_VERSION = 1;
 const ADLER32_BYTE_LENGTH = 4;
@@ -19,20 +18,8 @@ export interface WorldManifest {
   height: number;
   seed?: string;
   genParams?: GenParams;
-  /** Base64 of a zlib stream of each cell's height minus the previous cell's, modulo 256. */
+  /** Base64 of the output of `encodeHeights`. */
   heights: string;
-}
-
-/** Neighbouring heights are close, so their differences compress far better than their values. */
-function encodeDeltas(values: Uint8Array): Uint8Array {
-  const { length } = values;
-  const deltas = new Uint8Array(length);
-  for (let index = 0, previousValue = 0; index < length; index++) {
-    const value = values[index];
-    deltas[index] = value - previousValue;
-    previousValue = value;
-  }
-  return deltas;
 }
 
 /** A zlib stream ends with the big-endian Adler-32 of its uncompressed data. */
@@ -42,7 +29,7 @@ function readAdler32({ buffer, byteOffset, byteLength }: Uint8Array): number {
 
 export function* createManifest(project: WorldProject, saveBytes: Uint8Array): Task<WorldManifest> {
   const { name, width, height, seed, genParams } = project;
-  const heightBytes = yield* deflateInSteps(encodeDeltas(project.heights), { strategy: Z_RLE });
+  const heightBytes = yield* encodeHeights(project);
   yield 1;
   return {
     formatVersion: MANIFEST_FORMAT_VERSION,

@@ -3,9 +3,9 @@ import { type PngEncoder, renderGridImage } from '../rgbaImage';
 import type { Task } from '../task';
 import { TILES } from '../tiles/tileCatalog';
 import { padToChunks } from './chunks';
-import { deflateInSteps } from './deflateInSteps';
 import { encodeJson } from './jsonBytes';
-import { createSaveDocument, createSaveMetadata, type SaveDocument } from './saveDocument';
+import { compressSave } from './saveCompression';
+import { createSaveDocument, createSaveMetadata } from './saveDocument';
 import { scaleProgress } from './scaleProgress';
 import { encodeTerrainRuns } from './terrainRuns';
 
@@ -22,17 +22,6 @@ export interface SlotFileOptions {
 
 const CATALOG_PALETTE = TILES.map((tile) => tile.key);
 const SMALL_PREVIEW_SIZE = { width: 32, height: 32 };
-const GAME_ZLIB_HEADER = [0x78, 0xda];
-
-/**
- * Uses the fastest compression level under the header that the game writes. The two headers differ
- * only in FLEVEL, which RFC 1950 defines as informational.
- */
-function* compressSaveDocument(document: SaveDocument): Task<Uint8Array> {
-  const bytes = yield* deflateInSteps(encodeJson(document), { level: 1 });
-  bytes.set(GAME_ZLIB_HEADER);
-  return bytes;
-}
 
 export function* encodeSlotFiles(
   project: WorldProject,
@@ -43,7 +32,7 @@ export function* encodeSlotFiles(
   const terrain = { width, height, palette: CATALOG_PALETTE, cells: tiles };
   const terrainRuns = yield* scaleProgress(encodeTerrainRuns(terrain), 0, 0.2);
   const document = createSaveDocument(project, grid, terrainRuns);
-  const saveBytes = yield* scaleProgress(compressSaveDocument(document), 0.2, 0.8);
+  const saveBytes = yield* scaleProgress(compressSave(encodeJson(document)), 0.2, 0.8);
   yield 0.8;
   const previewImage = renderGridImage(grid);
   yield 0.9;

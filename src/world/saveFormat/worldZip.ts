@@ -14,10 +14,10 @@ export interface WorldZipOptions extends SlotFileOptions, TaskOptions {
 
 function* createArchive(project: WorldProject, options: WorldZipOptions): Task<JSZip> {
   const directoryName = formatSlotDirectoryName(slotSchema.parse(options.slot));
-  const slotFiles = yield* scaleProgress(encodeSlotFiles(project, options), 0, 0.45);
-  yield 0.45;
-  const manifest = yield* scaleProgress(createManifest(project, slotFiles['map.wbox']), 0.45, 0.9);
-  yield 0.95;
+  const slotFiles = yield* scaleProgress(encodeSlotFiles(project, options), 0, 0.6);
+  yield 0.6;
+  const manifest = yield* scaleProgress(createManifest(project, slotFiles['map.wbox']), 0.6, 0.85);
+  yield 0.9;
 
   const date = options.exportTime;
   const archive = new JSZip().file(directoryName, null, { date, dir: true });

@@ -1,0 +1,53 @@
+import type { Task } from '../task';
+import type { TileGrid } from '../tileGrid';
+
+const ROWS_PER_STEP = 32;
+
+/** The signed Exp-Golomb code of each residual, indexed by the residual modulo 256. */
+const CODE_VALUES = Uint16Array.from({ length: 256 }, (_, index) => {
+  const residual = index < 128 ? index : index - 256;
+  return residual > 0 ? 2 * residual : 1 - 2 * residual;
+});
+const CODE_BIT_COUNTS = CODE_VALUES.map((value) => 2 * value.toString(2).length - 1);
+const MAXIMUM_CODE_BIT_COUNT = Math.max(...CODE_BIT_COUNTS);
+
+/**
+ * Encodes each height as its difference from `left + above - aboveLeft` in signed Exp-Golomb code,
+ * as docs/save-format.md specifies. On terrain this is smaller than deflate, which alone would take
+ * the whole time budget of an export on Hermes.
+ */
+export function* encodeHeights({ width, height, heights }: TileGrid): Task<Uint8Array> {
+  const bytes = new Uint8Array(Math.ceil((heights.length * MAXIMUM_CODE_BIT_COUNT) / 8));
+  const output = { byteCount: 0, bitBuffer: 0, bitCount: 0 };
+
+  function appendRow(row: Uint8Array, rowAbove: Uint8Array): void {
+    let { byteCount, bitBuffer, bitCount } = output;
+    for (let x = 0, leftDifference = 0; x < width; x++) {
+      const difference = row[x] - rowAbove[x];
+      const codeIndex = (difference - leftDifference) & 0xff;
+      const codeBitCount = CODE_BIT_COUNTS[codeIndex];
+      leftDifference = difference;
+      bitBuffer = (bitBuffer << codeBitCount) | CODE_VALUES[codeIndex];
+      bitCount += codeBitCount;
+      while (bitCount >= 8) {
+        bitCount -= 8;
+        bytes[byteCount++] = bitBuffer >> bitCount;
+      }
+    }
+    Object.assign(output, { byteCount, bitBuffer, bitCount });
+  }
+
+  let rowAbove: Uint8Array = new Uint8Array(width);
+  for (let y = 0; y < height; y++) {
+    const row = heights.subarray(y * width, (y + 1) * width);
+    appendRow(row, rowAbove);
+    rowAbove = row;
+    if (y % ROWS_PER_STEP === 0) {
+      yield y / height;
+    }
+  }
+  if (output.bitCount > 0) {
+    bytes[output.byteCount++] = output.bitBuffer << (8 - output.bitCount);
+  }
+  return bytes.subarray(0, output.byteCount);
+}
