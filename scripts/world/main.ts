@@ -1,0 +1,16 @@
+import { Command } from 'commander';
+import { addGenerateCommand } from './generateCommand';
+
+function writeSingleLine(message: string, write: (text: string) => void): void {
+  write(`${message.trim().replace(/\s*[\r\n]\s*/g, ' ')}\n`);
+}
+
+const program = new Command('world')
+  .description('Make a world zip with the code that the app runs.')
+  .configureOutput({ outputError: writeSingleLine });
+
+addGenerateCommand(program);
+
+program.parseAsync().catch((error: unknown) => {
+  program.error(`error: ${error instanceof Error ? error.message : String(error)}`);
+});
