@@ -73,6 +73,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
+  {
+    files: ['dev/index.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['App$', 'Services$'] }] },
+  },
   { files: ['test/**'], rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
   {
     files: ['src/world/**'],

@@ -4,7 +4,10 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify',
   '@?expo',
+  'p-limit',
+  'react-error-boundary',
   'standard-navigation',
+  'yocto-queue',
 ];
 
 const deviceEnvironment = {
@@ -15,14 +18,14 @@ const deviceEnvironment = {
     '@shopify/react-native-skia/jestSetup.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setUpDeviceEnvironment.ts'],
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
 };
 
 function defineProject(name, environment) {
   return {
     displayName: name,
     roots: ['<rootDir>/src', `<rootDir>/test/${name}`],
-    testRegex: `/test/${name}/.*\\.test\\.tsx?$`,
+    testMatch: [`<rootDir>/test/${name}/**/*.test.{ts,tsx}`],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     ...environment,
   };
 }

@@ -2,9 +2,9 @@ import { MAXIMUM_NAME_LENGTH } from './worldProject';
 
 /** Returns `name`, or "name 2", "name 3" and so on when it is in use, within the length limit. */
 export function createUniqueName(name: string, usedNames: readonly string[]): string {
-  const stem = name.replace(/ \d{1,3}$/, '');
+  const [, stem = name, lastNumber = '1'] = /^(.+) (\d{1,3})$/.exec(name) ?? [];
   let candidate = name;
-  for (let copyNumber = 2; usedNames.includes(candidate); copyNumber++) {
+  for (let copyNumber = Number(lastNumber) + 1; usedNames.includes(candidate); copyNumber++) {
     const suffix = ` ${copyNumber}`;
     candidate = truncateText(stem, MAXIMUM_NAME_LENGTH - suffix.length) + suffix;
   }

@@ -1,0 +1,13 @@
+declare module '*.png' {
+  /** Metro's asset id. */
+  const assetId: number;
+  export default assetId;
+}
+
+declare namespace NodeJS {
+  interface ProcessEnv {
+    /** The server's address. Expo inlines it into the bundle. */
+    EXPO_PUBLIC_API_URL?: string;
+    CHROMIUM_PATH?: string;
+  }
+}

@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetProps {
+  title: string;
+  isVisible: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal panel at the bottom. The backdrop and Android's back button close it. */
+export function Sheet({ title, isVisible, onClose, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={isVisible}
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <View style={styles.container}>
+        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={styles.panel}>
+          <View style={styles.header}>
+            <AppText role="heading" variant="stackTitle" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton label="Close" icon="close" color="textSecondary" onPress={onClose} />
+          </View>
+          <ScrollView
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  panel: {
+    width: '100%',
+    maxWidth: sizes.maximumContentWidth,
+    maxHeight: '86%',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: sizes.screenMargin,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin },
+});

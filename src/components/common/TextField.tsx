@@ -1,0 +1,76 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, radii, sizes, spacing, textStyles } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  errorMessage?: string;
+  variant?: 'body' | 'number';
+  trailingControl?: ReactNode;
+}
+
+export function TextField({
+  label,
+  errorMessage,
+  variant = 'body',
+  trailingControl,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const { fontFamily, fontSize } = textStyles[variant];
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.field,
+          isFocused && styles.focusedField,
+          errorMessage !== undefined && styles.invalidField,
+        ]}
+      >
+        <AppText aria-hidden variant="label" color="textSecondary">
+          {label}
+        </AppText>
+        <TextInput
+          {...inputProps}
+          aria-label={label}
+          keyboardAppearance="dark"
+          selectionColor={colors.accent}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, { fontFamily, fontSize }]}
+        />
+        {trailingControl}
+      </View>
+      {errorMessage !== undefined && (
+        <AppText role="alert" variant="caption" color="danger">
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  field: {
+    paddingLeft: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
+  focusedField: { borderColor: colors.accent },
+  invalidField: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget + 2,
+    paddingHorizontal: spacing.md,
+    color: colors.textPrimary,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,98 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TouchableOpacity } from 'react-native';
+import { Menu, MenuOption, MenuOptions, MenuTrigger } from 'react-native-popup-menu';
+import { colors, opacities, radii, sizes, spacing } from '../../theme/tokens';
+import { playHaptic } from '../../utils/haptics';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+
+const ACTIONS = {
+  rename: { label: 'Rename', icon: 'pencil-outline', color: 'textPrimary' },
+  duplicate: { label: 'Duplicate', icon: 'content-copy', color: 'textPrimary' },
+  delete: { label: 'Delete', icon: 'trash-can-outline', color: 'danger' },
+} as const;
+
+export type WorldAction = keyof typeof ACTIONS;
+
+interface WorldMenuProps {
+  ref: Ref<Menu>;
+  label: string;
+  actions: readonly WorldAction[];
+  onSelect: (action: WorldAction) => void;
+}
+
+/** The button in a card's corner and the menu that it, or a long press on the card, opens. */
+export function WorldMenu({ ref, label, actions, onSelect }: WorldMenuProps): ReactElement {
+  return (
+    <Menu ref={ref} onOpen={() => playHaptic('selection')} style={styles.menu}>
+      <MenuTrigger
+        accessibilityRole="button"
+        accessibilityLabel={label}
+        customStyles={triggerStyles}
+      >
+        <Icon name="dots-horizontal" size={20} />
+      </MenuTrigger>
+      <MenuOptions customStyles={optionStyles}>
+        {actions.map((action) => {
+          const { label: actionLabel, icon, color } = ACTIONS[action];
+          return (
+            <MenuOption
+              key={action}
+              accessibilityRole="menuitem"
+              accessibilityLabel={actionLabel}
+              onSelect={() => onSelect(action)}
+            >
+              <Icon name={icon} color={color} size={20} />
+              <AppText variant="bodyStrong" color={color}>
+                {actionLabel}
+              </AppText>
+            </MenuOption>
+          );
+        })}
+      </MenuOptions>
+    </Menu>
+  );
+}
+
+const TRIGGER_SIZE = 28;
+
+const styles = StyleSheet.create({
+  menu: { position: 'absolute', top: 0, right: 0 },
+  trigger: {
+    width: TRIGGER_SIZE,
+    height: TRIGGER_SIZE,
+    margin: (sizes.touchTarget - TRIGGER_SIZE) / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.badge,
+    backgroundColor: colors.scrim,
+  },
+  options: {
+    overflow: 'hidden',
+    paddingVertical: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceRaised,
+  },
+  option: {
+    minHeight: sizes.touchTarget + spacing.xs,
+    paddingHorizontal: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+});
+
+const touchableProps = { activeOpacity: opacities.pressed };
+const triggerStyles = {
+  TriggerTouchableComponent: TouchableOpacity,
+  triggerTouchable: touchableProps,
+  triggerWrapper: styles.trigger,
+};
+const optionStyles = {
+  OptionTouchableComponent: TouchableOpacity,
+  optionTouchable: touchableProps,
+  optionsContainer: styles.options,
+  optionWrapper: styles.option,
+};

@@ -1,0 +1,42 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import type { AppServices } from '../services/appServices';
+import type { AppStores } from '../store/appStores';
+import type { EditorState } from '../store/editorStore';
+import type { InstallState } from '../store/installStore';
+import type { ProjectsState } from '../store/projectsStore';
+import type { ToastState } from '../store/toastStore';
+
+export interface AppContextValue extends AppStores {
+  readonly services: AppServices;
+}
+
+export const AppContext = createContext<AppContextValue | undefined>(undefined);
+
+export function useAppContext(): AppContextValue {
+  const value = use(AppContext);
+  if (!value) {
+    throw new Error('useAppContext was called outside AppContext');
+  }
+  return value;
+}
+
+export function useServices(): AppServices {
+  return useAppContext().services;
+}
+
+export function useToastStore<Value>(selector: (state: ToastState) => Value): Value {
+  return useStore(useAppContext().toastStore, selector);
+}
+
+export function useProjectsStore<Value>(selector: (state: ProjectsState) => Value): Value {
+  return useStore(useAppContext().projectsStore, selector);
+}
+
+export function useEditorStore<Value>(selector: (state: EditorState) => Value): Value {
+  return useStore(useAppContext().editorStore, selector);
+}
+
+export function useInstallStore<Value>(selector: (state: InstallState) => Value): Value {
+  return useStore(useAppContext().installStore, selector);
+}

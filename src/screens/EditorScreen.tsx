@@ -1,0 +1,60 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ErrorState } from '../components/common/ErrorState';
+import { Skeleton } from '../components/common/Skeleton';
+import { StackScreen } from '../components/common/StackScreen';
+import { EditorWorkspace } from '../components/editor/EditorWorkspace';
+import { useEditorStore } from '../hooks/useAppContext';
+import type { RootScreenProps } from '../navigation/routes';
+import { radii, sizes } from '../theme/tokens';
+
+export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): ReactElement {
+  const { projectId } = route.params;
+  const mapEditor = useEditorStore((state) => state.session?.mapEditor);
+  const projectName = useEditorStore((state) => state.session?.project.name ?? '');
+  const openErrorMessage = useEditorStore((state) => state.openErrorMessage);
+  const openProject = useEditorStore((state) => state.openProject);
+  const closeProject = useEditorStore((state) => state.closeProject);
+  const saveNow = useEditorStore((state) => state.saveNow);
+
+  useEffect(() => {
+    void openProject(projectId);
+    return () => void closeProject();
+  }, [projectId, openProject, closeProject]);
+
+  function handleInstall(): void {
+    void saveNow();
+    navigation.navigate('Install', { projectId });
+  }
+
+  if (mapEditor) {
+    return (
+      <EditorWorkspace
+        mapEditor={mapEditor}
+        projectName={projectName}
+        onBack={() => navigation.goBack()}
+        onInstall={handleInstall}
+      />
+    );
+  }
+  if (openErrorMessage !== undefined) {
+    return (
+      <StackScreen title="Editor">
+        <ErrorState
+          title="Can’t open world"
+          message={openErrorMessage}
+          action={{ label: 'Try again', onPress: () => void openProject(projectId) }}
+        />
+      </StackScreen>
+    );
+  }
+  return (
+    <StackScreen title="Opening world">
+      <Skeleton style={styles.skeleton} />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flex: 1, margin: sizes.screenMargin, marginTop: 0, borderRadius: radii.card },
+});

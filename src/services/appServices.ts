@@ -1,0 +1,63 @@
+import type { ComponentType, ReactNode } from 'react';
+import type { ApiClient } from '../api/apiClient';
+import type { PngEncoder } from '../world/rgbaImage';
+
+/** The app's private files. Paths are relative and use `/`. */
+export interface FileStorage {
+  /** Returns the names of a directory's entries, or an empty list when it does not exist. */
+  listDirectory(path: string): Promise<string[]>;
+  readFile(path: string): Promise<Uint8Array>;
+  /** Returns the first `byteCount` bytes, or the whole file when it is shorter. */
+  readFileStart(path: string, byteCount: number): Promise<Uint8Array>;
+  /** Creates missing directories. Rejects with `StorageFullError` when the bytes do not fit. */
+  writeFile(path: string, bytes: Uint8Array): Promise<void>;
+  /** Replaces the destination. This is not atomic: the destination may be deleted first. */
+  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
+  deleteFile(path: string): Promise<void>;
+  deleteDirectory(path: string): Promise<void>;
+  /** Returns a URI that an image component can load. */
+  getFileUri(path: string): Promise<string>;
+}
+
+export interface ExportedFile {
+  readonly name: string;
+  readonly mimeType: string;
+  readonly bytes: Uint8Array;
+}
+
+export interface DownloadsWriter {
+  /** Returns the name in Downloads, which differs from `file.name` when that one was in use. */
+  saveFile(file: ExportedFile): Promise<string>;
+}
+
+export interface ShareSheet {
+  /** Resolves when the sheet closes. Neither platform reports whether the file was sent. */
+  shareFile(file: ExportedFile): Promise<void>;
+}
+
+export type PlatformInfo =
+  { readonly os: 'android'; readonly apiLevel: number } | { readonly os: 'ios' };
+
+export interface Clock {
+  getCurrentTime(): Date;
+}
+
+export interface DialogContainerProps {
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** Everything that differs off the phone. The entry point passes the implementations to `App`. */
+export interface AppServices {
+  readonly fileStorage: FileStorage;
+  readonly downloadsWriter: DownloadsWriter;
+  readonly shareSheet: ShareSheet;
+  readonly platformInfo: PlatformInfo;
+  readonly clock: Clock;
+  readonly generateId: () => string;
+  readonly encodePng: PngEncoder;
+  /** The modal frame around a dialog's content. */
+  readonly DialogContainer: ComponentType<DialogContainerProps>;
+  /** Absent when the build has no server address. */
+  readonly apiClient?: ApiClient;
+}

@@ -1,0 +1,16 @@
+import { randomUUID } from 'expo-crypto';
+import { createApiClient } from '../api/apiClient';
+import type { AppServices } from './appServices';
+import { encodePngWithSkia } from './skiaImages';
+
+type CommonServices = Pick<AppServices, 'clock' | 'generateId' | 'encodePng' | 'apiClient'>;
+
+/** The services whose libraries run everywhere and therefore need no stand-in. */
+export function createCommonServices(apiUrl: string | undefined): CommonServices {
+  return {
+    clock: { getCurrentTime: () => new Date() },
+    generateId: randomUUID,
+    encodePng: encodePngWithSkia,
+    apiClient: apiUrl ? createApiClient(apiUrl) : undefined,
+  };
+}

@@ -1,0 +1,20 @@
+import { Platform } from 'react-native';
+import type { AppServices, PlatformInfo } from '../appServices';
+import { createCommonServices } from '../commonServices';
+import { DeviceDialogContainer } from './DeviceDialogContainer';
+import { createDeviceDownloadsWriter } from './deviceDownloadsWriter';
+import { deviceFileStorage } from './deviceFileStorage';
+import { deviceShareSheet } from './deviceShareSheet';
+
+export function createDeviceServices(apiUrl: string | undefined): AppServices {
+  const platformInfo: PlatformInfo =
+    Platform.OS === 'android' ? { os: 'android', apiLevel: Platform.Version } : { os: 'ios' };
+  return {
+    ...createCommonServices(apiUrl),
+    platformInfo,
+    fileStorage: deviceFileStorage,
+    downloadsWriter: createDeviceDownloadsWriter(platformInfo),
+    shareSheet: deviceShareSheet,
+    DialogContainer: DeviceDialogContainer,
+  };
+}

@@ -1,0 +1,9 @@
+import { shareAsync } from 'expo-sharing';
+import type { ShareSheet } from '../appServices';
+import { writeOutgoingFile } from './writeDeviceFile';
+
+export const deviceShareSheet: ShareSheet = {
+  async shareFile({ name, mimeType, bytes }) {
+    await shareAsync(writeOutgoingFile(name, bytes).uri, { mimeType, dialogTitle: name });
+  },
+};

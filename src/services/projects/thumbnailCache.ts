@@ -1,0 +1,48 @@
+import type { ProjectSummary, WorldProject } from '../../world/project/worldProject';
+import { renderGridImage, type PngEncoder } from '../../world/rgbaImage';
+import type { FileStorage } from '../appServices';
+import { getProjectDirectory, getProjectPath } from './projectPaths';
+
+const FILE_NAME_PREFIX = 'thumbnail-';
+const MAXIMUM_SIDE_LENGTH = 576;
+
+/** Each revision has its own name, because image components cache by URI. */
+function formatFileName({ updatedAt }: ProjectSummary): string {
+  return `${FILE_NAME_PREFIX}${Date.parse(updatedAt)}.png`;
+}
+
+/** Thumbnails are derived data: one that is missing is drawn again. */
+export class ThumbnailCache {
+  constructor(
+    private readonly fileStorage: FileStorage,
+    private readonly encodePng: PngEncoder,
+  ) {}
+
+  async findThumbnailUri(summary: ProjectSummary): Promise<string | undefined> {
+    const fileName = formatFileName(summary);
+    const fileNames = await this.fileStorage.listDirectory(getProjectDirectory(summary.id));
+    return fileNames.includes(fileName)
+      ? this.fileStorage.getFileUri(getProjectPath(summary.id, fileName))
+      : undefined;
+  }
+
+  /** Replaces the thumbnails of earlier revisions and returns the new one's URI. */
+  async writeThumbnail(project: WorldProject): Promise<string> {
+    const { id, width, height } = project;
+    const scale = Math.min(1, MAXIMUM_SIDE_LENGTH / Math.max(width, height));
+    const image = renderGridImage(project, {
+      width: Math.ceil(width * scale),
+      height: Math.ceil(height * scale),
+    });
+
+    const fileNames = await this.fileStorage.listDirectory(getProjectDirectory(id));
+    for (const fileName of fileNames.filter((name) => name.startsWith(FILE_NAME_PREFIX))) {
+      await this.fileStorage.deleteFile(getProjectPath(id, fileName));
+    }
+    const temporaryPath = getProjectPath(id, `${FILE_NAME_PREFIX}partial.tmp`);
+    const path = getProjectPath(id, formatFileName(project));
+    await this.fileStorage.writeFile(temporaryPath, this.encodePng(image));
+    await this.fileStorage.moveFile(temporaryPath, path);
+    return this.fileStorage.getFileUri(path);
+  }
+}

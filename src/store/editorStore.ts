@@ -1,0 +1,123 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '../services/appServices';
+import type { ProjectLibrary } from '../services/projects/projectLibrary';
+import { MapEditor } from '../world/editing/mapEditor';
+import type { Paint } from '../world/editing/paint';
+import { listPaintsInGroup } from '../world/editing/palette';
+import type { MapPoint, ToolId, ToolSettings } from '../world/editing/tools/toolTypes';
+import { markProjectUpdated, type WorldProject } from '../world/project/worldProject';
+import { describeError } from './errorMessages';
+
+/** The editing tools, and `move`, which pans with one finger and writes nothing. */
+export type EditorToolId = ToolId | 'move';
+
+export interface EditorSession {
+  readonly project: WorldProject;
+  readonly mapEditor: MapEditor;
+}
+
+export interface EditorState extends Omit<ToolSettings, 'tool'> {
+  session?: EditorSession;
+  openErrorMessage?: string;
+  tool: EditorToolId;
+  canUndo: boolean;
+  canRedo: boolean;
+  openProject: (projectId: string) => Promise<void>;
+  closeProject: () => Promise<void>;
+  /** Commits a gesture in progress and saves without the autosave delay. */
+  saveNow: () => Promise<void>;
+  selectTool: (tool: EditorToolId) => void;
+  selectPaint: (paint: Paint) => void;
+  setBrushSize: (brushSize: number) => void;
+  beginGesture: (point: MapPoint) => void;
+  moveGesture: (point: MapPoint) => void;
+  endGesture: () => void;
+  cancelGesture: () => void;
+  undo: () => void;
+  redo: () => void;
+}
+
+const DEFAULT_BRUSH_SIZE = 10;
+const CLOSED_STATE = {
+  session: undefined,
+  openErrorMessage: undefined,
+  canUndo: false,
+  canRedo: false,
+};
+
+export function createEditorStore(library: ProjectLibrary, clock: Clock): StoreApi<EditorState> {
+  let requestedProjectId: string | undefined;
+
+  return createStore((set, get) => {
+    /** Runs an operation that ends any gesture, and schedules a save when it changed the map. */
+    function applyEdit(edit: (mapEditor: MapEditor) => boolean): void {
+      const { session } = get();
+      if (session && edit(session.mapEditor)) {
+        const { mapEditor } = session;
+        const project = markProjectUpdated(session.project, clock.getCurrentTime());
+        set({
+          session: { project, mapEditor },
+          canUndo: mapEditor.canUndo,
+          canRedo: mapEditor.canRedo,
+        });
+        library.scheduleSave(project);
+      }
+      library.setAutosavePaused(false);
+    }
+
+    return {
+      ...CLOSED_STATE,
+      tool: 'brush',
+      paint: listPaintsInGroup('biome')[0],
+      brushSize: DEFAULT_BRUSH_SIZE,
+
+      async openProject(projectId) {
+        requestedProjectId = projectId;
+        set(CLOSED_STATE);
+        const result = await library.openProject(projectId).then(
+          (project) => ({ session: { project, mapEditor: new MapEditor(project) } }),
+          (error: unknown) => ({ openErrorMessage: describeError(error) }),
+        );
+        if (requestedProjectId === projectId) {
+          set(result);
+        }
+      },
+
+      closeProject() {
+        requestedProjectId = undefined;
+        const pendingSave = get().saveNow();
+        set(CLOSED_STATE);
+        return pendingSave;
+      },
+
+      saveNow() {
+        get().endGesture();
+        return library.flushSaves();
+      },
+
+      selectTool: (tool) => set({ tool }),
+      selectPaint: (paint) => set({ paint, tool: get().tool === 'fill' ? 'fill' : 'brush' }),
+      setBrushSize: (brushSize) => set({ brushSize }),
+
+      beginGesture(point) {
+        const { session, tool, paint, brushSize } = get();
+        if (session && tool !== 'move') {
+          // A save during the gesture would interrupt drawing and could store a cancelled stroke.
+          library.setAutosavePaused(true);
+          session.mapEditor.beginGesture({ tool, paint, brushSize }, point);
+        }
+      },
+
+      moveGesture: (point) => get().session?.mapEditor.moveGesture(point),
+      endGesture: () => applyEdit((mapEditor) => mapEditor.endGesture()),
+
+      cancelGesture() {
+        get().session?.mapEditor.cancelGesture();
+        library.setAutosavePaused(false);
+      },
+
+      undo: () => applyEdit((mapEditor) => mapEditor.undo()),
+      redo: () => applyEdit((mapEditor) => mapEditor.redo()),
+    };
+  });
+}

@@ -1,0 +1,23 @@
+import type { ProjectProblem } from '../services/projects/projectRepository';
+import { PermissionDeniedError, StorageFullError } from '../services/serviceErrors';
+import { ProjectFormatError } from '../world/project/projectFormatError';
+
+export const PROJECT_PROBLEM_MESSAGES: Record<ProjectProblem, string> = {
+  damaged: 'This world’s file and its backup are both damaged.',
+  'newer-version': 'This world was saved by a newer Terraquill. Update the app to open it.',
+  'read-failed': 'This world’s file could not be read just now.',
+};
+
+/** Returns the cause of a failed file operation and the next step, in the user's words. */
+export function describeError(error: unknown): string {
+  if (error instanceof StorageFullError) {
+    return 'Your storage is full. Free up some space, then try again.';
+  }
+  if (error instanceof PermissionDeniedError) {
+    return 'Allow storage access for Terraquill in Settings, then try again.';
+  }
+  if (error instanceof ProjectFormatError) {
+    return PROJECT_PROBLEM_MESSAGES[error.problem];
+  }
+  return 'The phone’s storage did not respond. Try again.';
+}

@@ -1,0 +1,31 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import type { GridSize } from '../world/tileGrid';
+
+export function formatGridSize({ width, height }: GridSize): string {
+  return `${width}×${height}`;
+}
+
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatEditTime(editTime: Date, currentTime: Date): string {
+  const elapsedMinutes = differenceInMinutes(currentTime, editTime);
+  const elapsedDays = differenceInCalendarDays(currentTime, editTime);
+  if (elapsedMinutes === 0) {
+    return 'Just now';
+  }
+  if (elapsedMinutes > 0 && elapsedMinutes < 60) {
+    return `${elapsedMinutes} min ago`;
+  }
+  if (elapsedDays === 0) {
+    return 'Today';
+  }
+  if (elapsedDays === 1) {
+    return 'Yesterday';
+  }
+  return format(editTime, isSameYear(editTime, currentTime) ? 'd MMM' : 'MMM yyyy');
+}
