@@ -36,7 +36,7 @@ const TERRAIN_BY_ELEVATION: Readonly<Partial<Record<number, Terrain>>> = {
   [ELEVATION.mountains]: {
     bare: getTile('mountains'),
     snowy: getTile('mountains:snow_block'),
-    snowLine: 0,
+    snowLine: 0.04,
   },
   [ELEVATION.summit]: {
     bare: getTile('summit'),

@@ -2,7 +2,7 @@ import { ELEVATION, getMinimumHeight } from '../tiles/elevation';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
 import type { GenParams } from './genParams';
 import type { LandMask } from './landMask';
-import { createRandom, pickNumber, type Random } from './random';
+import { createRandom, pickItem, pickNumber, type Random } from './random';
 import { mapSlider, type SliderRange } from './sliderRange';
 import type { Steps } from './steps';
 import { THEMES } from './themes';
@@ -14,22 +14,23 @@ export interface Climate {
   readonly rainfall: Field;
 }
 
-const OCTAVE_COUNT = 4;
-const PERSISTENCE = 0.6;
+const NOISE_FREQUENCY = 5;
+const NOISE_OCTAVE_COUNT = 4;
 const LOWLAND_HEIGHT = getMinimumHeight(ELEVATION.lowSoil);
 
-const MEAN_TEMPERATURE: SliderRange = [0.08, 0.6, 1.05];
+const MEAN_TEMPERATURE: SliderRange = [0.1, 0.6, 1];
 /** Temperature difference from the top of the map to the bottom. */
 const LATITUDE_GRADIENT = 0.72;
 /** Largest difference from left to right, which keeps climate zones from lying level. */
 const MAXIMUM_TILT = 0.25;
-const TEMPERATURE_NOISE = 0.2;
 const COOLING_PER_HEIGHT = 0.0016;
 
-const MEAN_RAINFALL: SliderRange = [-0.05, 0.52, 1.05];
+const MEAN_RAINFALL: SliderRange = [0, 0.52, 1];
 const RAINFALL_NOISE = 0.62;
 const RAINFALL_PER_HUMIDITY = 0.55;
 const MEAN_HUMIDITY = 0.62;
+/** Share of a cell's air that comes from the row before instead of the column before. */
+const CROSSWIND_RANGE = [0.25, 0.5] as const;
 // Fractions by which the air's humidity changes in one cell.
 const EVAPORATION_RATE = 0.09;
 const LOWLAND_DRYING_RATE = 0.008;
@@ -39,7 +40,7 @@ function computeTemperature(
   random: Random,
   heights: Field,
   noise: Field,
-  noiseScale: number,
+  noiseAmplitude: number,
   mean: number,
 ): Field {
   const side = FIELD_SIDE;
@@ -51,7 +52,7 @@ function computeTemperature(
       temperature[index] =
         rowTemperature +
         (x / side - 0.5) * tilt +
-        noise[index] * noiseScale * TEMPERATURE_NOISE -
+        noise[index] * noiseAmplitude -
         (heights[index] - LOWLAND_HEIGHT) * COOLING_PER_HEIGHT;
     }
   }
@@ -64,9 +65,9 @@ function computeTemperature(
  */
 function computeHumidity(random: Random, landMask: LandMask, heights: Field): Field {
   const side = FIELD_SIDE;
-  const stepX = random() < 0.5 ? 1 : -1;
-  const stepY = random() < 0.5 ? 1 : -1;
-  const crosswind = pickNumber(random, 0.25, 0.5);
+  const stepX = pickItem(random, [1, -1]);
+  const stepY = pickItem(random, [1, -1]);
+  const crosswind = pickNumber(random, ...CROSSWIND_RANGE);
   const humidity = new Float32Array(FIELD_CELL_COUNT).fill(1);
   for (let row = 1; row < side; row++) {
     let index = (stepY > 0 ? row : side - 1 - row) * side + (stepX > 0 ? 1 : side - 2);
@@ -85,13 +86,13 @@ function computeHumidity(random: Random, landMask: LandMask, heights: Field): Fi
   return humidity;
 }
 
-function computeRainfall(humidity: Field, noise: Field, noiseScale: number, mean: number): Field {
+function computeRainfall(humidity: Field, noise: Field, mean: number): Field {
   const rainfall = new Float32Array(FIELD_CELL_COUNT);
   for (let index = 0, count = rainfall.length; index < count; index++) {
     rainfall[index] =
       mean +
       (humidity[index] - MEAN_HUMIDITY) * RAINFALL_PER_HUMIDITY +
-      noise[index] * noiseScale * RAINFALL_NOISE;
+      noise[index] * RAINFALL_NOISE;
   }
   return rainfall;
 }
@@ -103,11 +104,11 @@ export function* simulateClimate(
   heights: Field,
 ): Steps<Climate> {
   const random = createRandom(seed, 'climate');
-  const { patchiness } = THEMES[params.theme];
+  const theme = THEMES[params.theme];
   const spectrum = {
-    frequency: 4 + patchiness,
-    octaveCount: OCTAVE_COUNT,
-    persistence: PERSISTENCE,
+    frequency: NOISE_FREQUENCY,
+    octaveCount: NOISE_OCTAVE_COUNT,
+    persistence: theme.climateRoughness,
   };
   const temperatureNoise = yield* createNoise(random, spectrum);
   const rainfallNoise = yield* createNoise(random, spectrum);
@@ -116,11 +117,11 @@ export function* simulateClimate(
     random,
     heights,
     temperatureNoise,
-    patchiness,
+    theme.temperatureNoise,
     meanTemperature,
   );
   yield;
   const humidity = computeHumidity(random, landMask, heights);
   const meanRainfall = mapSlider(params.rain, MEAN_RAINFALL);
-  return { temperature, rainfall: computeRainfall(humidity, rainfallNoise, 1, meanRainfall) };
+  return { temperature, rainfall: computeRainfall(humidity, rainfallNoise, meanRainfall) };
 }

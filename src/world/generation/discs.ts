@@ -112,9 +112,11 @@ export interface ChainOptions {
   readonly radius: Range;
   /** Distance between neighbouring centres. */
   readonly spacing: number;
+  /** Largest distance from a centre to the arc. */
+  readonly scatter: number;
   /** Change of direction at each disc. */
   readonly turnRadians: Range;
-  /** Smallest distance from a centre to the map's edge. */
+  /** Smallest distance from the arc to the map's edge. */
   readonly margin: number;
 }
 
@@ -127,7 +129,9 @@ function traceArc(random: Random, options: ChainOptions): Disc[] {
   let center = pickPoint(random, margin);
   let direction = pickDirection(random);
   while (arc.length < options.discsPerChain && isInside(center.x) && isInside(center.y)) {
-    arc.push({ ...center, radius: getSkewedRadius(options.radius, random()) });
+    const offset = pickNumber(random, -options.scatter, options.scatter);
+    const discCenter = translatePoint(center, { x: -direction.y, y: direction.x }, offset);
+    arc.push({ ...discCenter, radius: getSkewedRadius(options.radius, random()) });
     center = translatePoint(center, direction, options.spacing);
     direction = rotateVector(direction, turn);
   }

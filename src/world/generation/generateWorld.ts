@@ -7,7 +7,7 @@ import { rasterizeGeography } from './rasterization';
 import { reportProgress, type Steps } from './steps';
 
 /** How often `runStages` pauses, whatever its arguments. */
-const STEP_COUNT = 90;
+const STEP_COUNT = 78;
 
 function* runStages(seed: string, params: GenParams): Steps<TileGrid> {
   const landMask = yield* createLandMask(seed, params);

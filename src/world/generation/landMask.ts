@@ -16,8 +16,10 @@ const BAY_OCTAVE_COUNT = 3;
 const BAY_PERSISTENCE = 0.65;
 const INLET_SPECTRUM: NoiseSpectrum = { frequency: 42, octaveCount: 2, persistence: 0.6 };
 const RUGGEDNESS_SPECTRUM: NoiseSpectrum = { frequency: 6, octaveCount: 1, persistence: 1 };
+/** Weight of the inlet noise against the bay noise. The ruggedness noise varies it by region. */
 const MEAN_INLET_WEIGHT = 0.42;
 const INLET_WEIGHT_VARIATION = 0.38;
+/** How quickly bays fade with depth in the outline. */
 const BAY_DAMPING = 2.5;
 const NOISE_WARP_AMPLITUDE = 0.05;
 
@@ -25,7 +27,12 @@ const NOISE_WARP_AMPLITUDE = 0.05;
 const MINIMUM_EDGE_DISTANCE = 0.015;
 const TYPICAL_EDGE_DISTANCE = 0.04;
 const EDGE_NOISE_AMPLITUDE = 0.05;
+
+/** Distance outside the outline at which land can still rise, in noise amplitudes. */
+const OUTLINE_REACH_RATIO = 1.3;
+/** How strongly noise varies the clearance. */
 const CLEARANCE_NOISE_RATIO = 1.6;
+/** Land is lowered within this many clearances of a strait, so that few coasts run along it. */
 const STRAIT_SLOPE_RATIO = 2.5;
 /** Land is lowered outside a rounded square, so that coasts rarely run along the map's edge. */
 const EDGE_SLOPE_START = 0.38;
@@ -119,7 +126,10 @@ export function* createLandMask(seed: string, params: GenParams): Steps<LandMask
   const random = createRandom(seed, 'land', params.layout);
   const outline = layout.drawOutline(random);
   yield;
-  const { depth, clearance } = rasterizeOutline(outline, layout.noiseAmplitude * 1.3);
+  const { depth, clearance } = rasterizeOutline(
+    outline,
+    layout.noiseAmplitude * OUTLINE_REACH_RATIO,
+  );
   yield;
   const warp = yield* createDomainWarp(random);
   const warpedOutline = {

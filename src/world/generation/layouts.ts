@@ -34,7 +34,7 @@ export const LAYOUTS: Readonly<Record<LayoutId, Layout>> = {
   continents: {
     name: 'Continents',
     drawOutline: drawContinents,
-    landShare: [0.18, 0.38, 0.54],
+    landShare: [0.18, 0.38, 0.53],
     warpAmplitude: 0.09,
     noiseAmplitude: 0.14,
     noiseFrequency: 10,
@@ -54,10 +54,10 @@ export const LAYOUTS: Readonly<Record<LayoutId, Layout>> = {
   archipelago: {
     name: 'Archipelago',
     drawOutline: drawArchipelago,
-    landShare: [0.07, 0.145, 0.27],
+    landShare: [0.07, 0.14, 0.25],
     warpAmplitude: 0.05,
-    noiseAmplitude: 0.045,
-    noiseFrequency: 26,
+    noiseAmplitude: 0.058,
+    noiseFrequency: 24,
     typicalClearance: 0.009,
     minimumClearance: 0.008,
   },
@@ -94,7 +94,7 @@ export const LAYOUTS: Readonly<Record<LayoutId, Layout>> = {
   'lake-land': {
     name: 'Lake land',
     drawOutline: drawLakeLand,
-    landShare: [0.42, 0.61, 0.72],
+    landShare: [0.42, 0.61, 0.7],
     warpAmplitude: 0.07,
     noiseAmplitude: 0.14,
     noiseFrequency: 12,

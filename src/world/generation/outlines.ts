@@ -17,7 +17,7 @@ export interface Outline {
 }
 
 export function drawContinents(random: Random): Outline {
-  const cores = scatterDiscs(random, { count: [4, 5], radius: [0.105, 0.15], margin: 0.08 });
+  const cores = scatterDiscs(random, { count: [4, 4], radius: [0.12, 0.155], margin: 0.07 });
   return { landmasses: cores.map((core) => growArms(random, core, 3)) };
 }
 
@@ -30,11 +30,12 @@ export function drawIslands(random: Random): Outline {
 export function drawArchipelago(random: Random): Outline {
   const chains = arrangeInChains(random, {
     chainCount: 5,
-    discsPerChain: 14,
-    radius: [0.009, 0.036],
-    spacing: 0.044,
-    turnRadians: [0.05, 0.17],
-    margin: 0.07,
+    discsPerChain: 13,
+    radius: [0.009, 0.032],
+    spacing: 0.048,
+    scatter: 0.016,
+    turnRadians: [0.06, 0.2],
+    margin: 0.08,
   });
   const landmasses: Disc[][] = [];
   for (const chain of chains) {

@@ -9,6 +9,7 @@ import { mapSlider, type SliderRange } from './sliderRange';
 const PLAIN_SLOPE = 0.06;
 /** Below 1, so that long slopes do not pile up into one massif that outranks every ridge. */
 const ALTITUDE_RETENTION = 0.85;
+/** Share of the uplift that erosion leaves untouched, which keeps a range continuous. */
 const UPLIFT_WEIGHT = 0.15;
 
 /**
@@ -33,7 +34,10 @@ export function erodeRelief(landMask: LandMask, uplift: Field, drainage: Drainag
   return blurField(relief);
 }
 
-/** Fraction of the land at or above each elevation from high soil up, by the mountains slider. */
+/**
+ * Fraction of the land, by the mountains slider, that is at or above high soil, hills, mountains
+ * and summit. The last row marks the highest point.
+ */
 const SHARES_FROM_HIGH_SOIL: readonly SliderRange[] = [
   [0.25, 0.5, 0.72],
   [0, 0.16, 0.4],

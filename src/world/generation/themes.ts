@@ -9,8 +9,10 @@ export interface Theme {
   readonly biomes: readonly (readonly Biome[])[];
   /** Added to the temperatures below which snow and sea ice form. */
   readonly snowOffset: number;
-  /** Strength of the noise that breaks climate zones into patches; 1 is natural. */
-  readonly patchiness: number;
+  /** How far noise moves the temperature, which breaks the climate zones into patches. */
+  readonly temperatureNoise: number;
+  /** Persistence of the climate noise. Lower values give smoother patches. */
+  readonly climateRoughness: number;
 }
 
 function parseBiomeRows(...rows: string[]): Biome[][] {
@@ -32,7 +34,8 @@ export const THEMES: Readonly<Record<ThemeId, Theme>> = {
       'desert     desert     desert     savanna    jungle     jungle',
     ),
     snowOffset: 0,
-    patchiness: 1,
+    temperatureNoise: 0.22,
+    climateRoughness: 0.6,
   },
   fantasy: {
     name: 'Fantasy',
@@ -46,7 +49,8 @@ export const THEMES: Readonly<Record<ThemeId, Theme>> = {
       'desert     maple      lemon      flower     jungle',
     ),
     snowOffset: 0,
-    patchiness: 1.6,
+    temperatureNoise: 0.34,
+    climateRoughness: 0.5,
   },
   candy: {
     name: 'Candy',
@@ -60,7 +64,8 @@ export const THEMES: Readonly<Record<ThemeId, Theme>> = {
       'desert    lemon     lemon  candy   enchanted',
     ),
     snowOffset: 0.1,
-    patchiness: 1.8,
+    temperatureNoise: 0.4,
+    climateRoughness: 0.5,
   },
   frozen: {
     name: 'Frozen',
@@ -70,11 +75,12 @@ export const THEMES: Readonly<Record<ThemeId, Theme>> = {
       'permafrost permafrost frozen     frozen     frozen',
       'permafrost permafrost permafrost frozen     frozen',
       'rocklands  permafrost permafrost permafrost crystal',
-      'rocklands  permafrost permafrost permafrost clover',
-      'garlic     permafrost permafrost clover     clover',
+      'rocklands  permafrost permafrost clover     clover',
+      'garlic     permafrost clover     clover     clover',
     ),
     snowOffset: 0.32,
-    patchiness: 1.2,
+    temperatureNoise: 0.25,
+    climateRoughness: 0.6,
   },
   desert: {
     name: 'Desert',
@@ -87,7 +93,8 @@ export const THEMES: Readonly<Record<ThemeId, Theme>> = {
       'maple     desert    desert    desert  savanna jungle',
     ),
     snowOffset: -0.25,
-    patchiness: 1.2,
+    temperatureNoise: 0.25,
+    climateRoughness: 0.6,
   },
   cursed: {
     name: 'Cursed',
@@ -101,7 +108,8 @@ export const THEMES: Readonly<Record<ThemeId, Theme>> = {
       'infernal  infernal  infernal   infernal   swamp',
     ),
     snowOffset: -0.15,
-    patchiness: 1.5,
+    temperatureNoise: 0.32,
+    climateRoughness: 0.55,
   },
   chaos: {
     name: 'Chaos',
@@ -109,12 +117,12 @@ export const THEMES: Readonly<Record<ThemeId, Theme>> = {
     biomes: parseBiomeRows(
       'rocklands permafrost frozen    crystal   permafrost',
       'paradox   crystal    celestial clover    singularity',
-      'wasteland maple      enchanted candy     mushroom',
-      'corrupted lemon      infernal  flower    celestial',
-      'desert    candy      savanna   corrupted jungle',
-      'infernal  desert     crystal   jungle    swamp',
+      'corrupted lemon      infernal  candy     enchanted',
+      'desert    flower     savanna   corrupted jungle',
+      'infernal  maple      crystal   mushroom  swamp',
     ),
     snowOffset: 0,
-    patchiness: 3.5,
+    temperatureNoise: 0.55,
+    climateRoughness: 0.3,
   },
 };

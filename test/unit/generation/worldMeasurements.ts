@@ -1,0 +1,73 @@
+import type { TileGrid } from '../../../src/world/tileGrid';
+import { TILES } from '../../../src/world/tiles/tileCatalog';
+import type { Tile } from '../../../src/world/tiles/tileTypes';
+
+export type TilePredicate = (tile: Tile) => boolean;
+
+export const isLand: TilePredicate = (tile) => tile.isLand;
+export const isWater: TilePredicate = (tile) => !tile.isLand;
+
+/** Returns one byte per cell: 1 where the tile satisfies `predicate`. */
+export function selectCells(grid: TileGrid, predicate: TilePredicate): Uint8Array {
+  const isSelected = TILES.map((tile) => Number(predicate(tile)));
+  return grid.tiles.map((tileIndex) => isSelected[tileIndex]);
+}
+
+export function countCells(grid: TileGrid, predicate: TilePredicate): number {
+  return selectCells(grid, predicate).reduce((sum, isSelected) => sum + isSelected, 0);
+}
+
+export function listNeighbors({ width, height }: TileGrid, cell: number): number[] {
+  const neighbors = [];
+  if (cell % width > 0) neighbors.push(cell - 1);
+  if (cell % width < width - 1) neighbors.push(cell + 1);
+  if (cell >= width) neighbors.push(cell - width);
+  if (cell < width * (height - 1)) neighbors.push(cell + width);
+  return neighbors;
+}
+
+/** Returns the cells of each 4-connected region, from the largest region to the smallest. */
+export function findRegions(grid: TileGrid, predicate: TilePredicate): number[][] {
+  const isUnvisited = selectCells(grid, predicate);
+  const regions: number[][] = [];
+  for (let start = isUnvisited.indexOf(1); start >= 0; start = isUnvisited.indexOf(1, start)) {
+    const region = [start];
+    isUnvisited[start] = 0;
+    for (const cell of region) {
+      for (const neighbor of listNeighbors(grid, cell)) {
+        if (isUnvisited[neighbor]) {
+          isUnvisited[neighbor] = 0;
+          region.push(neighbor);
+        }
+      }
+    }
+    regions.push(region);
+  }
+  return regions.sort((first, second) => second.length - first.length);
+}
+
+/** Returns each landmass's fraction of all land, from the largest to the smallest. */
+export function measureLandmassShares(grid: TileGrid): number[] {
+  const landCellCount = countCells(grid, isLand);
+  return findRegions(grid, isLand).map((region) => region.length / landCellCount);
+}
+
+/** Returns the water regions that are not connected to the map's edge. */
+export function findLakes(grid: TileGrid): number[][] {
+  return findRegions(grid, isWater).filter((region) => !region.includes(0));
+}
+
+/** Returns the fraction of the map in which `first` and `second` agree, at any two sizes. */
+export function measureAgreement(
+  first: TileGrid,
+  second: TileGrid,
+  predicate: TilePredicate,
+): number {
+  const secondCells = selectCells(second, predicate);
+  const scale = (position: number) => Math.floor(((position + 0.5) * second.width) / first.width);
+  const agreeingCells = selectCells(first, predicate).filter((isSelected, cell) => {
+    const row = scale(Math.floor(cell / first.width));
+    return isSelected === secondCells[row * second.width + scale(cell % first.width)];
+  });
+  return agreeingCells.length / first.tiles.length;
+}
