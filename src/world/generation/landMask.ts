@@ -123,7 +123,7 @@ function floodBelow(landMask: LandMask, potential: Field, seaLevel: number): voi
 /** Decides where land is. The land slider moves only the sea level. */
 export function* createLandMask(seed: string, params: GenParams): Steps<LandMask> {
   const layout = LAYOUTS[params.layout];
-  const random = createRandom(seed, 'land', params.layout);
+  const random = createRandom(seed, 'terrain', params.layout);
   const outline = layout.drawOutline(random);
   yield;
   const { depth, clearance } = rasterizeOutline(

@@ -72,7 +72,7 @@ function shapeFlanks(crests: Field, spurNoise: Field, coastDistance: Field): Fie
 
 /** Returns the tectonic uplift of each land cell, from 0 on plains to about 1 on crests. */
 export function* createUplift(seed: string, coastDistance: Field): Steps<Field> {
-  const random = createRandom(seed, 'mountains');
+  const random = createRandom(seed, 'uplift');
   const crests = new Float32Array(CREST_SIDE * CREST_SIDE);
   for (const system of RANGE_SYSTEMS) {
     const noise = yield* createNoise(random, system.spectrum, CREST_SIDE);

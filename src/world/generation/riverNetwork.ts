@@ -19,6 +19,8 @@ const RUNOFF_PER_RAINFALL = 1.4;
 const SOURCE_FLOW = 12;
 /** The reciprocal of the smallest flow that makes a river or tributary, by the rivers slider. */
 const RIVER_DENSITY: SliderRange = [0, 1 / 75, 1 / 20];
+/** Typical flow of the largest river of a continent. */
+const CONTINENTAL_FLOW = 500;
 
 function computeRunoff(landMask: LandMask, rainfall: Field): Field {
   const runoff = new Float32Array(FIELD_CELL_COUNT);
@@ -47,6 +49,15 @@ function findMainDonors(
   return donors;
 }
 
+/** Lowers the flow that makes a river where all basins are small, so that islands have rivers too. */
+function getDensityBoost(streamCells: Int32Array, flow: Field): number {
+  const largestFlow = streamCells.reduce(
+    (largest, cell) => (flow[cell] > largest ? flow[cell] : largest),
+    SOURCE_FLOW,
+  );
+  return largestFlow < CONTINENTAL_FLOW ? Math.sqrt(CONTINENTAL_FLOW / largestFlow) : 1;
+}
+
 function getCentroid(cells: readonly number[]): Vector {
   let x = 0;
   let y = 0;
@@ -68,7 +79,7 @@ export function traceRivers(
   const flow = accumulateFlow(drainage, computeRunoff(landMask, rainfall));
   const streamCells = upstreamOrder.filter((cell) => flow[cell] >= SOURCE_FLOW);
   const donors = findMainDonors(receivers, streamCells, flow);
-  const density = mapSlider(rivers, RIVER_DENSITY);
+  const density = mapSlider(rivers, RIVER_DENSITY) * getDensityBoost(streamCells, flow);
   const pointByCell = new Map<number, Vector>();
   const segments: RiverSegment[] = [];
   for (const cell of streamCells) {

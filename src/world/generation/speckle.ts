@@ -1,8 +1,17 @@
 import type { TileGrid } from '../tileGrid';
-import { TILES } from '../tiles/tileCatalog';
+import { DEEP_OCEAN, TILES } from '../tiles/tileCatalog';
+import type { Tile } from '../tiles/tileTypes';
 
-/** Larger than any height difference, so that a neighbour across the shore is the last choice. */
-const SHORE_PENALTY = 256;
+// Added to a neighbour's height difference, which is always smaller, to rank it after the others.
+const DEEP_OCEAN_PENALTY = 256;
+const SHORE_PENALTY = 512;
+
+function getPenalty(tile: Tile, replacement: Tile): number {
+  if (replacement.isLand !== tile.isLand) {
+    return SHORE_PENALTY;
+  }
+  return replacement === DEEP_OCEAN ? DEEP_OCEAN_PENALTY : 0;
+}
 
 function listNeighbors({ tiles, width }: TileGrid, index: number): number[] {
   const neighbors = [index - width, index + width].filter(
@@ -19,12 +28,11 @@ function listNeighbors({ tiles, width }: TileGrid, index: number): number[] {
 
 function copyClosestNeighbor(grid: TileGrid, index: number): void {
   const { tiles, heights } = grid;
-  const { isLand } = TILES[tiles[index]];
   let closestNeighbor = index;
   let smallestDifference = Infinity;
   for (const neighbor of listNeighbors(grid, index)) {
     const rise = heights[neighbor] - heights[index];
-    const penalty = TILES[tiles[neighbor]].isLand === isLand ? 0 : SHORE_PENALTY;
+    const penalty = getPenalty(TILES[tiles[index]], TILES[tiles[neighbor]]);
     const difference = (rise < 0 ? -rise : rise) + penalty;
     if (difference < smallestDifference) {
       smallestDifference = difference;
@@ -37,7 +45,7 @@ function copyClosestNeighbor(grid: TileGrid, index: number): void {
 
 /**
  * Replaces each tile that differs from all four neighbours. Water stays water unless land encloses
- * it, so no river is interrupted.
+ * it, so no river is interrupted, and deep ocean does not spread towards land.
  */
 export function removeSpeckle(grid: TileGrid): void {
   const { tiles, width } = grid;

@@ -11,6 +11,7 @@ export interface TerrainSamples {
   readonly detail: Field;
 }
 
+const COASTAL_OCEAN_HEIGHT = getMinimumHeight(ELEVATION.coastalOcean);
 const SAND_HEIGHT = getMinimumHeight(ELEVATION.sand);
 const SOIL_HEIGHT = getMinimumHeight(ELEVATION.lowSoil);
 const MAXIMUM_WATER_HEIGHT = SAND_HEIGHT - 1;
@@ -18,15 +19,17 @@ const MAXIMUM_HEIGHT = getMinimumHeight(ELEVATION_COUNT) - 1;
 
 /** The most that detail noise moves the coast, in field cells. */
 export const COAST_ROUGHNESS = 1.4;
-/** The steepest drop from the shore per field cell. It keeps deep ocean away from land. */
+/** In field cells: more than a tile's diagonal beyond the farthest that land can reach. */
+const DEEP_OCEAN_DISTANCE = COAST_ROUGHNESS + 1.5;
+/** The steepest drop in height from the shore per field cell. */
 const SHORE_SLOPE = 19;
 const SEA_FLOOR_ROUGHNESS = 4;
 
 /** In field cells. Beaches narrow as the land behind them rises, and cliffs have none. */
 const BEACH_WIDTH = 0.95;
 const BEACH_NARROWING_PER_HEIGHT = 0.04;
-const PLAIN_ROUGHNESS = 4;
-const ROUGHNESS_PER_HEIGHT = 0.22;
+const PLAIN_ROUGHNESS = 2.5;
+const ROUGHNESS_PER_HEIGHT = 0.23;
 
 /** Writes the height of each tile in `rows`, which also decides its coast band or elevation. */
 export function writeTileHeights(
@@ -42,7 +45,9 @@ export function writeTileHeights(
     if (distance <= 0) {
       const shore = MAXIMUM_WATER_HEIGHT + distance * SHORE_SLOPE;
       const floor = heights[index] + noise * SEA_FLOOR_ROUGHNESS;
-      target[index] = floor > shore && floor < SAND_HEIGHT ? floor : shore;
+      const height = floor > shore && floor < SAND_HEIGHT ? floor : shore;
+      const minimum = coastDistance[index] > -DEEP_OCEAN_DISTANCE ? COASTAL_OCEAN_HEIGHT : 0;
+      target[index] = height > minimum ? height : minimum;
       continue;
     }
     const altitude = heights[index] > SOIL_HEIGHT ? heights[index] - SOIL_HEIGHT : 0;
