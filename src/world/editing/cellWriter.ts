@@ -74,30 +74,46 @@ export class CellWriter {
     }
   }
 
-  /** A paint maps each tile that it writes to itself, so no cell is recorded twice. */
+  /**
+   * Works in runs of equal tiles, because native array fills are much faster on Hermes than a loop.
+   * A paint maps each tile that it writes to itself, so no cell is recorded twice.
+   */
   private writeCells(firstCellIndex: number, lastCellIndex: number): void {
-    const { tiles, heights } = this.grid;
-    const { paintedTiles, paintedHeights } = this;
-    const { cellIndexes, oldTiles, newTiles, oldHeights, newHeights } = this.changes;
-    let changeIndex = this.changeCount;
-    for (let cellIndex = firstCellIndex; cellIndex <= lastCellIndex; cellIndex++) {
-      const oldTile = tiles[cellIndex];
-      const newTile = paintedTiles[oldTile];
-      if (newTile === oldTile) {
-        continue;
+    const { tiles } = this.grid;
+    let runEnd = firstCellIndex;
+    while (runEnd <= lastCellIndex) {
+      const runStart = runEnd;
+      const oldTile = tiles[runStart];
+      while (runEnd <= lastCellIndex && tiles[runEnd] === oldTile) {
+        runEnd++;
       }
-      const oldHeight = heights[cellIndex];
-      const paintedHeight = paintedHeights[oldTile];
-      const newHeight = paintedHeight === KEEP_HEIGHT ? oldHeight : paintedHeight;
-      tiles[cellIndex] = newTile;
-      heights[cellIndex] = newHeight;
-      cellIndexes[changeIndex] = cellIndex;
-      oldTiles[changeIndex] = oldTile;
-      newTiles[changeIndex] = newTile;
-      oldHeights[changeIndex] = oldHeight;
-      newHeights[changeIndex] = newHeight;
-      changeIndex++;
+      if (this.paintedTiles[oldTile] !== oldTile) {
+        this.writeRun(runStart, runEnd, oldTile);
+      }
     }
-    this.changeCount = changeIndex;
+  }
+
+  /** Paints and records the cells from `start` to `end`, exclusive, which all hold `oldTile`. */
+  private writeRun(start: number, end: number, oldTile: number): void {
+    const { tiles, heights } = this.grid;
+    const { cellIndexes, oldTiles, newTiles, oldHeights, newHeights } = this.changes;
+    const newTile = this.paintedTiles[oldTile];
+    const newHeight = this.paintedHeights[oldTile];
+    const runHeights = heights.subarray(start, end);
+    const changeStart = this.changeCount;
+    const changeEnd = changeStart + end - start;
+
+    for (let cellIndex = start, changeIndex = changeStart; cellIndex < end; cellIndex++) {
+      cellIndexes[changeIndex++] = cellIndex;
+    }
+    oldTiles.fill(oldTile, changeStart, changeEnd);
+    oldHeights.set(runHeights, changeStart);
+    tiles.fill(newTile, start, end);
+    if (newHeight !== KEEP_HEIGHT) {
+      runHeights.fill(newHeight);
+    }
+    newTiles.fill(newTile, changeStart, changeEnd);
+    newHeights.set(runHeights, changeStart);
+    this.changeCount = changeEnd;
   }
 }
