@@ -7,6 +7,7 @@ import { Section } from '../components/common/Section';
 import { StackScreen } from '../components/common/StackScreen';
 import { InstallSummaryCard } from '../components/install/InstallSummaryCard';
 import { PcInstallSheet } from '../components/install/PcInstallSheet';
+import { PcSaveDirectories } from '../components/install/PcSaveDirectories';
 import { SlotPicker } from '../components/install/SlotPicker';
 import { StepList } from '../components/install/StepList';
 import { useInstallStore, useProjectsStore, useServices } from '../hooks/useAppContext';
@@ -98,6 +99,7 @@ export function InstallScreen({ route }: RootScreenProps<'Install'>): ReactEleme
         ) : (
           <Banner tone="info" text={INTRODUCTIONS[os]} />
         )}
+        {delivery && os === 'ios' && <PcSaveDirectories />}
       </ScrollView>
       <PcInstallSheet
         slot={slot}

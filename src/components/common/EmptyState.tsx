@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: spacing.md, textAlign: 'center' },
   message: { maxWidth: 320, textAlign: 'center' },
-  button: { minWidth: 200, marginTop: spacing.md },
+  button: { minWidth: 200, paddingHorizontal: spacing.xl, marginTop: spacing.md },
 });

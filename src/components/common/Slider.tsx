@@ -33,7 +33,7 @@ export function Slider({
   const [size, handleLayout] = useLayoutSize();
   const range = maximum - minimum;
   const travel = (size?.width ?? THUMB_SIZE) - THUMB_SIZE;
-  const thumbOffset = (travel * (value - minimum)) / range;
+  const percentage = (100 * (value - minimum)) / range;
 
   function changeValue(unroundedValue: number): void {
     const nextValue = clamp(Math.round(unroundedValue), minimum, maximum);
@@ -77,9 +77,10 @@ export function Slider({
           style={styles.touchArea}
         >
           <View style={styles.track}>
-            <View style={[styles.fill, { width: thumbOffset + THUMB_SIZE / 2 }]} />
+            <View style={[styles.fill, { width: `${percentage}%` }]}>
+              <View style={styles.thumb} />
+            </View>
           </View>
-          <View style={[styles.thumb, { left: thumbOffset }]} />
         </View>
       </GestureDetector>
       <AppText aria-hidden variant="code" style={styles.value}>
@@ -93,10 +94,21 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   disabled: { opacity: opacities.disabled },
   touchArea: { flex: 1, height: sizes.touchTarget, justifyContent: 'center' },
-  track: { height: 5, borderRadius: radii.pill, backgroundColor: colors.border },
-  fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.accent },
+  track: {
+    height: 5,
+    marginHorizontal: THUMB_SIZE / 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  fill: {
+    flex: 1,
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
   thumb: {
     position: 'absolute',
+    right: -THUMB_SIZE / 2,
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radii.pill,

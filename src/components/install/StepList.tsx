@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     borderRadius: radii.pill,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

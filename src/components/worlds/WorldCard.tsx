@@ -51,7 +51,7 @@ export function WorldCard({ entry, currentTime, onOpen, onAction }: WorldCardPro
           </View>
         )}
         <View style={styles.text}>
-          <AppText variant="itemTitle" numberOfLines={1}>
+          <AppText variant="itemTitle" numberOfLines={1} ellipsizeMode="middle">
             {name}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
@@ -61,7 +61,7 @@ export function WorldCard({ entry, currentTime, onOpen, onAction }: WorldCardPro
       </TouchableCard>
       <WorldMenu
         ref={menuRef}
-        label={`Options for ${name}`}
+        worldName={name}
         actions={isReadable ? ['rename', 'duplicate', 'delete'] : ['delete']}
         onSelect={onAction}
       />

@@ -16,35 +16,38 @@ export type WorldAction = keyof typeof ACTIONS;
 
 interface WorldMenuProps {
   ref: Ref<Menu>;
-  label: string;
+  worldName: string;
   actions: readonly WorldAction[];
   onSelect: (action: WorldAction) => void;
 }
 
 /** The button in a card's corner and the menu that it, or a long press on the card, opens. */
-export function WorldMenu({ ref, label, actions, onSelect }: WorldMenuProps): ReactElement {
+export function WorldMenu({ ref, worldName, actions, onSelect }: WorldMenuProps): ReactElement {
   return (
     <Menu ref={ref} onOpen={() => playHaptic('selection')} style={styles.menu}>
       <MenuTrigger
         accessibilityRole="button"
-        accessibilityLabel={label}
+        accessibilityLabel={`Options for ${worldName}`}
         customStyles={triggerStyles}
       >
         <Icon name="dots-horizontal" size={20} />
       </MenuTrigger>
       <MenuOptions customStyles={optionStyles}>
+        <AppText variant="label" color="textSecondary" numberOfLines={2} style={styles.title}>
+          {worldName}
+        </AppText>
         {actions.map((action) => {
-          const { label: actionLabel, icon, color } = ACTIONS[action];
+          const { label, icon, color } = ACTIONS[action];
           return (
             <MenuOption
               key={action}
               accessibilityRole="menuitem"
-              accessibilityLabel={actionLabel}
+              accessibilityLabel={label}
               onSelect={() => onSelect(action)}
             >
               <Icon name={icon} color={color} size={20} />
               <AppText variant="bodyStrong" color={color}>
-                {actionLabel}
+                {label}
               </AppText>
             </MenuOption>
           );
@@ -75,6 +78,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surfaceRaised,
   },
+  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   option: {
     minHeight: sizes.touchTarget + spacing.xs,
     paddingHorizontal: spacing.lg,
