@@ -1,1 +1,15 @@
-export {};
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-worklets', () =>
+  jest.requireActual<object>('react-native-worklets/src/mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-blob-util', () => ({
+  __esModule: true,
+  default: { MediaCollection: { copyToMediaStore: jest.fn() }, fs: { stat: jest.fn() } },
+}));
+
+setUpTests();

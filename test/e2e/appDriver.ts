@@ -5,6 +5,8 @@ import { PNG } from 'pngjs';
 import type { SimulatedFault } from '../../dev/browser/simulatedFaults';
 import type { Point } from '../../src/components/map/viewport';
 
+const FINGER_REST_MILLISECONDS = 200;
+
 /** Operates the browser preview as a user does: by accessible names and by touch. */
 export class AppDriver {
   constructor(
@@ -63,7 +65,9 @@ export class AppDriver {
   }
 
   async selectMenuAction(worldName: string, actionName: string) {
-    await this.getButton(new RegExp(`^Options for ${worldName}`)).first().tap();
+    await this.getButton(new RegExp(`^Options for ${worldName}`))
+      .first()
+      .tap();
     await this.page.getByRole('menuitem', { name: actionName }).tap();
   }
 
@@ -73,8 +77,13 @@ export class AppDriver {
     for (const frame of frames) {
       const type = frame.length > fingerCount ? 'touchStart' : 'touchMove';
       fingerCount = frame.length;
-      await this.devTools.send('Input.dispatchTouchEvent', { type, touchPoints: frame.map((point, id) => ({ ...point, id })) });
+      await this.devTools.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: frame.map((point, id) => ({ ...point, id })),
+      });
     }
+    // Lifting a moving finger starts a fling, and Chromium drops the tap that follows a fling.
+    await this.page.waitForTimeout(FINGER_REST_MILLISECONDS);
     await this.devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
@@ -90,8 +99,14 @@ export class AppDriver {
 
   /** Taps a button and returns the zip that the stand-in for Downloads or the share sheet got. */
   async receiveZip(buttonName: string) {
-    const [download] = await Promise.all([this.page.waitForEvent('download'), this.tapButton(buttonName)]);
-    return { fileName: download.suggestedFilename(), zip: await JSZip.loadAsync(await readFile(await download.path())) };
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.tapButton(buttonName),
+    ]);
+    return {
+      fileName: download.suggestedFilename(),
+      zip: await JSZip.loadAsync(await readFile(await download.path())),
+    };
   }
 
   /** Goes from the editor to the Install screen and installs. */

@@ -1,0 +1,77 @@
+import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { MapRenderer } from '../../src/components/map/mapRenderer';
+import { MapEditor } from '../../src/world/editing/mapEditor';
+import { renderGridImage } from '../../src/world/rgbaImage';
+import { createTileGrid, type TileGrid } from '../../src/world/tileGrid';
+import { TILES } from '../../src/world/tiles/tileCatalog';
+import { parseGrid } from '../fakes/testWorlds';
+import { getCellCenter, performGesture, SAND_BRUSH } from '../unit/editing/editorGestures';
+
+function drawPixels(renderer: MapRenderer, grid: TileGrid, scale = 1) {
+  const size = { width: grid.width * scale, height: grid.height * scale };
+  const surface = Skia.Surface.Make(size.width, size.height);
+  const canvas = surface?.getCanvas();
+  canvas?.scale(scale, scale);
+  canvas?.drawPicture(renderer.recordPicture());
+  const pixels = surface
+    ?.makeImageSnapshot()
+    .readPixels(0, 0, { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul });
+  return Buffer.from(pixels as Uint8Array);
+}
+
+function drawGrid(grid: TileGrid, scale = 1) {
+  return drawPixels(new MapRenderer(grid), grid, scale);
+}
+
+function createConnectedEditor() {
+  const editor = new MapEditor(createTileGrid(260, 140));
+  const renderer = new MapRenderer(editor.grid);
+  editor.subscribe((chunkIndexes) => renderer.invalidateChunks(chunkIndexes));
+  renderer.recordPicture();
+  return { editor, renderer };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('draws every tile within 4% of its catalog colour on level ground', () => {
+  const tilesByRisingElevation = [...TILES].sort(
+    (first, second) => first.elevation - second.elevation,
+  );
+  const grid = createTileGrid(TILES.length * 3, 2);
+  grid.tiles.forEach((_, cellIndex) => {
+    grid.tiles[cellIndex] = tilesByRisingElevation[Math.floor((cellIndex % grid.width) / 3)].index;
+  });
+  const pixels = drawGrid(grid);
+  const deviatingBytes = renderGridImage(grid).pixels.filter(
+    (expected, index) => Math.abs(pixels[index] - expected) > expected * 0.04 + 1,
+  );
+  expect(deviatingBytes).toHaveLength(0);
+});
+
+it('draws a cell in one colour when zoomed in', () => {
+  const pixelWords = new Uint32Array(new Uint8Array(drawGrid(parseGrid(['sg', 'm.']), 16)).buffer);
+  expect(new Set(pixelWords).size).toBe(4);
+});
+
+it('darkens a cell where the ground drops, also across a chunk border', () => {
+  const getLastRedOfChunk = (row: string) => drawGrid(parseGrid([row]))[127 * 4];
+  expect(getLastRedOfChunk(`${'s'.repeat(128)}.`)).toBeLessThan(
+    getLastRedOfChunk('s'.repeat(129)) * 0.9,
+  );
+});
+
+it('shows an edit at a chunk corner exactly as a full redraw does', () => {
+  const { editor, renderer } = createConnectedEditor();
+  performGesture(editor, { ...SAND_BRUSH, brushSize: 9 }, getCellCenter(128, 128));
+  renderer.recordPicture();
+  performGesture(editor, { ...SAND_BRUSH, tool: 'eraser' }, getCellCenter(128, 128));
+  expect(drawPixels(renderer, editor.grid).equals(drawGrid(editor.grid))).toBe(true);
+});
+
+it('creates a texture only for the chunk that an edit touched', () => {
+  const { editor, renderer } = createConnectedEditor();
+  const makeImage = jest.spyOn(Skia.Image, 'MakeImage');
+  performGesture(editor, SAND_BRUSH, getCellCenter(200, 50));
+  renderer.recordPicture();
+  expect(makeImage).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,55 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import type { AppServices } from '../../src/services/appServices';
+import { ProjectRepository } from '../../src/services/projects/projectRepository';
+import type { WorldProject } from '../../src/world/project/worldProject';
+import { createFakeServices } from '../fakes/fakeServices';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+interface RenderOptions {
+  projects?: WorldProject[];
+  /** Returns the services to replace. */
+  overrideServices?: (services: AppServices) => Partial<AppServices>;
+}
+
+export async function renderApp({ projects = [], overrideServices }: RenderOptions = {}) {
+  const { services, device } = createFakeServices();
+  const repository = new ProjectRepository(services.fileStorage);
+  for (const project of projects) {
+    await repository.saveProject(project);
+  }
+  render(<App services={{ ...services, ...overrideServices?.(services) }} />);
+  await screen.findByRole('heading', { name: 'My Worlds' });
+  await waitForPendingWork();
+  return { device, repository };
+}
+
+/** Lets storage calls and the renders that follow them finish. */
+export async function waitForPendingWork() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, 30)));
+}
+
+export async function pressControl(
+  role: 'button' | 'radio' | 'tab' | 'menuitem',
+  name: string | RegExp,
+) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await waitForPendingWork();
+}
+
+/** Jest computes no layout, so this reports a size to every view that asks for one. */
+export async function reportLayouts() {
+  for (const view of screen.UNSAFE_root.findAll(
+    (node) => typeof node.type === 'string' && 'onLayout' in node.props,
+  )) {
+    const height = view.props.testID === 'editor-workspace' ? 800 : 200;
+    const onLayout = view.props.onLayout as ((event: object) => unknown) | undefined;
+    const event = {
+      persist: jest.fn(),
+      nativeEvent: { layout: { x: 0, y: 0, width: 400, height } },
+    };
+    await act(() => Promise.resolve(onLayout?.(event)));
+  }
+  await waitForPendingWork();
+}

@@ -1,0 +1,73 @@
+import * as fc from 'fast-check';
+import { MapEditor } from '../../../src/world/editing/mapEditor';
+import type { TileGrid } from '../../../src/world/tileGrid';
+import { DEEP_OCEAN, getTile } from '../../../src/world/tiles/tileCatalog';
+import {
+  copyGrid,
+  createGridArbitrary,
+  formatGrid,
+  PROPERTY_OPTIONS,
+} from '../../fakes/testWorlds';
+import { createEditor, getCellCenter, performGesture, SAND_FILL } from './editorGestures';
+
+/** The textbook recursive fill, as an independent oracle. */
+function fillRecursively(grid: TileGrid, x: number, y: number, oldTile: number) {
+  const { width, height, tiles } = grid;
+  if (x >= 0 && x < width && y >= 0 && y < height && tiles[y * width + x] === oldTile) {
+    tiles[y * width + x] = getTile('sand').index;
+    for (const [deltaX, deltaY] of [
+      [1, 0],
+      [-1, 0],
+      [0, 1],
+      [0, -1],
+    ]) {
+      fillRecursively(grid, x + deltaX, y + deltaY, oldTile);
+    }
+  }
+}
+
+it('does not cross a diagonal', () => {
+  const editor = createEditor(['..m', '.m.', 'm..']);
+  performGesture(editor, SAND_FILL, getCellCenter(0, 0));
+  expect(formatGrid(editor.grid)).toEqual(['ssm', 'sm.', 'm..']);
+});
+
+it('writes nothing before the pointer is released', () => {
+  const editor = createEditor(['..']);
+  editor.beginGesture(SAND_FILL, getCellCenter(0, 0));
+  expect(formatGrid(editor.grid)).toEqual(['..']);
+});
+
+it('starts where the pointer is released', () => {
+  const editor = createEditor(['.m.']);
+  performGesture(editor, SAND_FILL, getCellCenter(0, 0), getCellCenter(2, 0));
+  expect(formatGrid(editor.grid)).toEqual(['.ms']);
+});
+
+it.each([
+  [-1, 1],
+  [2, 0],
+  [0, -1],
+  [0, 2],
+])('changes nothing from (%i, %i), outside the map', (x, y) => {
+  expect(performGesture(createEditor(['..', '..']), SAND_FILL, getCellCenter(x, y))).toBe(false);
+});
+
+it('changes nothing in a region that already has the tile', () => {
+  expect(performGesture(createEditor(['ss']), SAND_FILL, getCellCenter(0, 0))).toBe(false);
+});
+
+it('fills the same cells as a recursive 4-connected fill', () => {
+  const grids = createGridArbitrary([DEEP_OCEAN, DEEP_OCEAN, getTile('mountains')]);
+  fc.assert(
+    fc.property(grids, fc.nat(), (grid, seedNumber) => {
+      const cellIndex = seedNumber % grid.tiles.length;
+      const [x, y] = [cellIndex % grid.width, Math.floor(cellIndex / grid.width)];
+      const [expectedGrid, editor] = [copyGrid(grid), new MapEditor(copyGrid(grid))];
+      fillRecursively(expectedGrid, x, y, grid.tiles[cellIndex]);
+      performGesture(editor, SAND_FILL, getCellCenter(x, y));
+      expect(formatGrid(editor.grid)).toEqual(formatGrid(expectedGrid));
+    }),
+    { ...PROPERTY_OPTIONS, numRuns: 300 },
+  );
+});

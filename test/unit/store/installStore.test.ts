@@ -1,0 +1,60 @@
+import { PermissionDeniedError } from '../../../src/services/serviceErrors';
+import { readWorldZip } from '../saveFormat/worldZipFixtures';
+import { createStoreHarness, type StoreHarness } from './storeHarness';
+
+let app: StoreHarness;
+
+beforeEach(async () => {
+  app = await createStoreHarness();
+  app.getInstall().selectSlot(3);
+});
+
+function saveToDownloads() {
+  return app.getInstall().deliverZip(app.firstId, 'downloads');
+}
+
+it('exports edits that could not be saved', async () => {
+  app.device.isStorageFull = true;
+  await app.getEditor().openProject(app.firstId);
+  app.paintCell(0);
+  await app.getEditor().saveNow();
+  await app.getInstall().deliverZip(app.firstId, 'share-sheet');
+  const { document } = await readWorldZip(app.device.sharedFiles[0].bytes, 3);
+  expect(document.tileMap).toContain('sand');
+});
+
+it('reports the name that the file got in Downloads', async () => {
+  jest.spyOn(app.services.downloadsWriter, 'saveFile').mockResolvedValue('First-save3 (1).zip');
+  await saveToDownloads();
+  expect(app.getInstall().delivery).toEqual({
+    destination: 'downloads',
+    fileName: 'First-save3 (1).zip',
+  });
+});
+
+it('still refers to Downloads after the zip was also shared', async () => {
+  await saveToDownloads();
+  await app.getInstall().deliverZip(app.firstId, 'share-sheet');
+  expect(app.getInstall().delivery?.destination).toBe('downloads');
+});
+
+it('clears the result when another slot is selected', async () => {
+  await saveToDownloads();
+  app.getInstall().selectSlot(4);
+  expect(app.getInstall().delivery).toBeUndefined();
+});
+
+it('writes no zip when the slot changes during the export', async () => {
+  const pendingDelivery = saveToDownloads();
+  app.getInstall().selectSlot(4);
+  await pendingDelivery;
+  expect([app.device.downloads, app.getInstall().errorMessage]).toEqual([[], undefined]);
+});
+
+it('explains a denied storage permission', async () => {
+  jest
+    .spyOn(app.services.downloadsWriter, 'saveFile')
+    .mockRejectedValue(new PermissionDeniedError('storage'));
+  await saveToDownloads();
+  expect(app.getInstall().errorMessage).toMatch(/^Allow storage access/);
+});
