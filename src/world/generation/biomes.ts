@@ -45,8 +45,8 @@ const TERRAIN_BY_ELEVATION: Readonly<Partial<Record<number, Terrain>>> = {
   },
 };
 
-/** Temperature and rainfall are rounded to this many steps for the tile table. */
-const STEP_COUNT = 30;
+/** Temperature and rainfall are rounded to this many classes for the tile table. */
+const CLIMATE_CLASS_COUNT = 30;
 /** The most that detail noise moves a biome border, in field cells. */
 const BORDER_ROUGHNESS = 2;
 
@@ -61,17 +61,17 @@ function selectTile(theme: Theme, elevation: number, temperature: number, rainfa
   return elevation === ELEVATION.lowSoil ? biome.low : biome.high;
 }
 
-/** Returns the tile index for each elevation, temperature step and rainfall step. */
+/** Returns the tile index for each elevation, temperature class and rainfall class. */
 function createTileTable(theme: Theme): Uint8Array {
-  const table = new Uint8Array(ELEVATION_COUNT * STEP_COUNT * STEP_COUNT);
+  const table = new Uint8Array(ELEVATION_COUNT * CLIMATE_CLASS_COUNT * CLIMATE_CLASS_COUNT);
   for (let elevation = 0, index = 0; elevation < ELEVATION_COUNT; elevation++) {
-    for (let temperature = 0.5; temperature < STEP_COUNT; temperature++) {
-      for (let rainfall = 0.5; rainfall < STEP_COUNT; rainfall++, index++) {
+    for (let temperature = 0.5; temperature < CLIMATE_CLASS_COUNT; temperature++) {
+      for (let rainfall = 0.5; rainfall < CLIMATE_CLASS_COUNT; rainfall++, index++) {
         table[index] = selectTile(
           theme,
           elevation,
-          temperature / STEP_COUNT,
-          rainfall / STEP_COUNT,
+          temperature / CLIMATE_CLASS_COUNT,
+          rainfall / CLIMATE_CLASS_COUNT,
         ).index;
       }
     }
@@ -81,20 +81,20 @@ function createTileTable(theme: Theme): Uint8Array {
 
 const TABLE_OFFSET_BY_HEIGHT = Uint16Array.from(
   { length: getMinimumHeight(ELEVATION_COUNT) },
-  (_, height) => getElevationOfHeight(height) * STEP_COUNT * STEP_COUNT,
+  (_, height) => getElevationOfHeight(height) * CLIMATE_CLASS_COUNT * CLIMATE_CLASS_COUNT,
 );
 const SHALLOW_WATER_HEIGHT = getMinimumHeight(ELEVATION.shallowWater);
 
 /** Returns each field cell's offset within one elevation of the tile table. */
 function classifyClimate({ temperature, rainfall }: Climate): Uint16Array {
-  const lastStep = STEP_COUNT - 1;
+  const lastClass = CLIMATE_CLASS_COUNT - 1;
   const offsets = new Uint16Array(FIELD_CELL_COUNT);
   for (let index = 0, count = offsets.length; index < count; index++) {
-    const row = (temperature[index] * STEP_COUNT) | 0;
-    const column = (rainfall[index] * STEP_COUNT) | 0;
+    const row = (temperature[index] * CLIMATE_CLASS_COUNT) | 0;
+    const column = (rainfall[index] * CLIMATE_CLASS_COUNT) | 0;
     offsets[index] =
-      (row < 0 ? 0 : row > lastStep ? lastStep : row) * STEP_COUNT +
-      (column < 0 ? 0 : column > lastStep ? lastStep : column);
+      (row < 0 ? 0 : row > lastClass ? lastClass : row) * CLIMATE_CLASS_COUNT +
+      (column < 0 ? 0 : column > lastClass ? lastClass : column);
   }
   return offsets;
 }

@@ -13,7 +13,7 @@ export interface Drainage {
 }
 
 /** Water this many cells from the coast stays water at any tile resolution, so paths end there. */
-const OUTLET_DISTANCE = COAST_ROUGHNESS;
+const OUTLET_DISTANCE = COAST_ROUGHNESS + 1;
 /** Only outlets in this rim can have a neighbour that is not an outlet. */
 const OUTLET_RIM_WIDTH = 1.5;
 

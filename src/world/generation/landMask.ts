@@ -23,7 +23,7 @@ const INLET_WEIGHT_VARIATION = 0.38;
 const BAY_DAMPING = 2.5;
 const NOISE_WARP_AMPLITUDE = 0.05;
 
-// Lengths are fractions of the map's width.
+// The margin of water at the map's edge, in map widths.
 const MINIMUM_EDGE_DISTANCE = 0.015;
 const TYPICAL_EDGE_DISTANCE = 0.04;
 const EDGE_NOISE_AMPLITUDE = 0.05;
@@ -84,7 +84,7 @@ function findCandidateCells(clearance: Field, noise: Field, layout: Layout): Lan
   return candidates;
 }
 
-/** Returns how high each cell stands; the highest candidates become land. */
+/** Returns the land potential of each cell; the highest candidates become land. */
 function computePotential(
   { depth, clearance }: OutlineFields,
   noise: Field,

@@ -1,6 +1,6 @@
 import { clamp } from './arithmetic';
-import type { Field } from './field';
 import type { Disc } from './discs';
+import type { Field } from './field';
 import type { Outline } from './outlines';
 
 /** Distances are fractions of the map's width. */
@@ -13,7 +13,7 @@ export interface OutlineFields {
 
 /** Outlines are smooth, so a low resolution is enough. */
 const OUTLINE_SIDE = 96;
-/** Basins have no effect on land that is farther away than this. */
+/** Basins have no effect on land that is farther away than this. A `Field` stores it exactly. */
 const BASIN_REACH = 1 / 32;
 
 interface Ranking {

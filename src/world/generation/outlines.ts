@@ -7,6 +7,7 @@ import {
   type Disc,
 } from './discs';
 import { pickItem, type Random } from './random';
+import { pickDirection, translatePoint } from './vector';
 
 /** The rough plan of a layout, before noise. */
 export interface Outline {
@@ -52,12 +53,12 @@ export function drawPangaea(random: Random): Outline {
 
 /** The second land is the first turned half around the map's centre, so both have one area. */
 export function drawTwinLands(random: Random): Outline {
-  const [core] = arrangeInCircle(random, {
-    count: 1,
-    radius: [0.17, 0.18],
-    distance: [0.24, 0.27],
-  });
-  const land = growArms(random, core, 4);
+  const axis = pickDirection(random);
+  const core = { ...translatePoint(MAP_CENTER, axis, 0.25), radius: 0.185 };
+  // An arm in the other half of the map would be cut off by the strait and become a third land.
+  const isInOwnHalf = ({ x, y, radius }: Disc): boolean =>
+    (x - MAP_CENTER.x) * axis.x + (y - MAP_CENTER.y) * axis.y > radius / 2;
+  const land = growArms(random, core, 4).filter(isInOwnHalf);
   return { landmasses: [land, land.map(({ x, y, radius }) => ({ x: 1 - x, y: 1 - y, radius }))] };
 }
 

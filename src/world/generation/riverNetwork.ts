@@ -2,6 +2,7 @@ import { accumulateFlow, type Drainage } from './drainage';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
 import type { LandMask } from './landMask';
 import { mapSlider, type SliderRange } from './sliderRange';
+import { findStreamCells, SOURCE_FLOW } from './streams';
 import type { Vector } from './vector';
 
 /** A straight piece of a river. Positions are fractions of the map's width. */
@@ -15,12 +16,10 @@ export interface RiverSegment {
 
 const MINIMUM_RUNOFF = 0.25;
 const RUNOFF_PER_RAINFALL = 1.4;
-/** A river is followed upstream until its flow falls below this. */
-const SOURCE_FLOW = 12;
 /** The reciprocal of the smallest flow that makes a river or tributary, by the rivers slider. */
 const RIVER_DENSITY: SliderRange = [0, 1 / 75, 1 / 20];
 /** Typical flow of the largest river of a continent. */
-const CONTINENTAL_FLOW = 500;
+const CONTINENTAL_FLOW = 400;
 
 function computeRunoff(landMask: LandMask, rainfall: Field): Field {
   const runoff = new Float32Array(FIELD_CELL_COUNT);
@@ -75,9 +74,9 @@ export function traceRivers(
   rainfall: Field,
   rivers: number,
 ): RiverSegment[] {
-  const { receivers, upstreamOrder } = drainage;
+  const { receivers } = drainage;
   const flow = accumulateFlow(drainage, computeRunoff(landMask, rainfall));
-  const streamCells = upstreamOrder.filter((cell) => flow[cell] >= SOURCE_FLOW);
+  const streamCells = findStreamCells(drainage, flow);
   const donors = findMainDonors(receivers, streamCells, flow);
   const density = mapSlider(rivers, RIVER_DENSITY) * getDensityBoost(streamCells, flow);
   const pointByCell = new Map<number, Vector>();

@@ -65,6 +65,11 @@ describe('a layout at default sliders', () => {
     });
   });
 
+  it('pangaea is not cut in two where the sources of two rivers are close', () => {
+    const world = getWorld('t75', { layout: 'pangaea', size: 'medium' });
+    expect(measureLandmassShares(world)[0]).toBeGreaterThanOrEqual(0.9);
+  });
+
   it('twin lands has two landmasses of similar size with nearly all the land', () => {
     assertForLayout('twin-lands', (world) => {
       const [larger, smaller] = measureLandmassShares(world);
