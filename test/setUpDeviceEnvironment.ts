@@ -9,7 +9,10 @@ jest.mock(
 );
 jest.mock('react-native-blob-util', () => ({
   __esModule: true,
-  default: { MediaCollection: { copyToMediaStore: jest.fn() }, fs: { stat: jest.fn() } },
+  default: {
+    MediaCollection: { copyToMediaStore: jest.fn() },
+    fs: { stat: jest.fn(), cp: jest.fn(), dirs: { LegacyDownloadDir: '/sdcard/Download' } },
+  },
 }));
 
 setUpTests();

@@ -10,7 +10,12 @@ async function captureScreen({ page }: AppDriver, name: string): Promise<void> {
 }
 
 async function paintStroke(app: AppDriver): Promise<void> {
-  await app.dragFinger({ x: 90, y: 300 }, { x: 130, y: 260 }, { x: 180, y: 290 }, { x: 220, y: 340 });
+  await app.dragFinger(
+    { x: 90, y: 300 },
+    { x: 130, y: 260 },
+    { x: 180, y: 290 },
+    { x: 220, y: 340 },
+  );
 }
 
 /** Writes an empty project file into idb-keyval's default store. */
@@ -25,7 +30,9 @@ async function addDamagedProject({ page }: AppDriver): Promise<void> {
 }
 
 test.beforeEach(async ({ app }) => {
-  await app.devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 32, bottom: 20 } });
+  await app.devTools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: { top: 32, bottom: 20 },
+  });
   await app.page.reload();
 });
 
@@ -80,8 +87,14 @@ test('editor', async ({ app }) => {
   await captureScreen(app, 'editor-whole-map');
   await app.tapButton(/^(Hide|Show) palette$/);
   await app.performTouches([
-    [{ x: 170, y: 330 }, { x: 200, y: 360 }],
-    [{ x: 60, y: 200 }, { x: 310, y: 490 }],
+    [
+      { x: 170, y: 330 },
+      { x: 200, y: 360 },
+    ],
+    [
+      { x: 60, y: 200 },
+      { x: 310, y: 490 },
+    ],
   ]);
   await captureScreen(app, 'editor-zoomed-tray-toggled');
 

@@ -13,6 +13,7 @@ export const colors = {
   textSecondary: '#93A5BF',
   accent: '#F5B335',
   accentFill: '#F5B3351F',
+  textSelection: '#F5B33566',
   info: '#5CB8FF',
   infoFill: '#5CB8FF1F',
   success: '#55D394',

@@ -85,6 +85,22 @@ describe('the Downloads writer', () => {
     },
   );
 
+  it('gives the file a unique name on Android 10', async () => {
+    const name = await createAndroidServices(29).downloadsWriter.saveFile(ZIP_FILE);
+    expect(name).toMatch(/^Gaia-save3-\d{6}-\d{6}\.zip$/);
+    expect(mediaCollection.copyToMediaStore.mock.calls[0][0]).toMatchObject({ name });
+  });
+
+  it('copies the file by path on Android 9', async () => {
+    jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('granted');
+    const name = await createAndroidServices(28).downloadsWriter.saveFile(ZIP_FILE);
+    const [sourceUri, path] = jest.mocked(ReactNativeBlobUtil.fs).cp.mock.calls[0];
+    expect([path, await new File(sourceUri).bytes()]).toEqual([
+      `/sdcard/Download/${name}`,
+      ZIP_FILE.bytes,
+    ]);
+  });
+
   it('rejects when the storage permission is denied', async () => {
     jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
     await expect(

@@ -20,7 +20,7 @@ async function openEditor() {
 }
 
 async function sendTouch(
-  handlerName: 'onTouchesDown' | 'onTouchesMove' | 'onTouchesUp',
+  handlerName: 'onTouchesDown' | 'onTouchesMove' | 'onTouchesUp' | 'onTouchesCancelled',
   id: number,
   x: number,
   y: number,
@@ -84,6 +84,15 @@ it('records no edit when a second finger lands', async () => {
   await sendTouch('onTouchesUp', 1, 320, 320);
   await sendTouch('onTouchesUp', 0, 120, 100);
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
+it('draws again after the system cancelled a touch', async () => {
+  const { readStoredRows } = await openEditor();
+  await sendTouch('onTouchesDown', 1, 100, 100);
+  await sendTouch('onTouchesCancelled', 1, 100, 100);
+  await tapMap(100, 700);
+  await pressControl('button', 'Back');
+  expect(await readStoredRows()).toEqual(['..', '..', 'mm', 'gg']);
 });
 
 it('records no edit with the Move tool', async () => {

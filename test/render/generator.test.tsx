@@ -34,7 +34,7 @@ it('creates the world of the latest settings when the preview is out of date', a
   const { repository } = await openGenerator();
   await waitForPreview();
   fireEvent.changeText(screen.getByLabelText('Seed'), ' river42 ');
-  fireEvent(screen.getByRole('slider', { name: 'Land' }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Land' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await pressControl('button', 'Create');

@@ -65,12 +65,13 @@ export function Slider({
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-disabled={disabled}
           aria-valuemin={minimum}
           aria-valuemax={maximum}
           aria-valuenow={value}
+          aria-valuetext={String(value)}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={handleAccessibilityAction}
           onLayout={handleLayout}

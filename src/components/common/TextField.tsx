@@ -1,7 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, radii, sizes, spacing, textStyles } from '../../theme/tokens';
 import { AppText } from './AppText';
+
+/** iOS lightens the colour for the highlight, and Android uses it as it is. */
+const SELECTION_COLOR = Platform.OS === 'ios' ? colors.accent : colors.textSelection;
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -35,7 +38,9 @@ export function TextField({
           {...inputProps}
           aria-label={label}
           keyboardAppearance="dark"
-          selectionColor={colors.accent}
+          selectionColor={SELECTION_COLOR}
+          cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, { fontFamily, fontSize }]}

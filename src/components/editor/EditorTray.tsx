@@ -14,8 +14,8 @@ import { ToolRow } from './ToolRow';
 
 /** In a shorter window the open tray would cover more than 40% of the map, so it starts collapsed. */
 const MINIMUM_WINDOW_HEIGHT_FOR_OPEN_TRAY = 720;
-const PANEL_TOP_PADDING = 18;
-/** The handle's touch target reaches this far above the panel. */
+const PANEL_TOP_PADDING = spacing.lg;
+/** The handle reaches this far above the panel. */
 export const HANDLE_OVERHANG = sizes.touchTarget - PANEL_TOP_PADDING;
 
 export function EditorTray({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactElement {
@@ -62,7 +62,7 @@ export function EditorTray({ onLayout }: Pick<ViewProps, 'onLayout'>): ReactElem
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.handle}
       >
-        <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="textSecondary" size={20} />
+        <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="textSecondary" />
       </Touchable>
       <PaletteSheet isVisible={isPaletteSheetVisible} onClose={closePaletteSheet} />
     </View>
@@ -90,10 +90,14 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: 0,
     alignSelf: 'center',
-    width: 2 * sizes.touchTarget,
+    width: 64,
     height: sizes.touchTarget,
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    paddingTop: spacing.xs,
+    borderTopLeftRadius: radii.controlGroup,
+    borderTopRightRadius: radii.controlGroup,
+    // On Android, gesture-handler passes touches through a view without a background to the map.
+    backgroundColor: colors.surfaceOverlay,
   },
   sizeRow: {
     flexDirection: 'row',

@@ -94,8 +94,8 @@ export function useMapGesture({
           stateManager.end();
         }
       })
-      .onFinalize(() => {
-        // A stroke is still open here only when the system took the touch, as in a back swipe.
+      .onTouchesCancelled(() => {
+        // The system took the touch, as for a call or a back swipe.
         pointers.set([]);
         stopDrawing(cancelGesture);
       });

@@ -6,24 +6,32 @@ import type { MapEditor } from '../../world/editing/mapEditor';
 import type { TileGrid } from '../../world/tileGrid';
 import { MapRenderer } from './mapRenderer';
 
-/** Runs on the UI thread, because only there is the previous picture known to be out of use. */
-function replacePicture(sharedPicture: SharedValue<SkPicture>, nextPicture: SkPicture): void {
+/**
+ * Runs on the UI thread. The replaced picture is disposed one call later, because Skia also reads
+ * the shared value on the JS thread while a canvas renders.
+ */
+function replacePicture(
+  visiblePicture: SharedValue<SkPicture>,
+  replacedPicture: SharedValue<SkPicture | null>,
+  nextPicture: SkPicture,
+): void {
   'worklet';
-  const previousPicture = sharedPicture.get();
-  sharedPicture.set(nextPicture);
-  previousPicture.dispose();
+  replacedPicture.get()?.dispose();
+  replacedPicture.set(visiblePicture.get());
+  visiblePicture.set(nextPicture);
 }
 
 /** Returns a picture of `grid` that follows the edits of `mapEditor` without a React render. */
 export function useMapPicture(grid: TileGrid, mapEditor?: MapEditor): SharedValue<SkPicture> {
   const picture = useSharedValue(() => createPicture(() => undefined));
+  const replacedPicture = useSharedValue<SkPicture | null>(null);
 
   useEffect(() => {
     const renderer = new MapRenderer(grid);
     let frameRequest: number | undefined;
     function showPicture(): void {
       frameRequest = undefined;
-      scheduleOnUI(replacePicture, picture, renderer.recordPicture());
+      scheduleOnUI(replacePicture, picture, replacedPicture, renderer.recordPicture());
     }
 
     showPicture();
@@ -38,7 +46,7 @@ export function useMapPicture(grid: TileGrid, mapEditor?: MapEditor): SharedValu
       }
       renderer.dispose();
     };
-  }, [grid, mapEditor, picture]);
+  }, [grid, mapEditor, picture, replacedPicture]);
 
   return picture;
 }

@@ -37,10 +37,11 @@ export function WorldCard({ entry, currentTime, onOpen, onAction }: WorldCardPro
     : PROBLEM_CAPTIONS[entry.problem];
 
   return (
-    <View>
+    <View style={styles.card}>
       <TouchableCard
         label={`${name}, ${caption}`}
         onPress={onOpen}
+        style={styles.card}
         onLongPress={() => void menuRef.current?.open()}
       >
         {isReadable ? (
@@ -51,7 +52,7 @@ export function WorldCard({ entry, currentTime, onOpen, onAction }: WorldCardPro
           </View>
         )}
         <View style={styles.text}>
-          <AppText variant="itemTitle" numberOfLines={1} ellipsizeMode="middle">
+          <AppText variant="itemTitle" numberOfLines={2}>
             {name}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
@@ -82,6 +83,7 @@ export function WorldCardSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: 1 },
   problemPicture: {
     alignItems: 'center',

@@ -69,6 +69,6 @@ export function WorldGridSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: sizes.screenMargin - GAP / 2 },
-  cell: { paddingHorizontal: GAP / 2, paddingBottom: GAP },
+  cell: { flexGrow: 1, paddingHorizontal: GAP / 2, paddingBottom: GAP },
   skeleton: { paddingHorizontal: sizes.screenMargin },
 });

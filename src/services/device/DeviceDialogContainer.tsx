@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Dialog from 'react-native-dialog';
 import { colors, radii } from '../../theme/tokens';
 import type { DialogContainerProps } from '../appServices';
@@ -26,8 +26,8 @@ const styles = StyleSheet.create({
     padding: 0,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
-    // The library avoids the keyboard on iOS only, so the dialog sits above the screen's centre.
-    marginBottom: 160,
+    // The library avoids the keyboard on iOS only, so on Android the dialog sits above the centre.
+    marginBottom: Platform.OS === 'android' ? 160 : 0,
   },
   header: { margin: 0 },
   blur: { backgroundColor: colors.surface },

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import type { AppServices, PlatformInfo } from '../appServices';
 import { createCommonServices } from '../commonServices';
 import { DeviceDialogContainer } from './DeviceDialogContainer';
-import { createDeviceDownloadsWriter } from './deviceDownloadsWriter';
+import { deviceDownloadsWriter } from './deviceDownloadsWriter';
 import { deviceFileStorage } from './deviceFileStorage';
 import { deviceShareSheet } from './deviceShareSheet';
 
@@ -13,7 +13,7 @@ export function createDeviceServices(apiUrl: string | undefined): AppServices {
     ...createCommonServices(apiUrl),
     platformInfo,
     fileStorage: deviceFileStorage,
-    downloadsWriter: createDeviceDownloadsWriter(platformInfo),
+    downloadsWriter: deviceDownloadsWriter,
     shareSheet: deviceShareSheet,
     DialogContainer: DeviceDialogContainer,
   };
