@@ -1,3 +1,4 @@
+const { builtinModules } = require('node:module');
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -22,6 +23,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 
 const importZones = [
   ...layerZones,
+  { target: './src', from: ['./App.tsx', './index.ts'] },
   {
     target: LAYERS.flat().map((directory) => `./src/${directory}`),
     from: './src/navigation',
@@ -32,7 +34,12 @@ const importZones = [
     from: ['./dev', './test', './server', './scripts', './benchmarks'],
   },
   {
-    target: ['./src/screens', './src/components', './src/hooks', './src/store', './App.tsx'],
+    target: [
+      './src/!(services)/**',
+      './src/services/*.ts',
+      './src/services/projects/**',
+      './App.tsx',
+    ],
     from: './src/services/device',
     message: 'Device implementations are passed in through AppServices.',
   },
@@ -84,6 +91,7 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
+          paths: builtinModules,
           patterns: [
             'react',
             'react-native*',
@@ -91,6 +99,7 @@ module.exports = defineConfig([
             '@expo*',
             '@react-*',
             '@shopify/*',
+            'zustand*',
             'node:*',
           ],
         },

@@ -32,7 +32,10 @@ function defineProject(name, environment) {
 
 module.exports = {
   projects: [
-    defineProject('unit', { testEnvironment: 'node' }),
+    defineProject('unit', {
+      testEnvironment: 'node',
+      setupFiles: ['<rootDir>/test/setUpPropertyTests.ts'],
+    }),
     defineProject('integration', deviceEnvironment),
     defineProject('render', deviceEnvironment),
   ],

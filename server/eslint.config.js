@@ -27,6 +27,10 @@ export default defineConfig(
         {
           patterns: [
             { group: ['**/scripts/**', '**/test/**'], message: 'The build contains src/ only.' },
+            {
+              regex: '^(\\.\\./)+(src|dev|App)(/|$)',
+              message: 'The server imports nothing from the app.',
+            },
           ],
         },
       ],

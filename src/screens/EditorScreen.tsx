@@ -6,13 +6,14 @@ import { StackScreen } from '../components/common/StackScreen';
 import { EditorWorkspace } from '../components/editor/EditorWorkspace';
 import { useEditorStore } from '../hooks/useAppContext';
 import type { RootScreenProps } from '../navigation/routes';
+import { PROJECT_PROBLEM_MESSAGES } from '../store/errorMessages';
 import { radii, sizes } from '../theme/tokens';
 
 export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): ReactElement {
   const { projectId } = route.params;
   const mapEditor = useEditorStore((state) => state.session?.mapEditor);
   const projectName = useEditorStore((state) => state.session?.project.name ?? '');
-  const openErrorMessage = useEditorStore((state) => state.openErrorMessage);
+  const openProblem = useEditorStore((state) => state.openProblem);
   const openProject = useEditorStore((state) => state.openProject);
   const closeProject = useEditorStore((state) => state.closeProject);
   const saveNow = useEditorStore((state) => state.saveNow);
@@ -37,13 +38,17 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
       />
     );
   }
-  if (openErrorMessage !== undefined) {
+  if (openProblem !== undefined) {
     return (
       <StackScreen title="Editor">
         <ErrorState
           title="Can’t open world"
-          message={openErrorMessage}
-          action={{ label: 'Try again', onPress: () => void openProject(projectId) }}
+          message={PROJECT_PROBLEM_MESSAGES[openProblem]}
+          action={
+            openProblem === 'read-failed'
+              ? { label: 'Try again', onPress: () => void openProject(projectId) }
+              : { label: 'Back to My Worlds', onPress: () => navigation.goBack() }
+          }
         />
       </StackScreen>
     );

@@ -101,7 +101,7 @@ export function GeneratorScreen({ navigation, route }: RootScreenProps<'Generato
 }
 
 const styles = StyleSheet.create({
-  controls: { flex: 1, marginTop: spacing.md },
+  controls: { flex: 1.15, marginTop: spacing.md },
   controlsContent: {
     gap: spacing.sm,
     paddingHorizontal: sizes.screenMargin,

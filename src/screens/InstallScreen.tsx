@@ -10,6 +10,7 @@ import { PcInstallSheet } from '../components/install/PcInstallSheet';
 import { PcSaveDirectories } from '../components/install/PcSaveDirectories';
 import { SlotPicker } from '../components/install/SlotPicker';
 import { StepList } from '../components/install/StepList';
+import { ZipFailureBanner } from '../components/install/ZipFailureBanner';
 import { useInstallStore, useProjectsStore, useServices } from '../hooks/useAppContext';
 import type { RootScreenProps } from '../navigation/routes';
 import { findSummary } from '../store/projectsStore';
@@ -27,7 +28,7 @@ export function InstallScreen({ route }: RootScreenProps<'Install'>): ReactEleme
   const { projectId } = route.params;
   const { os } = useServices().platformInfo;
   const summary = useProjectsStore((state) => findSummary(state, projectId));
-  const { slot, progress, delivery, errorMessage, selectSlot, deliverZip, resetInstall } =
+  const { slot, progress, delivery, failure, selectSlot, deliverZip, resetInstall } =
     useInstallStore((state) => state);
   const [isPcSheetVisible, setIsPcSheetVisible] = useState(false);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -36,10 +37,10 @@ export function InstallScreen({ route }: RootScreenProps<'Install'>): ReactEleme
   useEffect(() => resetInstall, [resetInstall]);
 
   useEffect(() => {
-    if (errorMessage !== undefined || delivery) {
-      playHaptic(errorMessage === undefined ? 'success' : 'refusal');
+    if (failure ?? delivery) {
+      playHaptic(failure ? 'refusal' : 'success');
     }
-  }, [delivery, errorMessage]);
+  }, [delivery, failure]);
 
   const shareZip = (): void => void deliverZip(projectId, 'share-sheet');
   const saveZip = (): void => void deliverZip(projectId, 'downloads');
@@ -47,14 +48,7 @@ export function InstallScreen({ route }: RootScreenProps<'Install'>): ReactEleme
 
   const footer = (
     <>
-      {errorMessage !== undefined && (
-        <Banner
-          tone="danger"
-          title="The zip was not saved"
-          text={errorMessage}
-          action={isSaveNext ? { label: 'Share', onPress: shareZip } : undefined}
-        />
-      )}
+      {failure && <ZipFailureBanner failure={failure} onShare={shareZip} />}
       <View style={styles.buttons}>
         <Button
           label="On a PC"

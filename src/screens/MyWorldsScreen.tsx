@@ -76,20 +76,26 @@ export function MyWorldsScreen({ navigation }: HomeScreenProps<'MyWorlds'>): Rea
     return <WorldGrid entries={entries} onOpen={handleOpen} onAction={handleAction} />;
   }
 
-  const ActionDialog = openDialog?.action === 'rename' ? RenameDialog : DeleteDialog;
+  function renderDialog({ action, entry }: OpenDialog): ReactElement {
+    const dialogProps = {
+      projectId: entry.id,
+      projectName: getEntryName(entry),
+      onClose: () => setOpenDialog(undefined),
+    };
+    return action === 'rename' ? (
+      <RenameDialog {...dialogProps} />
+    ) : (
+      <DeleteDialog {...dialogProps} problem={'problem' in entry ? entry.problem : undefined} />
+    );
+  }
+
   const overline =
     entries.length > 0 ? `Terraquill · ${formatCount(entries.length, 'world')}` : 'Terraquill';
   return (
     <TabScreen overline={overline} title="My Worlds">
       <SaveFailureBanners style={styles.banners} />
       {renderContent()}
-      {openDialog && (
-        <ActionDialog
-          projectId={openDialog.entry.id}
-          projectName={getEntryName(openDialog.entry)}
-          onClose={() => setOpenDialog(undefined)}
-        />
-      )}
+      {openDialog && renderDialog(openDialog)}
     </TabScreen>
   );
 }

@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../services/appServices';
 import type { ProjectLibrary } from '../services/projects/projectLibrary';
+import { getProjectProblem, type ProjectProblem } from '../services/projects/projectRepository';
 import { MapEditor } from '../world/editing/mapEditor';
 import type { Paint } from '../world/editing/paint';
 import { listPaintsInGroup } from '../world/editing/palette';
 import type { MapPoint, ToolId, ToolSettings } from '../world/editing/tools/toolTypes';
 import { markProjectUpdated, type WorldProject } from '../world/project/worldProject';
-import { describeError } from './errorMessages';
 
 /** The editing tools, and `move`, which pans with one finger and writes nothing. */
 export type EditorToolId = ToolId | 'move';
@@ -18,7 +18,7 @@ export interface EditorSession {
 
 export interface EditorState extends Omit<ToolSettings, 'tool'> {
   session?: EditorSession;
-  openErrorMessage?: string;
+  openProblem?: ProjectProblem;
   tool: EditorToolId;
   canUndo: boolean;
   canRedo: boolean;
@@ -40,7 +40,7 @@ export interface EditorState extends Omit<ToolSettings, 'tool'> {
 const DEFAULT_BRUSH_SIZE = 10;
 const CLOSED_STATE = {
   session: undefined,
-  openErrorMessage: undefined,
+  openProblem: undefined,
   canUndo: false,
   canRedo: false,
 };
@@ -76,7 +76,7 @@ export function createEditorStore(library: ProjectLibrary, clock: Clock): StoreA
         set(CLOSED_STATE);
         const result = await library.openProject(projectId).then(
           (project) => ({ session: { project, mapEditor: new MapEditor(project) } }),
-          (error: unknown) => ({ openErrorMessage: describeError(error) }),
+          (error: unknown) => ({ openProblem: getProjectProblem(error) }),
         );
         if (requestedProjectId === projectId) {
           set(result);

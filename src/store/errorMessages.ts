@@ -3,9 +3,9 @@ import { PermissionDeniedError, StorageFullError } from '../services/serviceErro
 import { ProjectFormatError } from '../world/project/projectFormatError';
 
 export const PROJECT_PROBLEM_MESSAGES: Record<ProjectProblem, string> = {
-  damaged: 'This world’s file and its backup are both damaged.',
+  damaged: 'This world’s file and its backup are both damaged. You can delete it in My Worlds.',
   'newer-version': 'This world was saved by a newer Terraquill. Update the app to open it.',
-  'read-failed': 'This world’s file could not be read just now.',
+  'read-failed': 'This world’s file could not be read just now. It may well be intact.',
 };
 
 /** Returns the cause of a failed file operation and the next step, in the user's words. */
@@ -19,5 +19,5 @@ export function describeError(error: unknown): string {
   if (error instanceof ProjectFormatError) {
     return PROJECT_PROBLEM_MESSAGES[error.problem];
   }
-  return 'The phone’s storage did not respond. Try again.';
+  return 'The phone did not respond. This is often temporary.';
 }

@@ -3,7 +3,6 @@ import type { AppServices, ExportedFile } from '../services/appServices';
 import type { ProjectLibrary } from '../services/projects/projectLibrary';
 import { formatZipFileName } from '../world/saveFormat/slots';
 import { exportWorldZip } from '../world/saveFormat/worldZip';
-import { describeError } from './errorMessages';
 
 export type ZipDestination = 'downloads' | 'share-sheet';
 
@@ -12,13 +11,18 @@ export interface ZipDelivery {
   readonly fileName: string;
 }
 
+export interface ZipFailure {
+  readonly destination: ZipDestination;
+  readonly error: unknown;
+}
+
 export interface InstallState {
   slot: number;
   /** From 0 to 1 while a zip is being built or delivered. */
   progress?: number;
   /** Where the zip for `slot` went. A copy in Downloads takes precedence over a later share. */
   delivery?: ZipDelivery;
-  errorMessage?: string;
+  failure?: ZipFailure;
   selectSlot: (slot: number) => void;
   deliverZip: (projectId: string, destination: ZipDestination) => Promise<void>;
   /** Cancels a running export and clears the last result. */
@@ -61,7 +65,7 @@ export function createInstallStore(
         }
       };
 
-      set({ progress: 0, errorMessage: undefined });
+      set({ progress: 0, failure: undefined });
       try {
         const project = await library.openProject(projectId);
         const bytes = await exportWorldZip(project, {
@@ -83,13 +87,13 @@ export function createInstallStore(
           delivery: isExtraCopy ? previousDelivery : delivery,
         });
       } catch (error) {
-        setUnlessAborted({ progress: undefined, errorMessage: describeError(error) });
+        setUnlessAborted({ progress: undefined, failure: { destination, error } });
       }
     },
 
     resetInstall() {
       abortController?.abort();
-      set({ progress: undefined, delivery: undefined, errorMessage: undefined });
+      set({ progress: undefined, delivery: undefined, failure: undefined });
     },
   }));
 }

@@ -100,14 +100,17 @@ export function createProjectsStore(
         const usedNames = listSummaries(get()).map((summary) => summary.name);
         const name = createUniqueName(draft.name, usedNames);
         const project = createProject({ ...draft, name }, generateId(), clock.getCurrentTime());
-        await library.saveProject(project);
+        await library.addProject(project);
+        if (get().status === 'failed') {
+          await get().loadEntries();
+        }
         return project.id;
       },
 
-      async renameProject(projectId, name) {
-        const project = await library.openProject(projectId);
-        await library.saveProject(markProjectUpdated({ ...project, name }, clock.getCurrentTime()));
-      },
+      renameProject: (projectId, name) =>
+        library.updateProject(projectId, (project) =>
+          markProjectUpdated({ ...project, name }, clock.getCurrentTime()),
+        ),
 
       async duplicateProject(projectId) {
         await get().addProject(await library.openProject(projectId));

@@ -29,3 +29,8 @@ export function formatEditTime(editTime: Date, currentTime: Date): string {
   }
   return format(editTime, isSameYear(editTime, currentTime) ? 'd MMM' : 'MMM yyyy');
 }
+
+/** Adds a zero-width space after each path separator, so that a long path wraps between names. */
+export function addPathBreakPoints(text: string): string {
+  return text.replace(/[/\\]/g, '$&\u200B');
+}

@@ -11,8 +11,6 @@ import { getTile, TILES } from '../../src/world/tiles/tileCatalog';
 import type { Tile } from '../../src/world/tiles/tileTypes';
 import { FIXED_TIME } from './fakeServices';
 
-export const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 100 };
-
 const TILE_BY_SYMBOL: Record<string, Tile> = {
   '.': getTile('deep_ocean'),
   s: getTile('sand'),

@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
-import type { PlatformInfo } from '../../src/services/appServices';
+import { screen, waitFor } from '@testing-library/react-native';
+import type { AppServices } from '../../src/services/appServices';
+import { PermissionDeniedError } from '../../src/services/serviceErrors';
+import { addPathBreakPoints } from '../../src/utils/formatting';
 import { createTestProject } from '../fakes/testWorlds';
 import { pressControl, renderApp } from './renderApp';
 
-async function openInstall(platformInfo: PlatformInfo = { os: 'android', apiLevel: 33 }) {
+async function openInstall(services: Partial<AppServices> = {}) {
   const app = await renderApp({
     projects: [createTestProject()],
-    overrideServices: () => ({ platformInfo }),
+    overrideServices: () => services,
   });
   await pressControl('button', /^Gaia, /);
   await pressControl('button', 'Install');
@@ -27,7 +29,7 @@ it('saves the zip to Downloads on Android', async () => {
 });
 
 it('opens the share sheet on iOS', async () => {
-  const { device } = await openInstall({ os: 'ios' });
+  const { device } = await openInstall({ platformInfo: { os: 'ios' } });
   await pressControl('button', 'Share');
   await screen.findByText('Open WorldBox and load slot 30.');
   expect(device).toMatchObject({ downloads: [], sharedFiles: [{ name: 'Gaia-save30.zip' }] });
@@ -41,8 +43,28 @@ it('shows no copy steps after a failed write', async () => {
   expect(screen.queryByText('Copy it into the game')).toBeNull();
 });
 
+it('offers the share sheet when the storage permission is denied', async () => {
+  const saveFile = () => Promise.reject(new PermissionDeniedError('storage'));
+  const { device } = await openInstall({ downloadsWriter: { saveFile } });
+  await pressControl('button', 'Install');
+  await screen.findByText(/^Allow storage access/);
+  await pressControl('button', 'Share');
+  await waitFor(() => expect(device.sharedFiles).toHaveLength(1));
+});
+
+it('reports a failed share as such', async () => {
+  await openInstall({
+    platformInfo: { os: 'ios' },
+    shareSheet: { shareFile: () => Promise.reject(new Error('Busy')) },
+  });
+  await pressControl('button', 'Share');
+  expect(await screen.findByText('The zip was not shared')).toBeOnTheScreen();
+});
+
 it('shows the save directories of the PC game', async () => {
   await openInstall();
   await pressControl('button', 'On a PC');
-  expect(screen.getByText('~/.config/unity3d/mkarpenko/WorldBox/saves')).toBeOnTheScreen();
+  expect(
+    screen.getByText(addPathBreakPoints('~/.config/unity3d/mkarpenko/WorldBox/saves')),
+  ).toBeOnTheScreen();
 });

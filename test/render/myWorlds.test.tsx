@@ -44,13 +44,12 @@ it('explains why a damaged world does not open', async () => {
     projects,
     overrideServices: ({ fileStorage }) => {
       void fileStorage.writeFile('projects/project-a/project.bin', new Uint8Array(0));
+      void fileStorage.deleteFile('projects/project-a/project.previous.bin');
       return {};
     },
   });
   await pressControl('button', 'Unreadable world, File is damaged');
-  expect(
-    await screen.findByText('This world’s file and its backup are both damaged.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/its backup are both damaged/)).toBeOnTheScreen();
 });
 
 it('duplicates a world', async () => {

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Option } from './Touchable';
@@ -11,7 +11,7 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A scrolling row of exclusive choices. It spans the screen and has the screen margin inside. */
+/** A row of exclusive choices that scrolls from edge to edge on a phone and wraps on a tablet. */
 export function ChipGroup<Value extends string>({
   label,
   options,
@@ -20,6 +20,7 @@ export function ChipGroup<Value extends string>({
 }: ChipGroupProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const initialValueRef = useRef(value);
+  const isWide = useWindowDimensions().width > sizes.maximumContentWidth;
 
   function revealIfInitialValue(optionValue: Value, x: number): void {
     if (optionValue === initialValueRef.current) {
@@ -30,13 +31,13 @@ export function ChipGroup<Value extends string>({
   return (
     <ScrollView
       ref={scrollViewRef}
-      horizontal
+      horizontal={!isWide}
       role="radiogroup"
       aria-label={label}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.group}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, isWide && styles.wrappedRow]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -68,9 +69,10 @@ export function ChipGroup<Value extends string>({
 const styles = StyleSheet.create({
   group: { flexGrow: 0, marginHorizontal: -sizes.screenMargin },
   row: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
+  wrappedRow: { flexDirection: 'row', flexWrap: 'wrap' },
   chip: {
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md + 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

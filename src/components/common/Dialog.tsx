@@ -10,7 +10,7 @@ const MAXIMUM_WIDTH = 380;
 interface DialogProps {
   title: string;
   message?: string;
-  confirmButton: Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'isBusy'>;
+  confirmButton: Pick<ButtonProps, 'label' | 'onPress' | 'variant' | 'isBusy' | 'disabled'>;
   onCancel: () => void;
   /** Set while the dialog holds typed text, so that only the Cancel button discards it. */
   hasUnsavedInput?: boolean;

@@ -9,8 +9,8 @@ import { Banner } from './Banner';
 
 const SUCCESS_DURATION_MILLISECONDS = 2500;
 const PROBLEM_DURATION_MILLISECONDS = 8000;
-/** Keeps the toast above the tab bar and above a screen's bottom bar. */
-const BOTTOM_OFFSET = sizes.button + spacing.xxl + spacing.xs;
+/** Keeps a toast clear of a screen's header, its tab bar and its bottom bar. */
+const EDGE_OFFSET = sizes.button + spacing.xxl + spacing.xs;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
@@ -34,8 +34,13 @@ export function ToastHost(): ReactElement | null {
   if (!toast) {
     return null;
   }
+  // A problem stays for longer, so it goes where it cannot cover the editor's tray.
+  const position =
+    toast.tone === 'success'
+      ? { bottom: insets.bottom + EDGE_OFFSET }
+      : { top: insets.top + EDGE_OFFSET };
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.container, position]}>
       <Animated.View entering={FadeIn.duration(TRANSITION_MILLISECONDS)} style={styles.toast}>
         <Banner tone={toast.tone} text={toast.text} />
       </Animated.View>

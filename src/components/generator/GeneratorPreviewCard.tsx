@@ -5,6 +5,7 @@ import { formatGridSize } from '../../utils/formatting';
 import { computeLandShare } from '../../world/landShare';
 import type { TileGrid } from '../../world/tileGrid';
 import { DEEP_OCEAN } from '../../world/tiles/tileCatalog';
+import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { Skeleton } from '../common/Skeleton';
@@ -27,11 +28,9 @@ export function GeneratorPreviewCard({
   );
   return (
     <Card style={[styles.card, { maxHeight }, grid && styles.ocean]}>
-      {grid ? (
-        <MapPreview label="World preview" grid={grid} />
-      ) : (
-        <Skeleton style={StyleSheet.absoluteFill} />
-      )}
+      {grid && <MapPreview label="World preview" grid={grid} />}
+      {!grid && isUpdating && <Skeleton style={StyleSheet.absoluteFill} />}
+      {!grid && !isUpdating && <AppText color="textSecondary">Your world appears here</AppText>}
       {statistics !== undefined && <Badge text={statistics} style={styles.statistics} />}
       {isUpdating && (
         <View accessible role="progressbar" aria-label="Generating preview" style={styles.spinner}>
@@ -43,7 +42,12 @@ export function GeneratorPreviewCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, marginHorizontal: sizes.screenMargin },
+  card: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: sizes.screenMargin,
+  },
   ocean: { backgroundColor: DEEP_OCEAN.color },
   statistics: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   spinner: {

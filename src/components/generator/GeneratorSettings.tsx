@@ -57,12 +57,6 @@ export function GeneratorSettings({ params, onChange }: GeneratorSettingsProps):
         value={params.theme}
         onChange={(theme) => onChange({ theme })}
       />
-      <SegmentedControl
-        label="World size"
-        options={SIZE_OPTIONS}
-        value={params.size}
-        onChange={(size) => onChange({ size })}
-      />
       <View>
         {SLIDER_IDS.map((sliderId) => (
           <View key={sliderId} style={styles.sliderRow}>
@@ -79,6 +73,12 @@ export function GeneratorSettings({ params, onChange }: GeneratorSettingsProps):
           </View>
         ))}
       </View>
+      <SegmentedControl
+        label="World size"
+        options={SIZE_OPTIONS}
+        value={params.size}
+        onChange={(size) => onChange({ size })}
+      />
     </View>
   );
 }

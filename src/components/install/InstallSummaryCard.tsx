@@ -38,5 +38,5 @@ export function InstallSummaryCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   thumbnail: { width: 88, minHeight: 88 },
-  text: { flex: 1, justifyContent: 'center', gap: 2, padding: spacing.md },
+  text: { flex: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.md },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { addPathBreakPoints } from '../../utils/formatting';
 import { PC_SAVE_DIRECTORIES } from '../../world/saveFormat/installSteps';
 import { AppText } from '../common/AppText';
 import { RowList } from '../common/RowList';
@@ -12,8 +13,8 @@ export function PcSaveDirectories(): ReactElement {
         {PC_SAVE_DIRECTORIES.map(({ system, path }) => (
           <View key={system}>
             <AppText variant="bodyStrong">{system}</AppText>
-            <AppText selectable variant="caption" color="textSecondary">
-              {path}
+            <AppText variant="caption" color="textSecondary">
+              {addPathBreakPoints(path)}
             </AppText>
           </View>
         ))}

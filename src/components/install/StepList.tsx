@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme/tokens';
+import { addPathBreakPoints } from '../../utils/formatting';
 import { AppText } from '../common/AppText';
 import { RowList } from '../common/RowList';
 
@@ -14,7 +15,7 @@ export function StepList({ steps }: { steps: readonly string[] }): ReactElement 
               {index + 1}
             </AppText>
           </View>
-          <AppText style={styles.text}>{step}</AppText>
+          <AppText style={styles.text}>{addPathBreakPoints(step)}</AppText>
         </View>
       ))}
     </RowList>

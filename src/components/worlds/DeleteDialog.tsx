@@ -1,16 +1,24 @@
 import type { ReactElement } from 'react';
 import { useProjectsStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { ProjectProblem } from '../../services/projects/projectRepository';
+import { PROJECT_PROBLEM_MESSAGES } from '../../store/errorMessages';
 import { Banner } from '../common/Banner';
 import { Dialog } from '../common/Dialog';
 
 interface DeleteDialogProps {
   projectId: string;
   projectName: string;
+  problem?: ProjectProblem;
   onClose: () => void;
 }
 
-export function DeleteDialog({ projectId, projectName, onClose }: DeleteDialogProps): ReactElement {
+export function DeleteDialog({
+  projectId,
+  projectName,
+  problem,
+  onClose,
+}: DeleteDialogProps): ReactElement {
   const deleteProject = useProjectsStore((state) => state.deleteProject);
   const { isBusy, errorMessage, runAction } = useAsyncAction();
   const handleDelete = (): void => runAction(() => deleteProject(projectId).then(onClose));
@@ -21,6 +29,9 @@ export function DeleteDialog({ projectId, projectName, onClose }: DeleteDialogPr
       confirmButton={{ label: 'Delete', variant: 'danger', onPress: handleDelete, isBusy }}
       onCancel={onClose}
     >
+      {problem && problem !== 'damaged' && (
+        <Banner tone="warning" text={PROJECT_PROBLEM_MESSAGES[problem]} />
+      )}
       {errorMessage !== undefined && <Banner tone="danger" text={errorMessage} />}
     </Dialog>
   );

@@ -29,7 +29,12 @@ export function RenameDialog({ projectId, projectName, onClose }: RenameDialogPr
   return (
     <Dialog
       title="Rename world"
-      confirmButton={{ label: 'Save', onPress: handleSubmit, isBusy }}
+      confirmButton={{
+        label: 'Save',
+        onPress: handleSubmit,
+        isBusy,
+        disabled: !parsedName.success,
+      }}
       hasUnsavedInput={nameText !== projectName}
       onCancel={onClose}
     >

@@ -10,7 +10,7 @@ export class AutosaveQueue {
   private readonly pendingProjects = new Map<string, WorldProject>();
   private timer?: ReturnType<typeof setTimeout>;
   private isPaused = false;
-  private isSaveDue = false;
+  private isSaveDeferred = false;
 
   constructor(private readonly requestSave: () => void) {}
 
@@ -19,14 +19,23 @@ export class AutosaveQueue {
     this.pendingProjects.set(project.id, project);
     this.timer ??= setTimeout(() => {
       this.timer = undefined;
-      this.isSaveDue = true;
-      this.requestSaveIfDue();
+      this.requestSave();
     }, AUTOSAVE_DELAY_MILLISECONDS);
   }
 
+  /** Resuming requests the save that was deferred during the pause. */
   setPaused(isPaused: boolean): void {
     this.isPaused = isPaused;
-    this.requestSaveIfDue();
+    if (!isPaused && this.isSaveDeferred) {
+      this.isSaveDeferred = false;
+      this.requestSave();
+    }
+  }
+
+  /** Returns the revision to write now, or `undefined` when there is none or saving is paused. */
+  findRevisionToSave(projectId: string): WorldProject | undefined {
+    this.isSaveDeferred ||= this.isPaused;
+    return this.isPaused ? undefined : this.findRevision(projectId);
   }
 
   findRevision(projectId: string): WorldProject | undefined {
@@ -50,13 +59,6 @@ export class AutosaveQueue {
     if (this.pendingProjects.size === 0) {
       clearTimeout(this.timer);
       this.timer = undefined;
-    }
-  }
-
-  private requestSaveIfDue(): void {
-    if (this.isSaveDue && !this.isPaused) {
-      this.isSaveDue = false;
-      this.requestSave();
     }
   }
 }

@@ -18,7 +18,7 @@ export interface ProjectLibraryListener {
 /** All access to stored projects. File operations run one at a time, in the order of the calls. */
 export class ProjectLibrary {
   private readonly runExclusively = pLimit(1);
-  /** Thumbnails join the file queue one at a time, so that they never hold up opening or saving. */
+  /** Thumbnails join the file queue one at a time, so that they never block opening or saving. */
   private readonly runThumbnailJob = pLimit(1);
   private readonly autosaveQueue = new AutosaveQueue(() => void this.flushSaves());
   private readonly repository: ProjectRepository;
@@ -36,16 +36,19 @@ export class ProjectLibrary {
     return this.runExclusively(() => this.repository.listProjects());
   }
 
-  /** Returns the latest revision, which is an unsaved one after a failed save. */
   openProject(projectId: string): Promise<WorldProject> {
-    return this.runExclusively(
-      () => this.autosaveQueue.findRevision(projectId) ?? this.loadProject(projectId),
-    );
+    return this.runExclusively(() => this.readLatestRevision(projectId));
   }
 
-  /** Saves now and rejects on failure. */
-  saveProject(project: WorldProject): Promise<void> {
+  addProject(project: WorldProject): Promise<void> {
     return this.runExclusively(() => this.writeProject(project));
+  }
+
+  /** Reads, changes and saves as one operation. Unlike an autosave, it rejects on failure. */
+  updateProject(projectId: string, update: (project: WorldProject) => WorldProject): Promise<void> {
+    return this.runExclusively(async () =>
+      this.writeProject(update(await this.readLatestRevision(projectId))),
+    );
   }
 
   scheduleSave(project: WorldProject): void {
@@ -77,6 +80,11 @@ export class ProjectLibrary {
     return this.runThumbnailJob(() => this.runExclusively(drawThumbnail));
   }
 
+  /** After a failed save, the latest revision is the one in memory. */
+  private async readLatestRevision(projectId: string): Promise<WorldProject> {
+    return this.autosaveQueue.findRevision(projectId) ?? this.loadProject(projectId);
+  }
+
   private async loadProject(projectId: string): Promise<WorldProject> {
     const { project, isPreviousCopy } = await this.repository.loadProject(projectId);
     if (isPreviousCopy) {
@@ -92,7 +100,7 @@ export class ProjectLibrary {
   }
 
   private async savePendingRevision(projectId: string): Promise<void> {
-    const project = this.autosaveQueue.findRevision(projectId);
+    const project = this.autosaveQueue.findRevisionToSave(projectId);
     if (!project) {
       return;
     }

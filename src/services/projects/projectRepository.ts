@@ -62,6 +62,7 @@ export class ProjectRepository {
     if (copyName !== current) {
       // Without this, the next save would replace the only valid copy.
       await this.moveFile(projectId, copyName, current);
+      await this.writeBackup(projectId, encodeProject(project));
     }
     const sourceSaveBytes = fileNames.includes(sourceSave)
       ? await this.fileStorage.readFile(getProjectPath(projectId, sourceSave))
@@ -77,18 +78,51 @@ export class ProjectRepository {
     const { id } = project;
     const projectBytes = encodeProject(project);
     const fileNames = await this.listFileNames(id);
-    if (project.sourceSave && !hasCommittedCopy(fileNames)) {
-      await this.fileStorage.writeFile(getProjectPath(id, sourceSave), project.sourceSave);
+    if (hasCommittedCopy(fileNames)) {
+      await this.commitCopy(id, fileNames, projectBytes);
+    } else {
+      await this.writeNewProject(project, projectBytes);
     }
+  }
+
+  deleteProject(projectId: string): Promise<void> {
+    return this.fileStorage.deleteDirectory(getProjectDirectory(projectId));
+  }
+
+  private async writeNewProject(project: WorldProject, projectBytes: Uint8Array): Promise<void> {
+    try {
+      if (project.sourceSave) {
+        await this.fileStorage.writeFile(
+          getProjectPath(project.id, sourceSave),
+          project.sourceSave,
+        );
+      }
+      await this.commitCopy(project.id, [], projectBytes);
+    } catch (error) {
+      // The directory would never be listed, so the user could not free its space.
+      await this.deleteProject(project.id).catch(() => undefined);
+      throw error;
+    }
+    await this.writeBackup(project.id, projectBytes);
+  }
+
+  /** A failure is ignored: the current copy is complete, and the next save makes it the backup. */
+  private async writeBackup(projectId: string, projectBytes: Uint8Array): Promise<void> {
+    await this.fileStorage
+      .writeFile(getProjectPath(projectId, previous), projectBytes)
+      .catch(() => undefined);
+  }
+
+  private async commitCopy(
+    id: string,
+    fileNames: string[],
+    projectBytes: Uint8Array,
+  ): Promise<void> {
     await this.fileStorage.writeFile(getProjectPath(id, temporary), projectBytes);
     if (fileNames.includes(current)) {
       await this.moveFile(id, current, previous);
     }
     await this.moveFile(id, temporary, current);
-  }
-
-  deleteProject(projectId: string): Promise<void> {
-    return this.fileStorage.deleteDirectory(getProjectDirectory(projectId));
   }
 
   private async readEntry(id: string): Promise<ProjectEntry | undefined> {

@@ -4,6 +4,7 @@ import type { FileStorage } from '../appServices';
 import { getProjectDirectory, getProjectPath } from './projectPaths';
 
 const FILE_NAME_PREFIX = 'thumbnail-';
+const TEMPORARY_FILE_NAME = 'thumbnail.tmp';
 const MAXIMUM_SIDE_LENGTH = 576;
 
 /** Each revision has its own name, because image components cache by URI. */
@@ -26,7 +27,10 @@ export class ThumbnailCache {
       : undefined;
   }
 
-  /** Replaces the thumbnails of earlier revisions and returns the new one's URI. */
+  /**
+   * Replaces the thumbnails of earlier revisions and returns the new one's URI. When the
+   * write fails, as with full storage, it returns the URI of an earlier one if there is one.
+   */
   async writeThumbnail(project: WorldProject): Promise<string> {
     const { id, width, height } = project;
     const scale = Math.min(1, MAXIMUM_SIDE_LENGTH / Math.max(width, height));
@@ -35,13 +39,22 @@ export class ThumbnailCache {
       height: Math.ceil(height * scale),
     });
 
-    const fileNames = await this.fileStorage.listDirectory(getProjectDirectory(id));
-    for (const fileName of fileNames.filter((name) => name.startsWith(FILE_NAME_PREFIX))) {
-      await this.fileStorage.deleteFile(getProjectPath(id, fileName));
-    }
-    const temporaryPath = getProjectPath(id, `${FILE_NAME_PREFIX}partial.tmp`);
+    const earlierPaths = (await this.fileStorage.listDirectory(getProjectDirectory(id)))
+      .filter((name) => name.startsWith(FILE_NAME_PREFIX))
+      .map((name) => getProjectPath(id, name));
+    const temporaryPath = getProjectPath(id, TEMPORARY_FILE_NAME);
     const path = getProjectPath(id, formatFileName(project));
-    await this.fileStorage.writeFile(temporaryPath, this.encodePng(image));
+    try {
+      await this.fileStorage.writeFile(temporaryPath, this.encodePng(image));
+    } catch (error) {
+      if (earlierPaths.length === 0) {
+        throw error;
+      }
+      return this.fileStorage.getFileUri(earlierPaths[0]);
+    }
+    for (const earlierPath of earlierPaths) {
+      await this.fileStorage.deleteFile(earlierPath);
+    }
     await this.fileStorage.moveFile(temporaryPath, path);
     return this.fileStorage.getFileUri(path);
   }

@@ -1,7 +1,7 @@
 import type { GridSize } from '../tileGrid';
 
 /** Side length, in cells, of the squares in which edits are tracked and the map is drawn. */
-export const DRAW_CHUNK_SIZE = 128;
+const DRAW_CHUNK_SIZE = 128;
 
 export interface CellRectangle extends GridSize {
   readonly x: number;

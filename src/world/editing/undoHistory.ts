@@ -1,6 +1,6 @@
 import type { UndoStep } from './undoStep';
 
-export const MAXIMUM_UNDO_STEP_COUNT = 100;
+const MAXIMUM_UNDO_STEP_COUNT = 100;
 
 export class UndoHistory {
   private readonly undoSteps: UndoStep[] = [];

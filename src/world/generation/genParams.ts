@@ -36,7 +36,11 @@ export const SIDE_LENGTH_BY_SIZE: Readonly<Record<SizeId, number>> = {
 };
 
 export const SLIDER_MAXIMUM = 100;
-const sliderSchema = z.int().min(0).max(SLIDER_MAXIMUM);
+const SLIDER_MESSAGE = `Choose a whole number from 0 to ${SLIDER_MAXIMUM}`;
+const sliderSchema = z
+  .int(SLIDER_MESSAGE)
+  .min(0, SLIDER_MESSAGE)
+  .max(SLIDER_MAXIMUM, SLIDER_MESSAGE);
 
 export const genParamsSchema = z.object({
   generatorVersion: z.int().nonnegative(),

@@ -2,12 +2,7 @@ import * as fc from 'fast-check';
 import { MapEditor } from '../../../src/world/editing/mapEditor';
 import type { TileGrid } from '../../../src/world/tileGrid';
 import { DEEP_OCEAN, getTile } from '../../../src/world/tiles/tileCatalog';
-import {
-  copyGrid,
-  createGridArbitrary,
-  formatGrid,
-  PROPERTY_OPTIONS,
-} from '../../fakes/testWorlds';
+import { copyGrid, createGridArbitrary, formatGrid } from '../../fakes/testWorlds';
 import { createEditor, getCellCenter, performGesture, SAND_FILL } from './editorGestures';
 
 /** The textbook recursive fill, as an independent oracle. */
@@ -68,6 +63,6 @@ it('fills the same cells as a recursive 4-connected fill', () => {
       performGesture(editor, SAND_FILL, getCellCenter(x, y));
       expect(formatGrid(editor.grid)).toEqual(formatGrid(expectedGrid));
     }),
-    { ...PROPERTY_OPTIONS, numRuns: 300 },
+    { numRuns: 300 },
   );
 });

@@ -4,12 +4,7 @@ import { PAINTS } from '../../../src/world/editing/palette';
 import { createTileGrid } from '../../../src/world/tileGrid';
 import { getElevationOfHeight } from '../../../src/world/tiles/elevation';
 import { TILES } from '../../../src/world/tiles/tileCatalog';
-import {
-  copyGrid,
-  createGridArbitrary,
-  formatGrid,
-  PROPERTY_OPTIONS,
-} from '../../fakes/testWorlds';
+import { copyGrid, createGridArbitrary, formatGrid } from '../../fakes/testWorlds';
 import {
   createEditor,
   getCellCenter,
@@ -121,7 +116,6 @@ describe('any sequence of gestures', () => {
         gestures.forEach(({ settings, points }) => performGesture(editor, settings, ...points));
         check(editor, grid);
       }),
-      PROPERTY_OPTIONS,
     );
   }
 

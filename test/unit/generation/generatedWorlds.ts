@@ -11,8 +11,6 @@ import {
 import { runTaskSync } from '../../../src/world/task';
 import type { TileGrid } from '../../../src/world/tileGrid';
 
-const PROPERTY_SEED = 1;
-
 export const seedArbitrary = fc
   .string({ unit: 'grapheme', minLength: 1, maxLength: 12 })
   .filter((text) => seedSchema.safeParse(text).success)
@@ -39,7 +37,6 @@ export const settingsArbitrary = fc.record({
 /** Every run checks the same cases. Shrinking is off, since a shorter seed is no simpler. */
 export function assertProperty<Values>(runCount: number, property: fc.IProperty<Values>): void {
   fc.assert(property, {
-    seed: PROPERTY_SEED,
     numRuns: runCount,
     endOnFailure: true,
     plugins: [fc.unbiased()],

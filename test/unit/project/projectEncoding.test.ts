@@ -7,12 +7,7 @@ import {
   encodeProject,
 } from '../../../src/world/project/projectEncoding';
 import { summarizeProject } from '../../../src/world/project/worldProject';
-import {
-  createGridArbitrary,
-  createTestProject,
-  formatGrid,
-  PROPERTY_OPTIONS,
-} from '../../fakes/testWorlds';
+import { createGridArbitrary, createTestProject, formatGrid } from '../../fakes/testWorlds';
 
 const PROJECT_BYTES = encodeProject(createTestProject());
 
@@ -34,7 +29,6 @@ it('decodes any project to what was encoded', () => {
       const project = createTestProject({ ...grid, name });
       expect(decodeProject(encodeProject(project))).toEqual(project);
     }),
-    PROPERTY_OPTIONS,
   );
 });
 

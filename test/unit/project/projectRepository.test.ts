@@ -32,6 +32,33 @@ it('falls back to the previous copy of a damaged project', async () => {
   });
 });
 
+it('recovers a project that was saved only once', async () => {
+  const { files, repository } = await createRepositoryWithTwoRevisions();
+  await repository.saveProject(createTestProject({ id: 'project-b' }));
+  files.set('projects/project-b/project.bin', new Uint8Array(3));
+  expect((await repository.loadProject('project-b')).project.name).toBe('Gaia');
+});
+
+it('recovers a project that is damaged again after a recovery', async () => {
+  const { files, repository } = await createRepositoryWithTwoRevisions();
+  files.set(CURRENT_PATH, new Uint8Array(3));
+  await repository.loadProject('project-a');
+  files.set(CURRENT_PATH, new Uint8Array(3));
+  expect((await repository.loadProject('project-a')).project.name).toBe('Old');
+});
+
+it('leaves no file behind when a first save fails', async () => {
+  const files = new Map<string, Uint8Array>();
+  const storage = {
+    ...createMemoryFileStorage(files),
+    moveFile: () => Promise.reject(new Error('EIO')),
+  };
+  await expect(new ProjectRepository(storage).saveProject(createTestProject())).rejects.toThrow(
+    'EIO',
+  );
+  expect(files.size).toBe(0);
+});
+
 it('lists the other projects beside one whose copies are all damaged', async () => {
   const { files, repository } = await createRepositoryWithTwoRevisions();
   await repository.saveProject(createTestProject({ id: 'project-b' }));

@@ -2,14 +2,9 @@ import { array, assert, asyncProperty, integer, nat, record, uint8Array } from '
 import { decodeTerrain, parseTerrainDocument } from '../../../src/world/saveFormat/terrainDocument';
 import { convertToTileGrid } from '../../../src/world/saveFormat/tileMatching';
 import { DEEP_OCEAN, TILES } from '../../../src/world/tiles/tileCatalog';
-import {
-  createOceanProject,
-  decodeManifestHeights,
-  exportAndRead,
-  PROPERTY_SEED,
-} from './worldZipFixtures';
+import { createOceanProject, decodeManifestHeights, exportAndRead } from './worldZipFixtures';
 
-const PROPERTY_OPTIONS = { seed: PROPERTY_SEED, numRuns: 20 };
+const PROPERTY_OPTIONS = { numRuns: 20 };
 
 /** A map of any size that repeats a sequence of tile runs and a sequence of heights. */
 const projectArbitrary = record({

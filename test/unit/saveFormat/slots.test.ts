@@ -1,6 +1,5 @@
 import { assert, integer, property, string } from 'fast-check';
 import { formatZipFileName, SLOT_COUNT, slotSchema } from '../../../src/world/saveFormat/slots';
-import { PROPERTY_SEED } from './worldZipFixtures';
 
 describe('slotSchema', () => {
   it.each([1, 30])('accepts %d', (slot) => {
@@ -35,7 +34,6 @@ describe('formatZipFileName', () => {
         expect(fileName).toMatch(/^([A-Za-z0-9]+-)+save\d+\.zip$/);
         expect(Buffer.byteLength(fileName)).toBeLessThanOrEqual(51);
       }),
-      { seed: PROPERTY_SEED },
     );
   });
 });

@@ -10,7 +10,6 @@ import { createTileGrid } from '../../../src/world/tileGrid';
 
 export const CREATION_TIME = new Date('2026-03-04T05:06:07.000Z');
 export const EXPORT_TIME = new Date('2026-07-08T09:10:12.500Z');
-export const PROPERTY_SEED = 20260304;
 
 export function createOceanProject(width = 64, height = 64): WorldProject {
   const grid = createTileGrid(width, height);

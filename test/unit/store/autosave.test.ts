@@ -11,7 +11,7 @@ function waitForAutosave() {
 beforeEach(async () => {
   jest.useFakeTimers();
   app = await createStoreHarness();
-  await app.getEditor().openProject(app.firstId);
+  await app.getEditorState().openProject(app.firstId);
 });
 afterEach(() => jest.useRealTimers());
 
@@ -24,7 +24,7 @@ it('saves shortly after an edit', async () => {
 it('saves an undo', async () => {
   app.paintCell(0);
   await waitForAutosave();
-  app.getEditor().undo();
+  app.getEditorState().undo();
   await waitForAutosave();
   expect(await app.readStoredRow(app.firstId)).toBe('...');
 });
@@ -39,9 +39,19 @@ it('saves during a run of edits that follow each other faster than the delay', a
 
 it('stores no part of a stroke that is cancelled after the delay has passed', async () => {
   app.paintCell(0);
-  app.getEditor().beginGesture({ x: 2, y: 0 });
+  app.getEditorState().beginGesture({ x: 2, y: 0 });
   await waitForAutosave();
-  app.getEditor().cancelGesture();
+  app.getEditorState().cancelGesture();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(await app.readStoredRow(app.firstId)).toBe('s..');
+});
+
+it('stores no part of a cancelled stroke that began after the save was requested', async () => {
+  app.paintCell(0);
+  const pendingSave = app.getEditorState().saveNow();
+  app.getEditorState().beginGesture({ x: 2, y: 0 });
+  await pendingSave;
+  app.getEditorState().cancelGesture();
   await jest.advanceTimersByTimeAsync(0);
   expect(await app.readStoredRow(app.firstId)).toBe('s..');
 });
@@ -60,14 +70,14 @@ it('saves an edit that was made while the previous save was being written', asyn
 });
 
 it('saves at once when the editor closes, with the stroke in progress', async () => {
-  app.getEditor().beginGesture({ x: 1, y: 0 });
-  await app.getEditor().closeProject();
+  app.getEditorState().beginGesture({ x: 1, y: 0 });
+  await app.getEditorState().closeProject();
   expect(await app.readStoredRow(app.firstId)).toBe('.s.');
 });
 
 it('keeps a pending save with its own project when another one opens', async () => {
   app.paintCell(0);
-  await app.getEditor().openProject(app.secondId);
+  await app.getEditorState().openProject(app.secondId);
   app.paintCell(2);
   await waitForAutosave();
   expect(await Promise.all([app.firstId, app.secondId].map(app.readStoredRow))).toEqual([
@@ -78,9 +88,9 @@ it('keeps a pending save with its own project when another one opens', async () 
 
 it('does not bring a deleted project back with a pending save', async () => {
   app.paintCell(0);
-  await app.getProjects().deleteProject(app.firstId);
+  await app.getProjectsState().deleteProject(app.firstId);
   await waitForAutosave();
-  await app.getProjects().loadEntries();
+  await app.getProjectsState().loadEntries();
   expect(app.listNames()).toEqual(['Second']);
 });
 
@@ -94,11 +104,11 @@ describe('when the storage is full', () => {
   beforeEach(async () => {
     app.device.isStorageFull = true;
     app.paintCell(0);
-    await app.getEditor().closeProject();
+    await app.getEditorState().closeProject();
   });
 
   it('names the world and the cause', () => {
-    expect(app.getProjects().saveFailures).toEqual([
+    expect(app.getProjectsState().saveFailures).toEqual([
       {
         projectId: app.firstId,
         projectName: 'First',
@@ -112,28 +122,28 @@ describe('when the storage is full', () => {
   });
 
   it('reopens the world with its edits', async () => {
-    await app.getEditor().openProject(app.firstId);
-    const { session } = app.getEditor();
+    await app.getEditorState().openProject(app.firstId);
+    const { session } = app.getEditorState();
     expect(session && formatGrid(session.mapEditor.grid)).toEqual(['s..']);
   });
 
   it('saves the edits once deleting another world has freed space', async () => {
     app.device.isStorageFull = false;
-    await app.getProjects().deleteProject(app.secondId);
+    await app.getProjectsState().deleteProject(app.secondId);
     expect(await app.readStoredRow(app.firstId)).toBe('s..');
   });
 
   it('keeps both the edits and a new name', async () => {
     app.device.isStorageFull = false;
-    await app.getProjects().renameProject(app.firstId, 'Renamed');
-    await app.getEditor().saveNow();
+    await app.getProjectsState().renameProject(app.firstId, 'Renamed');
+    await app.getEditorState().saveNow();
     const project = await app.loadStoredProject(app.firstId);
     expect([project.name, ...formatGrid(project)]).toEqual(['Renamed', 's..']);
   });
 
   it('clears the failure after a successful retry', async () => {
     app.device.isStorageFull = false;
-    await app.getEditor().saveNow();
-    expect(app.getProjects().saveFailures).toEqual([]);
+    await app.getEditorState().saveNow();
+    expect(app.getProjectsState().saveFailures).toEqual([]);
   });
 });

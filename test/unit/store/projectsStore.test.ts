@@ -11,48 +11,60 @@ beforeEach(async () => {
 });
 
 async function editFirstWorld() {
-  await app.getEditor().openProject(app.firstId);
+  await app.getEditorState().openProject(app.firstId);
   app.paintCell(0);
-  await app.getEditor().closeProject();
+  await app.getEditorState().closeProject();
 }
 
 async function readThumbnail(projectId: string) {
   const summary =
-    findSummary(app.getProjects(), projectId) ?? (await app.loadStoredProject(projectId));
-  const uri = await app.getProjects().library.getThumbnailUri(summary);
+    findSummary(app.getProjectsState(), projectId) ?? (await app.loadStoredProject(projectId));
+  const uri = await app.getProjectsState().library.getThumbnailUri(summary);
   return PNG.sync.read(
     Buffer.from(await app.services.fileStorage.readFile(uri.replace('memory://', ''))),
   );
 }
 
 it('numbers a duplicate', async () => {
-  await app.getProjects().duplicateProject(app.firstId);
+  await app.getProjectsState().duplicateProject(app.firstId);
   expect(app.listNames()).toEqual(['First 2', 'Second', 'First']);
 });
 
 it('leaves a duplicate unchanged when the original is edited', async () => {
-  await app.getProjects().duplicateProject(app.firstId);
-  const duplicateId = app.getProjects().entries[0].id;
+  await app.getProjectsState().duplicateProject(app.firstId);
+  const duplicateId = app.getProjectsState().entries[0].id;
   await editFirstWorld();
   expect(await app.readStoredRow(duplicateId)).toBe('...');
 });
 
+it('does not bring back a world that is deleted during a rename', async () => {
+  await Promise.all([
+    app.getProjectsState().renameProject(app.firstId, 'Renamed'),
+    app.getProjectsState().deleteProject(app.firstId),
+  ]);
+  await app.getProjectsState().loadEntries();
+  expect(app.listNames()).toEqual(['Second']);
+});
+
 it('lists no new world when its first save fails', async () => {
   app.device.isStorageFull = true;
-  await expect(app.getProjects().addProject(createDraft())).rejects.toThrow();
+  await expect(app.getProjectsState().addProject(createDraft())).rejects.toThrow();
   expect(app.listNames()).toEqual(['Second', 'First']);
 });
 
 it('tells the user when a world is restored from its previous copy', async () => {
   await editFirstWorld();
   app.device.files.get(`projects/${app.firstId}/project.bin`)?.fill(7, -4);
-  await app.getEditor().openProject(app.firstId);
+  await app.getEditorState().openProject(app.firstId);
   expect(app.getToast()?.text).toMatch(/^First was damaged/);
 });
 
 it('ignores a world that finishes loading after the editor has closed', async () => {
-  await Promise.all([app.getEditor().openProject(app.firstId), app.getEditor().closeProject()]);
-  expect(app.getEditor().session).toBeUndefined();
+  await Promise.all([
+    app.getEditorState().openProject(app.firstId),
+    app.getEditorState().closeProject(),
+  ]);
+  expect(app.getEditorState().session).toBeUndefined();
 });
 
 describe('a thumbnail', () => {
@@ -73,15 +85,23 @@ describe('a thumbnail', () => {
     );
   });
 
+  it('stays as it was when the storage is full', async () => {
+    const earlierThumbnail = await readThumbnail(app.firstId);
+    await editFirstWorld();
+    app.device.isStorageFull = true;
+    expect((await readThumbnail(app.firstId)).data).toEqual(earlierThumbnail.data);
+  });
+
   it('is reused without loading the project', async () => {
     await readThumbnail(app.firstId);
     app.device.files.delete(`projects/${app.firstId}/project.bin`);
+    app.device.files.delete(`projects/${app.firstId}/project.previous.bin`);
     expect(await readThumbnail(app.firstId)).toMatchObject({ width: 3, height: 1 });
   });
 
   it('is scaled down for a very large map', async () => {
     const projectId = await app
-      .getProjects()
+      .getProjectsState()
       .addProject(createDraft('Wide', createTileGrid(1152, 64)));
     expect(await readThumbnail(projectId)).toMatchObject({ width: 576, height: 32 });
   });

@@ -7,14 +7,14 @@ import { createDraft, formatGrid, parseGrid, SAND_PAINT } from '../../fakes/test
 export async function createStoreHarness() {
   const { services, device } = createFakeServices();
   const { projectsStore, editorStore, installStore, toastStore } = createAppStores(services);
-  const getProjects = () => projectsStore.getState();
-  const getEditor = () => editorStore.getState();
+  const getProjectsState = () => projectsStore.getState();
+  const getEditorState = () => editorStore.getState();
 
-  await getProjects().loadEntries();
-  const firstId = await getProjects().addProject(createDraft('First', parseGrid(['...'])));
-  const secondId = await getProjects().addProject(createDraft('Second', parseGrid(['...'])));
-  getEditor().selectPaint(SAND_PAINT);
-  getEditor().setBrushSize(1);
+  await getProjectsState().loadEntries();
+  const firstId = await getProjectsState().addProject(createDraft('First', parseGrid(['...'])));
+  const secondId = await getProjectsState().addProject(createDraft('Second', parseGrid(['...'])));
+  getEditorState().selectPaint(SAND_PAINT);
+  getEditorState().setBrushSize(1);
 
   async function loadStoredProject(projectId: string) {
     return (await new ProjectRepository(services.fileStorage).loadProject(projectId)).project;
@@ -25,16 +25,17 @@ export async function createStoreHarness() {
     device,
     firstId,
     secondId,
-    getProjects,
-    getEditor,
+    getProjectsState,
+    getEditorState,
     loadStoredProject,
-    getInstall: () => installStore.getState(),
+    getInstallState: () => installStore.getState(),
     getToast: () => toastStore.getState().toast,
     readStoredRow: async (projectId: string) => formatGrid(await loadStoredProject(projectId))[0],
-    listNames: () => getProjects().entries.map((entry) => 'summary' in entry && entry.summary.name),
+    listNames: () =>
+      getProjectsState().entries.map((entry) => 'summary' in entry && entry.summary.name),
     paintCell: (x: number) => {
-      getEditor().beginGesture({ x, y: 0 });
-      getEditor().endGesture();
+      getEditorState().beginGesture({ x, y: 0 });
+      getEditorState().endGesture();
     },
   };
 }
