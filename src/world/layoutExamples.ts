@@ -7,7 +7,7 @@ export interface LayoutExample {
 
 /** The world that illustrates each layout, with every other setting at its default. */
 export const LAYOUT_EXAMPLES: Readonly<Record<LayoutId, LayoutExample>> = {
-  continents: { seed: 'river42', theme: 'natural' },
+  continents: { seed: 'oak7', theme: 'natural' },
   islands: { seed: 'coral17', theme: 'fantasy' },
   archipelago: { seed: 'reef58', theme: 'natural' },
   pangaea: { seed: 'dune23', theme: 'desert' },
