@@ -10,15 +10,16 @@ export interface RgbaImage extends GridSize {
 /** Skia implements this on the phone and pngjs on Node. */
 export type PngEncoder = (image: RgbaImage) => Uint8Array;
 
-/** The RGBA bytes of each catalog tile, read as one word so that a pixel takes one write. */
-const PIXEL_BY_TILE = new Uint32Array(
-  Uint8Array.from(
-    TILES.flatMap((tile) => {
-      const { r, g, b } = tinycolor(tile.color).toRgb();
-      return [r, g, b, 255];
-    }),
-  ).buffer,
+/** The RGBA bytes of every tile's colour, in catalog order. */
+export const TILE_COLOR_BYTES = Uint8Array.from(
+  TILES.flatMap((tile) => {
+    const { r, g, b } = tinycolor(tile.color).toRgb();
+    return [r, g, b, 255];
+  }),
 );
+
+/** Each colour as one word, so that a pixel takes one write. */
+const PIXEL_BY_TILE = new Uint32Array(TILE_COLOR_BYTES.buffer);
 
 /** Draws `grid` in the game's tile colours, scaled to `size` by nearest-neighbour sampling. */
 export function renderGridImage(grid: Omit<TileGrid, 'heights'>, size: GridSize = grid): RgbaImage {

@@ -1,6 +1,5 @@
 import { Skia, type SkRuntimeEffect } from '@shopify/react-native-skia';
-import tinycolor from 'tinycolor2';
-import type { RgbaImage } from '../../world/rgbaImage';
+import { TILE_COLOR_BYTES, type RgbaImage } from '../../world/rgbaImage';
 import { ELEVATION } from '../../world/tiles/elevation';
 import { TILES } from '../../world/tiles/tileCatalog';
 
@@ -53,15 +52,11 @@ export function getMapEffect(): SkRuntimeEffect {
   return mapEffect;
 }
 
-const colorPixels = TILES.flatMap((tile) => {
-  const { r, g, b } = tinycolor(tile.color).toRgb();
-  return [r, g, b, 255];
-});
 const elevationPixels = TILES.flatMap(({ elevation }) => [elevation, elevation, elevation, 255]);
 
 /** One column per catalog tile: its colour in row 0 and its elevation, as a grey value, in row 1. */
 export const TILE_TABLE_IMAGE: RgbaImage = {
   width: TILES.length,
   height: 2,
-  pixels: Uint8Array.from([...colorPixels, ...elevationPixels]),
+  pixels: Uint8Array.from([...TILE_COLOR_BYTES, ...elevationPixels]),
 };

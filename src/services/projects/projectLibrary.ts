@@ -18,7 +18,7 @@ export interface ProjectLibraryListener {
 /** All access to stored projects. File operations run one at a time, in the order of the calls. */
 export class ProjectLibrary {
   private readonly runExclusively = pLimit(1);
-  /** Thumbnails join the file queue one at a time, so that they never block opening or saving. */
+  /** Thumbnails join the file queue one at a time, so an open or a save waits for one at most. */
   private readonly runThumbnailJob = pLimit(1);
   private readonly autosaveQueue = new AutosaveQueue(() => void this.flushSaves());
   private readonly repository: ProjectRepository;

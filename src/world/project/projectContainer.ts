@@ -1,3 +1,4 @@
+import { encodeJson } from '../jsonBytes';
 import { ProjectFormatError } from './projectFormatError';
 
 /*
@@ -77,7 +78,7 @@ function decodeSection(bytes: Uint8Array): Uint8Array {
 }
 
 export function encodeContainer(header: object, bodyParts: Uint8Array[]): Uint8Array {
-  const headerSection = encodeSection([new TextEncoder().encode(JSON.stringify(header))]);
+  const headerSection = encodeSection([encodeJson(header)]);
   const bodySection = encodeSection(bodyParts);
   return concatenateBytes(
     [headerSection, bodySection],

@@ -3,7 +3,7 @@ import { type PngEncoder, renderGridImage } from '../rgbaImage';
 import type { Task } from '../task';
 import { TILES } from '../tiles/tileCatalog';
 import { padToChunks } from './chunks';
-import { encodeJson } from './jsonBytes';
+import { encodeJson } from '../jsonBytes';
 import { compressSave } from './saveCompression';
 import { createSaveDocument, createSaveMetadata } from './saveDocument';
 import { scaleProgress } from './scaleProgress';

@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 import type { WorldProject } from '../project/worldProject';
 import { runTask, type Task, TaskCancelledError, type TaskOptions } from '../task';
-import { encodeJson } from './jsonBytes';
+import { encodeJson } from '../jsonBytes';
 import { createManifest } from './manifest';
 import { formatReadme } from './readme';
 import { scaleProgress } from './scaleProgress';
