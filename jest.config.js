@@ -4,6 +4,8 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify',
   '@?expo',
+  'd3-',
+  'internmap',
   'p-limit',
   'react-error-boundary',
   'standard-navigation',

@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './scripts/chromium';
 
-const PREVIEW_PORT = 4173;
+const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 const SCREENSHOT_VIEWPORTS = [
@@ -25,7 +25,7 @@ export default defineConfig({
     actionTimeout: 20_000,
   },
   webServer: {
-    command: `npm run export:preview && sirv dev/dist --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
+    command: `npm run export:preview && sirv dev/dist --single --host 127.0.0.1 --port ${PREVIEW_PORT} --quiet`,
     url: PREVIEW_URL,
     timeout: 400_000,
   },

@@ -1,9 +1,16 @@
 import type { AppServices, ExportedFile, PlatformInfo } from '../../src/services/appServices';
 import { createCommonServices } from '../../src/services/commonServices';
 import { BrowserDialogContainer } from './BrowserDialogContainer';
+import { browserDocumentSource } from './browserDocumentSource';
+import { browserGameDirectoryAccess } from './browserGameDirectoryAccess';
+import { browserImageSource } from './browserImageSource';
 import { indexedDbFileStorage } from './indexedDbFileStorage';
 import { addSimulatedFaults } from './simulatedFaults';
 
+const PLATFORMS_BY_NAME: Partial<Record<string, PlatformInfo>> = {
+  ios: { os: 'ios' },
+  android10: { os: 'android', apiLevel: 29 },
+};
 const ANDROID_13: PlatformInfo = { os: 'android', apiLevel: 33 };
 
 function downloadFile({ name, mimeType, bytes }: ExportedFile): Promise<string> {
@@ -14,13 +21,16 @@ function downloadFile({ name, mimeType, bytes }: ExportedFile): Promise<string> 
   return Promise.resolve(name);
 }
 
-/** The preview reports Android 13, or iOS when its address ends in `?os=ios`. */
+/** The preview reports Android 13, unless its address ends in `?os=ios` or `?os=android10`. */
 export function createBrowserServices(apiUrl: string | undefined): AppServices {
-  const isIos = new URLSearchParams(location.search).get('os') === 'ios';
+  const platformName = new URLSearchParams(location.search).get('os') ?? '';
   return addSimulatedFaults({
     ...createCommonServices(apiUrl),
-    platformInfo: isIos ? { os: 'ios' } : ANDROID_13,
+    platformInfo: PLATFORMS_BY_NAME[platformName] ?? ANDROID_13,
     fileStorage: indexedDbFileStorage,
+    imageSource: browserImageSource,
+    documentSource: browserDocumentSource,
+    gameDirectoryAccess: browserGameDirectoryAccess,
     downloadsWriter: { saveFile: downloadFile },
     shareSheet: { shareFile: (file) => downloadFile(file).then(() => undefined) },
     DialogContainer: BrowserDialogContainer,

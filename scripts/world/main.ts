@@ -1,5 +1,8 @@
 import { Command } from 'commander';
 import { addGenerateCommand } from './generateCommand';
+import { addImportCommand } from './importCommand';
+import { addPhotoCommand } from './photoCommand';
+import { addRealMapCommands } from './realMapCommands';
 
 function writeSingleLine(message: string, write: (text: string) => void): void {
   write(`${message.trim().replace(/\s*[\r\n]\s*/g, ' ')}\n`);
@@ -10,6 +13,9 @@ const program = new Command('world')
   .configureOutput({ outputError: writeSingleLine });
 
 addGenerateCommand(program);
+addRealMapCommands(program);
+addPhotoCommand(program);
+addImportCommand(program);
 
 program.parseAsync().catch((error: unknown) => {
   program.error(`error: ${error instanceof Error ? error.message : String(error)}`);

@@ -3,7 +3,9 @@ import { useStore } from 'zustand';
 import type { AppServices } from '../services/appServices';
 import type { AppStores } from '../store/appStores';
 import type { EditorState } from '../store/editorStore';
+import type { ImportState } from '../store/importStore';
 import type { InstallState } from '../store/installStore';
+import type { ModsState } from '../store/modsStore';
 import type { ProjectsState } from '../store/projectsStore';
 import type { ToastState } from '../store/toastStore';
 
@@ -39,4 +41,12 @@ export function useEditorStore<Value>(selector: (state: EditorState) => Value): 
 
 export function useInstallStore<Value>(selector: (state: InstallState) => Value): Value {
   return useStore(useAppContext().installStore, selector);
+}
+
+export function useModsStore<Value>(selector: (state: ModsState) => Value): Value {
+  return useStore(useAppContext().modsStore, selector);
+}
+
+export function useImportStore<Value>(selector: (state: ImportState) => Value): Value {
+  return useStore(useAppContext().importStore, selector);
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/common/Icon';
+import { useOpenedFiles } from '../hooks/useOpenedFiles';
 import { CreateScreen } from '../screens/CreateScreen';
 import { MyWorldsScreen } from '../screens/MyWorldsScreen';
 import { colors, sizes, spacing, textStyles } from '../theme/tokens';
@@ -23,6 +24,7 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
 }
 
 export function HomeTabs(): ReactElement {
+  useOpenedFiles();
   const labelHeight = textStyles.label.lineHeight * useWindowDimensions().fontScale;
   const height = sizes.touchTarget + labelHeight + useSafeAreaInsets().bottom;
   return (

@@ -4,11 +4,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MenuProvider } from 'react-native-popup-menu';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AgeCycleScreen } from '../screens/AgeCycleScreen';
 import { EditorScreen } from '../screens/EditorScreen';
 import { GeneratorScreen } from '../screens/GeneratorScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { InstallScreen } from '../screens/InstallScreen';
+import { KingdomFormScreen } from '../screens/KingdomFormScreen';
+import { KingdomsScreen } from '../screens/KingdomsScreen';
+import { ModBuilderScreen } from '../screens/ModBuilderScreen';
+import { ModsScreen } from '../screens/ModsScreen';
+import { NaturaliseScreen } from '../screens/NaturaliseScreen';
+import { PhotoScreen } from '../screens/PhotoScreen';
+import { PhotoOverlayScreen } from '../screens/PhotoOverlayScreen';
+import { RealMapScreen } from '../screens/RealMapScreen';
+import { TemplatesScreen } from '../screens/TemplatesScreen';
 import { colors } from '../theme/tokens';
 import { HomeTabs } from './HomeTabs';
+import { LINKING } from './linking';
 import type { RootStackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackRoutes>();
@@ -27,21 +39,32 @@ const NAVIGATION_THEME: Theme = {
 
 export function RootNavigator(): ReactElement {
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      linking={LINKING}
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}
+    >
       <MenuProvider backHandler SafeAreaComponent={SafeAreaView} customStyles={menuStyles}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {/* From iOS 26 a back swipe can start anywhere, which would take drags from sliders and maps. */}
+        <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
           <Stack.Screen name="Home" component={HomeTabs} />
-          {/* From iOS 26 a back swipe can start anywhere, which would take drags from the sliders. */}
-          <Stack.Screen
-            name="Generator"
-            component={GeneratorScreen}
-            options={{ fullScreenGestureEnabled: false }}
-          />
           <Stack.Screen
             name="Editor"
             component={EditorScreen}
             options={{ gestureEnabled: false }}
           />
+          <Stack.Screen name="Generator" component={GeneratorScreen} />
+          <Stack.Screen name="RealMap" component={RealMapScreen} />
+          <Stack.Screen name="Templates" component={TemplatesScreen} />
+          <Stack.Screen name="Photo" component={PhotoScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Naturalise" component={NaturaliseScreen} />
+          <Stack.Screen name="PhotoOverlay" component={PhotoOverlayScreen} />
+          <Stack.Screen name="Mods" component={ModsScreen} />
+          <Stack.Screen name="ModBuilder" component={ModBuilderScreen} />
+          <Stack.Screen name="AgeCycle" component={AgeCycleScreen} />
+          <Stack.Screen name="Kingdoms" component={KingdomsScreen} />
+          <Stack.Screen name="KingdomForm" component={KingdomFormScreen} />
           <Stack.Screen name="Install" component={InstallScreen} />
         </Stack.Navigator>
       </MenuProvider>

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { LayoutId, ThemeId } from '../world/generation/genParams';
+import type { SeedLinkParams } from '../world/generation/seedLink';
 
 export type HomeTabRoutes = {
   MyWorlds: undefined;
@@ -10,9 +10,21 @@ export type HomeTabRoutes = {
 
 export type RootStackRoutes = {
   Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
-  Generator: { seed: string; layout: LayoutId; theme: ThemeId } | undefined;
+  Generator: SeedLinkParams | undefined;
+  RealMap: undefined;
+  Templates: undefined;
+  Photo: undefined;
+  Import: { fileUri?: string } | undefined;
   Editor: { projectId: string };
   Install: { projectId: string };
+  // These work on the project that is open in the Editor below them.
+  Naturalise: undefined;
+  PhotoOverlay: undefined;
+  Mods: undefined;
+  ModBuilder: { modId?: string; isCopy?: boolean } | undefined;
+  AgeCycle: undefined;
+  Kingdoms: undefined;
+  KingdomForm: { kingdomId: string } | undefined;
 };
 
 export type RootScreenProps<Route extends keyof RootStackRoutes> = NativeStackScreenProps<

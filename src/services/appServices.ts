@@ -1,6 +1,9 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { ApiClient } from '../api/apiClient';
 import type { PngEncoder } from '../world/rgbaImage';
+import type { DocumentSource } from './documentSource';
+import type { GameDirectoryAccess } from './gameDirectoryAccess';
+import type { ImageSource } from './imageSource';
 
 /** The app's private files. Paths are relative and use `/`. */
 export interface FileStorage {
@@ -17,6 +20,13 @@ export interface FileStorage {
   deleteDirectory(path: string): Promise<void>;
   /** Returns a URI that an image component can load. */
   getFileUri(path: string): Promise<string>;
+}
+
+/** Small values that survive a restart: the part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
 }
 
 export interface ExportedFile {
@@ -50,6 +60,10 @@ export interface DialogContainerProps {
 /** Everything that differs off the phone. The entry point passes the implementations to `App`. */
 export interface AppServices {
   readonly fileStorage: FileStorage;
+  readonly keyValueStorage: KeyValueStorage;
+  readonly imageSource: ImageSource;
+  readonly documentSource: DocumentSource;
+  readonly gameDirectoryAccess: GameDirectoryAccess;
   readonly downloadsWriter: DownloadsWriter;
   readonly shareSheet: ShareSheet;
   readonly platformInfo: PlatformInfo;

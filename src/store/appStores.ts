@@ -1,7 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '../services/appServices';
 import { createEditorStore, type EditorState } from './editorStore';
+import { createImportStore, type ImportState } from './importStore';
 import { createInstallStore, type InstallState } from './installStore';
+import { createModsStore, type ModsState } from './modsStore';
 import { createProjectsStore, type ProjectsState } from './projectsStore';
 import { createToastStore, type ToastState } from './toastStore';
 
@@ -9,6 +11,8 @@ export interface AppStores {
   readonly toastStore: StoreApi<ToastState>;
   readonly projectsStore: StoreApi<ProjectsState>;
   readonly editorStore: StoreApi<EditorState>;
+  readonly modsStore: StoreApi<ModsState>;
+  readonly importStore: StoreApi<ImportState>;
   readonly installStore: StoreApi<InstallState>;
 }
 
@@ -16,10 +20,14 @@ export function createAppStores(services: AppServices): AppStores {
   const toastStore = createToastStore();
   const projectsStore = createProjectsStore(services, toastStore);
   const { library } = projectsStore.getState();
+  const editorStore = createEditorStore(library, services.clock);
+  const modsStore = createModsStore({ services, projectsStore, editorStore });
   return {
     toastStore,
     projectsStore,
-    editorStore: createEditorStore(library, services.clock),
-    installStore: createInstallStore(services, library),
+    editorStore,
+    modsStore,
+    importStore: createImportStore({ services, projectsStore, modsStore }),
+    installStore: createInstallStore({ services, library, editorStore, modsStore }),
   };
 }

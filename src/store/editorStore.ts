@@ -6,7 +6,12 @@ import { MapEditor } from '../world/editing/mapEditor';
 import type { Paint } from '../world/editing/paint';
 import { listPaintsInGroup } from '../world/editing/palette';
 import type { MapPoint, ToolId, ToolSettings } from '../world/editing/tools/toolTypes';
-import { markProjectUpdated, type WorldProject } from '../world/project/worldProject';
+import {
+  markProjectUpdated,
+  type ProjectDetails,
+  type WorldProject,
+} from '../world/project/worldProject';
+import type { TileGrid } from '../world/tileGrid';
 
 /** The editing tools, and `move`, which pans with one finger and writes nothing. */
 export type EditorToolId = ToolId | 'move';
@@ -26,6 +31,13 @@ export interface EditorState extends Omit<ToolSettings, 'tool'> {
   closeProject: () => Promise<void>;
   /** Commits a gesture in progress and saves without the autosave delay. */
   saveNow: () => Promise<void>;
+  /** Changes any project, open or not. For a closed one it rejects when the save fails. */
+  updateProjectDetails: (
+    projectId: string,
+    getChanges: (project: WorldProject) => Partial<ProjectDetails>,
+  ) => Promise<void>;
+  /** Gives the open map the cells of `grid`, which has the same size, as one undo step. */
+  replaceCells: (grid: TileGrid) => void;
   selectTool: (tool: EditorToolId) => void;
   selectPaint: (paint: Paint) => void;
   setBrushSize: (brushSize: number) => void;
@@ -95,6 +107,19 @@ export function createEditorStore(library: ProjectLibrary, clock: Clock): StoreA
         return library.flushSaves();
       },
 
+      async updateProjectDetails(projectId, getChanges) {
+        const applyChanges = (project: WorldProject): WorldProject =>
+          markProjectUpdated({ ...project, ...getChanges(project) }, clock.getCurrentTime());
+        const { session } = get();
+        if (session?.project.id !== projectId) {
+          return library.updateProject(projectId, applyChanges);
+        }
+        const project = applyChanges(session.project);
+        set({ session: { ...session, project } });
+        library.scheduleSave(project);
+      },
+
+      replaceCells: (grid) => applyEdit((mapEditor) => mapEditor.replaceCells(grid)),
       selectTool: (tool) => set({ tool }),
       selectPaint: (paint) => set({ paint, tool: get().tool === 'fill' ? 'fill' : 'brush' }),
       setBrushSize: (brushSize) => set({ brushSize }),

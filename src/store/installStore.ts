@@ -3,6 +3,8 @@ import type { AppServices, ExportedFile } from '../services/appServices';
 import type { ProjectLibrary } from '../services/projects/projectLibrary';
 import { formatZipFileName } from '../world/saveFormat/slots';
 import { exportWorldZip } from '../world/saveFormat/worldZip';
+import type { EditorState } from './editorStore';
+import type { ModsState } from './modsStore';
 
 export type ZipDestination = 'downloads' | 'share-sheet';
 
@@ -29,10 +31,17 @@ export interface InstallState {
   resetInstall: () => void;
 }
 
-export function createInstallStore(
-  services: AppServices,
-  library: ProjectLibrary,
-): StoreApi<InstallState> {
+interface InstallDependencies {
+  services: AppServices;
+  library: ProjectLibrary;
+  editorStore: StoreApi<EditorState>;
+  modsStore: StoreApi<ModsState>;
+}
+
+export function createInstallStore({
+  services,
+  library,
+}: InstallDependencies): StoreApi<InstallState> {
   const { clock, encodePng, downloadsWriter, shareSheet } = services;
   let abortController: AbortController | undefined;
 

@@ -64,6 +64,10 @@ export class AppDriver {
     await this.waitForEditor();
   }
 
+  async selectEditorAction(name: string) {
+    await this.tapButton(name);
+  }
+
   async selectMenuAction(worldName: string, actionName: string) {
     await this.getButton(new RegExp(`^Options for ${worldName}`))
       .first()

@@ -3,6 +3,9 @@ import { createKeyValueFileStorage } from '../../dev/keyValueFileStorage';
 import { encodePngOnNode } from '../../scripts/nodePngEncoder';
 import type { AppServices, ExportedFile } from '../../src/services/appServices';
 import { StorageFullError } from '../../src/services/serviceErrors';
+import { createFakeDocumentSource } from './fakeDocumentSource';
+import { createFakeGameDirectoryAccess } from './fakeGameDirectoryAccess';
+import { createFakeImageSource } from './fakeImageSource';
 
 export const FIXED_TIME = new Date('2027-01-10T12:00:00.000Z');
 
@@ -10,11 +13,18 @@ export function createMemoryFileStorage(files: Map<string, Uint8Array>) {
   return createKeyValueFileStorage(files, (_, path) => `memory://${path}`);
 }
 
-/** In-memory services of an Android 13 phone. Pass the same `files` again to restart the app. */
-export function createFakeServices(files = new Map<string, Uint8Array>()) {
+/** In-memory services of an Android 13 phone. Pass the same maps again to restart the app. */
+export function createFakeServices(
+  files = new Map<string, Uint8Array>(),
+  storedValues = new Map<string, string>(),
+) {
   const memoryStorage = createMemoryFileStorage(files);
   const device = {
     files,
+    storedValues,
+    imageSource: createFakeImageSource(),
+    documentSource: createFakeDocumentSource(),
+    gameDirectoryAccess: createFakeGameDirectoryAccess(),
     downloads: [] as ExportedFile[],
     sharedFiles: [] as ExportedFile[],
     isStorageFull: false,
@@ -29,6 +39,14 @@ export function createFakeServices(files = new Map<string, Uint8Array>()) {
           ? Promise.reject(new StorageFullError(path))
           : memoryStorage.writeFile(path, bytes),
     },
+    keyValueStorage: {
+      getItem: (key) => Promise.resolve(storedValues.get(key) ?? null),
+      setItem: (key, value) => Promise.resolve(void storedValues.set(key, value)),
+      removeItem: (key) => Promise.resolve(void storedValues.delete(key)),
+    },
+    imageSource: device.imageSource,
+    documentSource: device.documentSource,
+    gameDirectoryAccess: device.gameDirectoryAccess,
     downloadsWriter: {
       saveFile(file) {
         if (device.isStorageFull) {

@@ -9,12 +9,18 @@ configure({ asyncUtilTimeout: 20_000 });
 
 interface RenderOptions {
   projects?: WorldProject[];
+  /** The initial content of the key-value storage. */
+  storedValues?: Map<string, string>;
   /** Returns the services to replace. */
   overrideServices?: (services: AppServices) => Partial<AppServices>;
 }
 
-export async function renderApp({ projects = [], overrideServices }: RenderOptions = {}) {
-  const { services, device } = createFakeServices();
+export async function renderApp({
+  projects = [],
+  storedValues,
+  overrideServices,
+}: RenderOptions = {}) {
+  const { services, device } = createFakeServices(undefined, storedValues);
   const repository = new ProjectRepository(services.fileStorage);
   for (const project of projects) {
     await repository.saveProject(project);
@@ -36,6 +42,10 @@ export async function pressControl(
 ) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await waitForPendingWork();
+}
+
+export async function selectEditorAction(name: string) {
+  await pressControl('button', name);
 }
 
 /** Jest computes no layout, so this reports a size to every view that asks for one. */

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEditorStore } from '../../hooks/useAppContext';
+import type { RootScreenProps } from '../../navigation/routes';
 import { colors, spacing } from '../../theme/tokens';
 import { playHaptic } from '../../utils/haptics';
 import { Badge } from '../common/Badge';
@@ -26,6 +28,7 @@ export function EditorTopBar({
   onInstall,
   onShowWholeMap,
 }: EditorTopBarProps): ReactElement {
+  const navigation = useNavigation<RootScreenProps<'Editor'>['navigation']>();
   const insets = useSafeAreaInsets();
   const canUndo = useEditorStore((state) => state.canUndo);
   const canRedo = useEditorStore((state) => state.canRedo);
@@ -61,6 +64,16 @@ export function EditorTopBar({
           </ControlGroup>
           <View style={styles.spacer} />
           <ControlGroup>
+            <IconButton
+              label="Mods"
+              icon="tune-variant"
+              onPress={() => navigation.navigate('Mods')}
+            />
+            <IconButton
+              label="Kingdoms"
+              icon="crown-outline"
+              onPress={() => navigation.navigate('Kingdoms')}
+            />
             <Button label="Install" isCompact onPress={onInstall} />
           </ControlGroup>
         </View>
@@ -69,6 +82,16 @@ export function EditorTopBar({
           <Badge text={projectName} style={styles.nameBadge} />
           <View style={styles.spacer} />
           <ControlGroup>
+            <IconButton
+              label="Naturalise"
+              icon="auto-fix"
+              onPress={() => navigation.navigate('Naturalise')}
+            />
+            <IconButton
+              label="Add a photo"
+              icon="image-plus"
+              onPress={() => navigation.navigate('PhotoOverlay')}
+            />
             <IconButton
               label="Show whole map"
               icon="fit-to-screen-outline"

@@ -2,8 +2,11 @@ import { Platform } from 'react-native';
 import type { AppServices, PlatformInfo } from '../appServices';
 import { createCommonServices } from '../commonServices';
 import { DeviceDialogContainer } from './DeviceDialogContainer';
+import { deviceDocumentSource } from './deviceDocumentSource';
 import { deviceDownloadsWriter } from './deviceDownloadsWriter';
 import { deviceFileStorage } from './deviceFileStorage';
+import { deviceGameDirectoryAccess } from './deviceGameDirectoryAccess';
+import { deviceImageSource } from './deviceImageSource';
 import { deviceShareSheet } from './deviceShareSheet';
 
 export function createDeviceServices(apiUrl: string | undefined): AppServices {
@@ -13,6 +16,9 @@ export function createDeviceServices(apiUrl: string | undefined): AppServices {
     ...createCommonServices(apiUrl),
     platformInfo,
     fileStorage: deviceFileStorage,
+    imageSource: deviceImageSource,
+    documentSource: deviceDocumentSource,
+    gameDirectoryAccess: deviceGameDirectoryAccess,
     downloadsWriter: deviceDownloadsWriter,
     shareSheet: deviceShareSheet,
     DialogContainer: DeviceDialogContainer,

@@ -1,6 +1,7 @@
 import type { TileGrid } from '../tileGrid';
 import { DEEP_OCEAN } from '../tiles/tileCatalog';
 import { CellWriter } from './cellWriter';
+import { listChunkRectangles } from './chunks';
 import type { Paint } from './paint';
 import { startBrushGesture } from './tools/brushTool';
 import { startFillGesture } from './tools/fillTool';
@@ -74,6 +75,13 @@ export class MapEditor {
   cancelGesture(): void {
     this.writeStep(this.activeGesture?.writer.createUndoStep(), revertStep);
     this.activeGesture = undefined;
+  }
+
+  replaceCells({ tiles, heights }: TileGrid): boolean {
+    this.grid.tiles.set(tiles);
+    this.grid.heights.set(heights);
+    this.notifyListeners(new Set(listChunkRectangles(this.grid).keys()));
+    return true;
   }
 
   /** Returns whether there was a step to undo. */

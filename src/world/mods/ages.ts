@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 /** The game's ages, in the order of its saves. In a cycle, `age_unknown` selects a random age. */
 export const AGE_IDS = [
   'age_hope',
@@ -26,3 +28,7 @@ export const DEFAULT_AGE_CYCLE: readonly AgeId[] = [
   'age_wonders',
   'age_unknown',
 ];
+
+export const AGE_SLOT_COUNT = 8;
+
+export const ageCycleSchema = z.array(z.enum(AGE_IDS)).length(AGE_SLOT_COUNT);

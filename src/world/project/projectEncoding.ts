@@ -9,10 +9,11 @@ import {
   type WorldProject,
 } from './worldProject';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 const headerSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+  /** Version 1 has no mods, kingdoms or relations, which the summary's defaults supply. */
+  formatVersion: z.literal([1, FORMAT_VERSION]),
   summary: projectSummarySchema,
   /** The body's tile bytes are indexes into this list, so the catalog can be reordered. */
   tileKeys: z.array(z.string()),

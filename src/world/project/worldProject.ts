@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { genParamsSchema } from '../generation/genParams';
+import { kingdomSchema, relationSchema } from '../kingdoms/kingdom';
+import { ageCycleSchema } from '../mods/ages';
 import type { TileGrid } from '../tileGrid';
+import { playedWorldSchema } from './playedWorld';
 
 export const MAXIMUM_NAME_LENGTH = 40;
 
@@ -18,6 +21,16 @@ export const projectSummarySchema = z.object({
   source: z.enum(['real', 'generated', 'template', 'photo', 'import', 'community']),
   seed: z.string().optional(),
   genParams: genParamsSchema.optional(),
+  /** In stacking order: a later mod wins. */
+  modIds: z.array(z.string()).default([]),
+  /** Absent while the world keeps the cycle of its `sourceSave`, or the game's default. */
+  ageCycle: ageCycleSchema.optional(),
+  kingdoms: z.array(kingdomSchema).default([]),
+  relations: z.array(relationSchema).default([]),
+  playedWorld: playedWorldSchema.optional(),
+  publishedId: z.string().optional(),
+  /** The UTC date of the daily challenge that the world was started for. */
+  challengeDate: z.iso.date().optional(),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });
@@ -30,12 +43,20 @@ export interface WorldProject extends Readonly<ProjectSummary>, TileGrid {
   readonly sourceSave?: Uint8Array;
 }
 
+/** What the screens beside the editor change. */
+export type ProjectDetails = Pick<
+  WorldProject,
+  'modIds' | 'ageCycle' | 'kingdoms' | 'relations' | 'publishedId' | 'challengeDate'
+>;
+
 /** A world that has no identity yet. */
-export type ProjectDraft = Omit<WorldProject, 'id' | 'createdAt' | 'updatedAt'>;
+export type ProjectDraft = Partial<ProjectDetails> &
+  Omit<WorldProject, 'id' | 'createdAt' | 'updatedAt' | keyof ProjectDetails>;
 
 export function createProject(draft: ProjectDraft, id: string, creationTime: Date): WorldProject {
   const timestamp = creationTime.toISOString();
-  return { ...draft, id, createdAt: timestamp, updatedAt: timestamp };
+  const { modIds = [], kingdoms = [], relations = [] } = draft;
+  return { ...draft, modIds, kingdoms, relations, id, createdAt: timestamp, updatedAt: timestamp };
 }
 
 export function summarizeProject(project: WorldProject): ProjectSummary {

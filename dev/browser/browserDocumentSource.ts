@@ -1,0 +1,3 @@
+import type { DocumentSource } from '../../src/services/documentSource';
+
+export const browserDocumentSource: DocumentSource = {};

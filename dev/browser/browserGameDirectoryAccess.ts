@@ -1,0 +1,3 @@
+import type { GameDirectoryAccess } from '../../src/services/gameDirectoryAccess';
+
+export const browserGameDirectoryAccess: GameDirectoryAccess = {};

@@ -1,0 +1,3 @@
+import type { ImageSource } from '../../src/services/imageSource';
+
+export const browserImageSource: ImageSource = {};

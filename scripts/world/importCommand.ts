@@ -1,0 +1,5 @@
+import type { Command } from 'commander';
+
+export function addImportCommand(_: Command): void {
+  return undefined;
+}

@@ -1,0 +1,5 @@
+import type { Command } from 'commander';
+
+export function addRealMapCommands(_: Command): void {
+  return undefined;
+}

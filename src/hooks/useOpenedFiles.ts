@@ -1,0 +1,3 @@
+export function useOpenedFiles(): void {
+  return undefined;
+}

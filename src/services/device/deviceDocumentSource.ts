@@ -1,0 +1,3 @@
+import type { DocumentSource } from '../documentSource';
+
+export const deviceDocumentSource: DocumentSource = {};

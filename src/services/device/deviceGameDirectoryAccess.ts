@@ -1,0 +1,3 @@
+import type { GameDirectoryAccess } from '../gameDirectoryAccess';
+
+export const deviceGameDirectoryAccess: GameDirectoryAccess = {};

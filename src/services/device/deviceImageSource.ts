@@ -1,0 +1,3 @@
+import type { ImageSource } from '../imageSource';
+
+export const deviceImageSource: ImageSource = {};
