@@ -1,6 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 import type { SeedLinkParams } from '../world/generation/seedLink';
 
 export type HomeTabRoutes = {
@@ -26,6 +29,8 @@ export type RootStackRoutes = {
   Kingdoms: undefined;
   KingdomForm: { kingdomId: string } | undefined;
 };
+
+export type RootNavigation = NativeStackNavigationProp<RootStackRoutes>;
 
 export type RootScreenProps<Route extends keyof RootStackRoutes> = NativeStackScreenProps<
   RootStackRoutes,

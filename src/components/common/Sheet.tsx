@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
@@ -10,11 +10,22 @@ interface SheetProps {
   title: string;
   isVisible: boolean;
   onClose: () => void;
+  /** Keeps the height constant while the content is filtered. */
+  isFullHeight?: boolean;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
   children: ReactNode;
 }
 
 /** A modal panel at the bottom. The backdrop and Android's back button close it. */
-export function Sheet({ title, isVisible, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  isVisible,
+  onClose,
+  isFullHeight,
+  header,
+  children,
+}: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
@@ -26,22 +37,24 @@ export function Sheet({ title, isVisible, onClose, children }: SheetProps): Reac
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <View style={styles.container}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={styles.panel}>
-          <View style={styles.header}>
+        <View style={[styles.panel, isFullHeight && styles.fullHeightPanel]}>
+          <View style={styles.titleRow}>
             <AppText role="heading" variant="stackTitle" style={styles.title}>
               {title}
             </AppText>
             <IconButton label="Close" icon="close" color="textSecondary" onPress={onClose} />
           </View>
+          {header && <View style={styles.header}>{header}</View>}
           <ScrollView
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
           >
             {children}
           </ScrollView>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -64,7 +77,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  header: {
+  fullHeightPanel: { flex: 1 },
+  header: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
+  titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.sm,

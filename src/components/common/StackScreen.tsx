@@ -8,12 +8,19 @@ import { IconButton } from './IconButton';
 
 interface StackScreenProps {
   title: string;
+  /** A button or a short label at the right of the title. */
+  headerAccessory?: ReactNode;
   /** The content of a bar at the bottom, which rises with the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function StackScreen({ title, footer, children }: StackScreenProps): ReactElement {
+export function StackScreen({
+  title,
+  headerAccessory,
+  footer,
+  children,
+}: StackScreenProps): ReactElement {
   const navigation = useNavigation();
   return (
     <SafeAreaView style={styles.screen}>
@@ -23,6 +30,7 @@ export function StackScreen({ title, footer, children }: StackScreenProps): Reac
           <AppText role="heading" variant="stackTitle" numberOfLines={1} style={styles.title}>
             {title}
           </AppText>
+          {headerAccessory}
         </View>
         {children}
         {footer && <View style={styles.footer}>{footer}</View>}

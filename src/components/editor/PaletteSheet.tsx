@@ -8,8 +8,8 @@ import { TILE_GROUPS } from '../../world/tiles/tileTypes';
 import { ColumnGrid } from '../common/ColumnGrid';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
-import { PaintOption } from './PaintOption';
-import { TILE_GROUP_NAMES } from './tileGroupNames';
+import { PaintOption } from '../palette/PaintOption';
+import { TILE_GROUP_NAMES } from '../palette/tileGroupNames';
 
 const MINIMUM_COLUMN_WIDTH = 74;
 

@@ -7,8 +7,8 @@ import { getPaintGroup, listPaintsInGroup } from '../../world/editing/palette';
 import { TILE_GROUPS } from '../../world/tiles/tileTypes';
 import { AppText } from '../common/AppText';
 import { Option } from '../common/Touchable';
-import { PaintOption } from './PaintOption';
-import { TILE_GROUP_NAMES } from './tileGroupNames';
+import { PaintOption } from '../palette/PaintOption';
+import { TILE_GROUP_NAMES } from '../palette/tileGroupNames';
 
 const SELECTED_PAINT_SCROLL_MARGIN = 140;
 

@@ -4,7 +4,7 @@ import { colors, radii } from '../../theme/tokens';
 import { getPaintName, type Paint } from '../../world/editing/paint';
 import { AppText } from '../common/AppText';
 import { Option } from '../common/Touchable';
-import { PaintSwatch } from './PaintSwatch';
+import { PaintSwatch } from '../editor/PaintSwatch';
 
 interface PaintOptionProps extends Pick<ViewProps, 'onLayout'> {
   paint: Paint;
