@@ -1,6 +1,7 @@
+import type { RuleMod } from '../mods/ruleMod';
 import type { WorldProject } from '../project/worldProject';
 import { type PngEncoder, renderGridImage } from '../rgbaImage';
-import type { Task } from '../task';
+import { runTask, type Task, type TaskOptions } from '../task';
 import { TILES } from '../tiles/tileCatalog';
 import { padToChunks } from './chunks';
 import { encodeJson } from '../jsonBytes';
@@ -18,6 +19,8 @@ export type SlotFiles = Record<
 export interface SlotFileOptions {
   exportTime: Date;
   encodePng: PngEncoder;
+  /** Every custom mod that `modIds` may name. */
+  customMods?: readonly RuleMod[];
 }
 
 const CATALOG_PALETTE = TILES.map((tile) => tile.key);
@@ -42,4 +45,17 @@ export function* encodeSlotFiles(
     'preview.png': encodePng(previewImage),
     'preview_small.png': encodePng(renderGridImage(grid, SMALL_PREVIEW_SIZE)),
   };
+}
+
+/** An export spans many turns of the event loop, during which the editor can change the arrays. */
+export function snapshotProject(project: WorldProject): WorldProject {
+  return { ...project, tiles: project.tiles.slice(), heights: project.heights.slice() };
+}
+
+/** Returns the files for a direct install. Takes the options of `exportWorldZip`, without `slot`. */
+export function exportSlotFiles(
+  project: WorldProject,
+  options: SlotFileOptions & TaskOptions,
+): Promise<SlotFiles> {
+  return runTask(encodeSlotFiles(snapshotProject(project), options), options);
 }

@@ -5,7 +5,7 @@ import { encodeJson } from '../jsonBytes';
 import { createManifest } from './manifest';
 import { formatReadme } from './readme';
 import { scaleProgress } from './scaleProgress';
-import { encodeSlotFiles, type SlotFileOptions } from './slotFiles';
+import { encodeSlotFiles, type SlotFileOptions, snapshotProject } from './slotFiles';
 import { formatSlotDirectoryName, slotSchema } from './slots';
 
 export interface WorldZipOptions extends SlotFileOptions, TaskOptions {
@@ -38,9 +38,7 @@ export async function exportWorldZip(
   project: WorldProject,
   options: WorldZipOptions,
 ): Promise<Uint8Array> {
-  // The export spans many turns of the event loop, during which the editor can change the arrays.
-  const snapshot = { ...project, tiles: project.tiles.slice(), heights: project.heights.slice() };
-  const archive = await runTask(createArchive(snapshot, options), options);
+  const archive = await runTask(createArchive(snapshotProject(project), options), options);
   // Every large entry is compressed already.
   const zipBytes = await archive.generateAsync({ type: 'uint8array', compression: 'STORE' });
   if (options.signal?.aborted) {
