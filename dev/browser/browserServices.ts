@@ -32,7 +32,10 @@ export function createBrowserServices(apiUrl: string | undefined): AppServices {
     documentSource: browserDocumentSource,
     gameDirectoryAccess: browserGameDirectoryAccess,
     downloadsWriter: { saveFile: downloadFile },
-    shareSheet: { shareFile: (file) => downloadFile(file).then(() => undefined) },
+    shareSheet: {
+      shareFile: (file) => downloadFile(file).then(() => undefined),
+      shareText: (text) => navigator.clipboard.writeText(text),
+    },
     DialogContainer: BrowserDialogContainer,
   });
 }

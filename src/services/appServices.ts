@@ -43,6 +43,8 @@ export interface DownloadsWriter {
 export interface ShareSheet {
   /** Resolves when the sheet closes. Neither platform reports whether the file was sent. */
   shareFile(file: ExportedFile): Promise<void>;
+  /** Resolves when the sheet opens on Android, and when it closes on iOS. */
+  shareText?(text: string): Promise<void>;
 }
 
 export type PlatformInfo =

@@ -27,6 +27,7 @@ export function createFakeServices(
     gameDirectoryAccess: createFakeGameDirectoryAccess(),
     downloads: [] as ExportedFile[],
     sharedFiles: [] as ExportedFile[],
+    sharedTexts: [] as string[],
     isStorageFull: false,
   };
   let idCount = files.size;
@@ -59,6 +60,10 @@ export function createFakeServices(
     shareSheet: {
       shareFile(file) {
         device.sharedFiles.push(file);
+        return Promise.resolve();
+      },
+      shareText(text) {
+        device.sharedTexts.push(text);
         return Promise.resolve();
       },
     },
