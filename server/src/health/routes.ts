@@ -1,12 +1,12 @@
-import { Router, type Response } from 'express';
+import { Router } from 'express';
 import { ApiError } from '../http/ApiError.js';
 import type { HealthRepository } from './repository.js';
-import { getHealthOperation, type HealthResponse } from './schemas.js';
+import { getHealthOperation } from './schemas.js';
 
 export function createHealthRouter(healthRepository: HealthRepository): Router {
   const router = Router();
 
-  router.get(getHealthOperation.path, async (_request, response: Response<HealthResponse>) => {
+  router.get(getHealthOperation.path, async (_request, response) => {
     response.set('Cache-Control', 'no-store');
     try {
       await healthRepository.checkConnection();

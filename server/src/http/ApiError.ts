@@ -1,19 +1,20 @@
-import type { ErrorCode } from './schemas.js';
+import { STATUS_BY_ERROR_CODE, type ErrorCode } from './schemas.js';
 
-const STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
-  not_found: 404,
-  internal_error: 500,
-  database_unavailable: 503,
-};
+interface ApiErrorOptions extends ErrorOptions {
+  /** The input that the message is about. */
+  field?: string;
+}
 
-/** An error whose `code` and `message` are sent to the client. Its `cause` is never sent. */
+/** An error whose `code`, `message` and `field` are sent to the client. Its `cause` is never sent. */
 export class ApiError extends Error {
   readonly code: ErrorCode;
   readonly status: number;
+  readonly field?: string;
 
-  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+  constructor(code: ErrorCode, message: string, options?: ApiErrorOptions) {
     super(message, options);
     this.code = code;
     this.status = STATUS_BY_ERROR_CODE[code];
+    this.field = options?.field;
   }
 }
