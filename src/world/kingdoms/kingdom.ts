@@ -24,3 +24,4 @@ export const relationSchema = z.object({
 });
 
 export type Relation = z.infer<typeof relationSchema>;
+export type RelationState = Relation['state'];

@@ -1,0 +1,91 @@
+import { canHoldTown } from '../tiles/settlement';
+import { TILES } from '../tiles/tileCatalog';
+import { getCapital, getSquaredDistance, type KingdomWorld, type Position } from './kingdomWorld';
+import { getZone, getZoneCenter, TownSurvey } from './townSite';
+
+/** A town owns up to 3 x 3 zones, so capitals this many zones apart share none. */
+const MINIMUM_ZONE_DISTANCE = 3;
+
+export type CapitalProblem =
+  | { kind: 'outside-map' | 'occupied' | 'no-room' }
+  | { kind: 'not-land' | 'unbuildable'; tileName: string }
+  | { kind: 'too-close'; kingdomName: string };
+
+export function areZonesTooClose(first: Position, second: Position): boolean {
+  return (
+    Math.abs(first.x - second.x) < MINIMUM_ZONE_DISTANCE &&
+    Math.abs(first.y - second.y) < MINIMUM_ZONE_DISTANCE
+  );
+}
+
+export function listCapitalZones(world: KingdomWorld): Position[] {
+  return (world.kingdoms ?? []).map((kingdom) => getZone(getCapital(kingdom)));
+}
+
+/** Returns why a further kingdom of `world` cannot have its capital on `cell`. */
+export function findCapitalProblem(
+  world: KingdomWorld,
+  cell: Position,
+): CapitalProblem | undefined {
+  if (cell.x < 0 || cell.y < 0 || cell.x >= world.width || cell.y >= world.height) {
+    return { kind: 'outside-map' };
+  }
+  const tile = TILES[world.tiles[cell.y * world.width + cell.x]];
+  if (!canHoldTown(tile)) {
+    const tileName = tile.name.replace(/ \((low|high)\)$/, '');
+    return { kind: tile.isLand ? 'unbuildable' : 'not-land', tileName };
+  }
+  const zone = getZone(cell);
+  const survey = new TownSurvey(world);
+  if (survey.isZoneOccupied(zone)) {
+    return { kind: 'occupied' };
+  }
+  const neighbor = world.kingdoms?.find((kingdom) =>
+    areZonesTooClose(getZone(getCapital(kingdom)), zone),
+  );
+  if (neighbor) {
+    return { kind: 'too-close', kingdomName: neighbor.name };
+  }
+  return survey.findLayout(zone) ? undefined : { kind: 'no-room' };
+}
+
+/** Returns the centre of the zone nearest to `cell` that can hold a further capital. */
+export function findNearestCapitalSite(world: KingdomWorld, cell: Position): Position | undefined {
+  const survey = new TownSurvey(world);
+  const capitalZones = listCapitalZones(world);
+  let nearestSite: Position | undefined;
+  let nearestDistance = Infinity;
+  for (let y = 0; y < survey.zoneRowCount; y++) {
+    for (let x = 0; x < survey.zoneColumnCount; x++) {
+      const zone = { x, y };
+      const site = getZoneCenter(zone);
+      const distance = getSquaredDistance(site, cell);
+      if (
+        distance < nearestDistance &&
+        survey.findLayout(zone) &&
+        !capitalZones.some((capitalZone) => areZonesTooClose(capitalZone, zone))
+      ) {
+        nearestSite = site;
+        nearestDistance = distance;
+      }
+    }
+  }
+  return nearestSite;
+}
+
+/** Returns the text for a tapped position that was refused. */
+export function describeCapitalProblem(problem: CapitalProblem): string {
+  switch (problem.kind) {
+    case 'outside-map':
+    case 'not-land':
+      return 'Capital must be on land';
+    case 'unbuildable':
+      return `A town cannot be built on ${problem.tileName}`;
+    case 'occupied':
+      return 'A city from the game already owns this land';
+    case 'too-close':
+      return `Too close to the capital of ${problem.kingdomName}`;
+    case 'no-room':
+      return 'Not enough open, flat land here for a town';
+  }
+}
