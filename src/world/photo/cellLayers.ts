@@ -1,0 +1,25 @@
+import type { Task } from '../task';
+import type { GridSize } from '../tileGrid';
+
+/** The picture's colour at each cell of the map, as the words of `getPixelWords`. */
+export interface ColorLayer extends GridSize {
+  readonly words: Int32Array;
+}
+
+/** Marks a transparent cell in an array of tile or palette indexes. */
+export const TRANSPARENT_INDEX = 255;
+
+const CELLS_PER_STEP = 16_384;
+
+/** Passes whole rows to `processCells`, from cell `start` up to but excluding cell `end`. */
+export function* processRowsInSteps(
+  { width, height }: GridSize,
+  processCells: (start: number, end: number) => void,
+): Task<void> {
+  const cellCount = width * height;
+  const stepLength = width * Math.ceil(CELLS_PER_STEP / width);
+  for (let start = 0; start < cellCount; start += stepLength) {
+    processCells(start, Math.min(start + stepLength, cellCount));
+    yield start / cellCount;
+  }
+}

@@ -1,0 +1,83 @@
+import { getPaintedTile } from '../editing/paint';
+import { getPalettePaint, getTilePaint } from '../editing/palette';
+import type { Task } from '../task';
+import { createTileGrid, type GridSize, type TileGrid } from '../tileGrid';
+import { getDefaultHeight, getElevationOfHeight } from '../tiles/elevation';
+import { DEEP_OCEAN, TILES } from '../tiles/tileCatalog';
+import type { Tile } from '../tiles/tileTypes';
+import { processRowsInSteps, TRANSPARENT_INDEX } from './cellLayers';
+
+/** What a mode makes of the picture, before it is laid over ocean or a world. */
+export interface TileLayer extends GridSize {
+  /** For each cell, an index into `palette` or `TRANSPARENT_INDEX`. */
+  readonly indexes: Uint8Array;
+  readonly palette: readonly Tile[];
+  /** Present when the picture decides the heights, and with them each biome's level. */
+  readonly heights?: Uint8Array;
+}
+
+const ELEVATION_BY_TILE = Uint8Array.from(TILES, ({ elevation }) => elevation);
+const DEFAULT_HEIGHT_BY_TILE = ELEVATION_BY_TILE.map(getDefaultHeight);
+const ELEVATION_BY_HEIGHT = new Uint8Array(256).map((_, height) => getElevationOfHeight(height));
+
+function writePaletteCells(
+  { tiles, heights }: TileGrid,
+  indexes: Uint8Array,
+  tileByIndex: Uint8Array,
+  start: number,
+  end: number,
+): void {
+  const heightByTile = DEFAULT_HEIGHT_BY_TILE;
+  for (let cell = start; cell < end; cell++) {
+    const tile = tileByIndex[indexes[cell]];
+    tiles[cell] = tile;
+    heights[cell] = heightByTile[tile];
+  }
+}
+
+/** Returns a new world of the layer's tiles. Transparent cells are deep ocean. */
+export function* composeNewWorld(layer: TileLayer): Task<TileGrid> {
+  const { width, height, indexes, palette } = layer;
+  if (layer.heights) {
+    return yield* composeOverlay(layer, createTileGrid(width, height));
+  }
+  const tileByIndex = new Uint8Array(TRANSPARENT_INDEX + 1).fill(DEEP_OCEAN.index);
+  tileByIndex.set(palette.map((tile) => tile.index));
+  const tiles = new Uint8Array(indexes.length);
+  const heights = new Uint8Array(indexes.length);
+  const grid = { width, height, tiles, heights };
+  yield* processRowsInSteps(layer, (start, end) =>
+    writePaletteCells(grid, indexes, tileByIndex, start, end),
+  );
+  return grid;
+}
+
+/**
+ * Returns a copy of `world` with the layer's tiles. Transparent cells stay as they are, and a biome
+ * takes the level of the cell below it unless the layer has heights of its own.
+ */
+export function* composeOverlay(layer: TileLayer, world: TileGrid): Task<TileGrid> {
+  const { width, height, indexes, palette } = layer;
+  const tiles = world.tiles.slice();
+  const heights = world.heights.slice();
+  const preferredHeights = layer.heights ?? heights;
+  const paintedTilesByIndex = palette.map((tile) => {
+    const paint = layer.heights ? getTilePaint(tile) : getPalettePaint(tile);
+    return TILES.map((currentTile) => getPaintedTile(paint, currentTile).index);
+  });
+  yield* processRowsInSteps(layer, (start, end) => {
+    for (let cell = start; cell < end; cell++) {
+      const index = indexes[cell];
+      if (index !== TRANSPARENT_INDEX) {
+        const tile = paintedTilesByIndex[index][tiles[cell]];
+        const preferredHeight = preferredHeights[cell];
+        tiles[cell] = tile;
+        heights[cell] =
+          ELEVATION_BY_HEIGHT[preferredHeight] === ELEVATION_BY_TILE[tile]
+            ? preferredHeight
+            : DEFAULT_HEIGHT_BY_TILE[tile];
+      }
+    }
+  });
+  return { width, height, tiles, heights };
+}

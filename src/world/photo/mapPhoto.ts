@@ -1,0 +1,76 @@
+import { getPaintTiles } from '../editing/paint';
+import type { ProjectDraft } from '../project/worldProject';
+import type { RgbaImage } from '../rgbaImage';
+import { scaleProgress } from '../saveFormat/scaleProgress';
+import type { Task } from '../task';
+import type { TileGrid } from '../tileGrid';
+import { TILES } from '../tiles/tileCatalog';
+import type { ColorLayer } from './cellLayers';
+import { findNearestTile, getTileColor } from './colors';
+import { composeNewWorld, composeOverlay, type TileLayer } from './composition';
+import { removeFringes } from './fringeRemoval';
+import { mapLuminance } from './heightMap';
+import { removeIsolatedCells } from './isolatedCells';
+import { ditherColors, matchColors } from './paletteMatching';
+import type { PhotoMode, PhotoSettings } from './photoSettings';
+import { listPhotoTiles } from './photoTiles';
+import { getNewWorldSize, getPictureRectangle } from './placement';
+import { resamplePicture } from './resampling';
+
+/** `pixelSize` is the number of cells that one pixel of the picture spans, at least 1. */
+type ModeMapper = (
+  layer: ColorLayer,
+  settings: PhotoSettings,
+  pixelSize: number,
+) => Task<Omit<TileLayer, 'width' | 'height'>>;
+
+const MAPPER_BY_MODE: Record<PhotoMode, ModeMapper> = {
+  *'nearest-biome'(layer, { hasHazardTiles, isDithered }) {
+    const palette = listPhotoTiles(hasHazardTiles);
+    const findIndexes = isDithered ? ditherColors : matchColors;
+    return { palette, indexes: yield* findIndexes(layer, palette.map(getTileColor)) };
+  },
+
+  *'height-map'(layer, settings) {
+    const { tiles, heights } = yield* mapLuminance(layer, settings);
+    return { palette: TILES, indexes: tiles, heights };
+  },
+
+  *'color-key'(layer, { colorKey, isDithered }, pixelSize) {
+    const colors = colorKey.map(({ color }) => color);
+    const palette = colorKey.map(({ color, paint }) => findNearestTile(color, getPaintTiles(paint)));
+    if (isDithered) {
+      return { palette, indexes: yield* ditherColors(layer, colors) };
+    }
+    const nearestIndexes = yield* scaleProgress(matchColors(layer, colors), 0, 0.5);
+    const fringeRemoval = removeFringes(layer, nearestIndexes, colors, pixelSize);
+    return { palette, indexes: yield* scaleProgress(fringeRemoval, 0.5, 1) };
+  },
+};
+
+/**
+ * Turns `picture` into a new world, or lays it over a copy of `world`. The preview and the result
+ * both come from this function.
+ */
+export function* mapPhoto(
+  picture: RgbaImage,
+  settings: PhotoSettings,
+  world?: TileGrid,
+): Task<TileGrid> {
+  const { width, height } = world ?? getNewWorldSize(picture, settings);
+  const size = { width, height };
+  const rectangle = getPictureRectangle(picture, size, settings.placement);
+  const colorLayer = yield* scaleProgress(resamplePicture(picture, size, rectangle), 0, 0.3);
+  const pixelSize = Math.ceil(rectangle.width / picture.width);
+  const mapping = MAPPER_BY_MODE[settings.mode](colorLayer, settings, pixelSize);
+  const tileLayer = { ...size, ...(yield* scaleProgress(mapping, 0.3, 0.8)) };
+  if (settings.isCleanedUp) {
+    yield* scaleProgress(removeIsolatedCells(tileLayer.indexes, size), 0.8, 0.9);
+  }
+  const composition = world ? composeOverlay(tileLayer, world) : composeNewWorld(tileLayer);
+  return yield* scaleProgress(composition, 0.9, 1);
+}
+
+export function createPhotoDraft(grid: TileGrid): ProjectDraft {
+  return { ...grid, name: 'Photo World', source: 'photo' };
+}
