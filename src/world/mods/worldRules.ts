@@ -37,7 +37,7 @@ export interface WorldRules {
 
 const FALLBACK_AGE_ID = 'age_hope';
 
-const DEFAULT_SWITCH_VALUES: SwitchValues = {
+export const DEFAULT_SWITCH_VALUES: SwitchValues = {
   ...Object.fromEntries(LAWS.map((law) => [law.id, law.isOnByDefault])),
   ...Object.fromEntries(NAMED_AGE_IDS.map((ageId) => [ageId, true])),
 };
@@ -56,28 +56,36 @@ function restrictAgeCycle(ageCycle: readonly AgeId[], enabledAgeIds: readonly Ag
   );
 }
 
+/** Returns the cycle before switched-off ages are left out. */
+export function getChosenAgeCycle({
+  base,
+  ageCycle,
+}: Omit<WorldRulesInput, 'mods'>): readonly AgeId[] {
+  return ageCycle ?? base?.ageCycle ?? DEFAULT_AGE_CYCLE;
+}
+
 /** Applies a stack of mods and a cycle to a played world's rules, or to the game's defaults. */
 export function computeWorldRules({ base, mods, ageCycle }: WorldRulesInput): WorldRules {
   const baseLaws = { ...DEFAULT_SWITCH_VALUES, ...base?.laws };
-  const baseCycle = base?.ageCycle ?? DEFAULT_AGE_CYCLE;
+  const chosenCycle = getChosenAgeCycle({ base, ageCycle });
   const modLaws = Object.entries(mergeModLaws(mods)).filter(([id]) => id in DEFAULT_SWITCH_VALUES);
   const laws = { ...baseLaws, ...Object.fromEntries(modLaws) };
 
   const enabledAgeIds = NAMED_AGE_IDS.filter((ageId) => laws[ageId]);
   const removedAgeIds = NAMED_AGE_IDS.filter((ageId) => baseLaws[ageId] && !laws[ageId]);
-  const isBaseCycleAffected = removedAgeIds.some(
-    (ageId) => baseCycle.includes(ageId) || enabledAgeIds.length <= 1,
+  const isAffectedByMods = removedAgeIds.some(
+    (ageId) => chosenCycle.includes(ageId) || enabledAgeIds.length <= 1,
   );
   const isOwnCycleChosen =
     ageCycle !== undefined && !areAgeCyclesEqual(ageCycle, base?.ageCycle ?? []);
-  const isAgeCycleChanged = base === undefined || isOwnCycleChosen || isBaseCycleAffected;
+  const isAgeCycleChanged = base === undefined || isOwnCycleChosen || isAffectedByMods;
   if (isAgeCycleChanged && enabledAgeIds.length === 0) {
     laws[FALLBACK_AGE_ID] = true;
   }
 
   const writtenCycle = isAgeCycleChanged
-    ? restrictAgeCycle(ageCycle ?? baseCycle, enabledAgeIds)
-    : baseCycle;
+    ? restrictAgeCycle(chosenCycle, enabledAgeIds)
+    : chosenCycle;
   return {
     laws,
     changedLaws: Object.fromEntries(
