@@ -1,3 +1,4 @@
+import type { Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import {
   ELEVATION,
@@ -7,9 +8,9 @@ import {
 } from '../tiles/elevation';
 import { DEEP_OCEAN, getTile } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
+import { processInStrips, type IndexRange } from './batches';
 import type { Climate } from './climate';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
-import { processInStrips, type RowRange, type Steps } from './steps';
 import type { Theme } from './themes';
 
 interface Terrain {
@@ -104,7 +105,7 @@ function writeTiles(
   table: Uint8Array,
   climateOffsets: Uint16Array,
   detail: Field,
-  rows: RowRange,
+  rows: IndexRange,
 ): void {
   const fieldSide = FIELD_SIDE;
   const scale = fieldSide / side;
@@ -133,11 +134,9 @@ export function* assignTiles(
   theme: Theme,
   climate: Climate,
   detail: Field,
-): Steps<void> {
+): Task<void> {
   const table = createTileTable(theme);
   const climateOffsets = classifyClimate(climate);
-  yield;
-  yield* processInStrips(grid.width, (rows) =>
-    writeTiles(grid, table, climateOffsets, detail, rows),
-  );
+  yield 0;
+  yield* processInStrips(grid, (rows) => writeTiles(grid, table, climateOffsets, detail, rows));
 }

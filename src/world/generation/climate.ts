@@ -1,12 +1,10 @@
 import { ELEVATION, getMinimumHeight } from '../tiles/elevation';
-import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
-import type { GenParams } from './genParams';
-import type { LandMask } from './landMask';
+import { FIELD_CELL_COUNT, FIELD_SIDE, type Field, type LandMask } from './field';
+import type { GeographyParams } from './genParams';
 import { createRandom, pickItem, pickNumber, type Random } from './random';
 import { mapSlider, type SliderRange } from './sliderRange';
-import type { Steps } from './steps';
 import { THEMES } from './themes';
-import { createNoise } from './valueNoise';
+import { createNoiseField } from './valueNoise';
 
 /** Both fields run from about 0 (polar, arid) to about 1 (tropical, drenched). */
 export interface Climate {
@@ -97,12 +95,12 @@ function computeRainfall(humidity: Field, noise: Field, mean: number): Field {
   return rainfall;
 }
 
-export function* simulateClimate(
+export function simulateClimate(
   seed: string,
-  params: GenParams,
+  params: GeographyParams,
   landMask: LandMask,
   heights: Field,
-): Steps<Climate> {
+): Climate {
   const random = createRandom(seed, 'climate');
   const theme = THEMES[params.theme];
   const spectrum = {
@@ -110,8 +108,8 @@ export function* simulateClimate(
     octaveCount: NOISE_OCTAVE_COUNT,
     persistence: theme.climateRoughness,
   };
-  const temperatureNoise = yield* createNoise(random, spectrum);
-  const rainfallNoise = yield* createNoise(random, spectrum);
+  const temperatureNoise = createNoiseField(random, spectrum);
+  const rainfallNoise = createNoiseField(random, spectrum);
   const meanTemperature = mapSlider(params.climate, MEAN_TEMPERATURE);
   const temperature = computeTemperature(
     random,
@@ -120,7 +118,6 @@ export function* simulateClimate(
     theme.temperatureNoise,
     meanTemperature,
   );
-  yield;
   const humidity = computeHumidity(random, landMask, heights);
   const meanRainfall = mapSlider(params.rain, MEAN_RAINFALL);
   return { temperature, rainfall: computeRainfall(humidity, rainfallNoise, meanRainfall) };

@@ -1,5 +1,4 @@
-import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
-import type { LandMask } from './landMask';
+import { FIELD_CELL_COUNT, FIELD_SIDE, type Field, type LandMask } from './field';
 
 const DIAGONAL_LENGTH = Math.sqrt(2);
 /** The coast runs between two cells, half a cell from each centre. */

@@ -39,28 +39,30 @@ export function growArms(random: Random, core: Disc, armCount: number): Disc[] {
   return discs;
 }
 
-/** Returns the smallest distance from a centre in `discs` to the rim of a disc in `others`. */
-function measureGap(discs: readonly Disc[], others: readonly Disc[]): number {
+/** Returns the distance from `point` to the nearest rim in `discs`. */
+function measureGap(point: Vector, discs: readonly Disc[]): number {
   const { sqrt } = Math;
   let smallestGap = Infinity;
-  for (const { x, y, radius } of others) {
-    for (let index = 0; index < discs.length; index++) {
-      const deltaX = discs[index].x - x;
-      const deltaY = discs[index].y - y;
-      const gap = sqrt(deltaX * deltaX + deltaY * deltaY) - radius;
-      smallestGap = gap < smallestGap ? gap : smallestGap;
-    }
+  for (let index = 0; index < discs.length; index++) {
+    const { x, y, radius } = discs[index];
+    const deltaX = point.x - x;
+    const deltaY = point.y - y;
+    const gap = sqrt(deltaX * deltaX + deltaY * deltaY) - radius;
+    smallestGap = gap < smallestGap ? gap : smallestGap;
   }
   return smallestGap;
 }
 
-const CANDIDATE_COUNT = 20;
+const CANDIDATE_COUNT = 24;
 
-/** Best-candidate sampling: returns the candidate whose discs keep farthest from `occupied`. */
-function pickFarthest(occupied: readonly Disc[], createCandidate: () => Disc[]): Disc[] {
+/** Best-candidate sampling: returns the candidate with the highest score. */
+function pickBest<Candidate>(
+  createCandidate: () => Candidate,
+  getScore: (candidate: Candidate) => number,
+): Candidate {
   return Array.from({ length: CANDIDATE_COUNT }, createCandidate)
-    .map((discs) => ({ discs, gap: measureGap(discs, occupied) }))
-    .reduce((best, candidate) => (candidate.gap > best.gap ? candidate : best)).discs;
+    .map((candidate) => ({ candidate, score: getScore(candidate) }))
+    .reduce((best, entry) => (entry.score > best.score ? entry : best)).candidate;
 }
 
 /** Maps a `rank` from 0 to 1 into `radius`, so that most discs are small and a few are large. */
@@ -85,7 +87,11 @@ export function scatterDiscs(random: Random, options: ScatterOptions): Disc[] {
   for (let index = 0; index < count; index++) {
     const radius = getSkewedRadius(options.radius, 1 - index / count);
     const margin = options.margin + radius;
-    discs.push(...pickFarthest(discs, () => [{ ...pickPoint(random, margin), radius }]));
+    const center = pickBest(
+      () => pickPoint(random, margin),
+      (point) => measureGap(point, discs),
+    );
+    discs.push({ ...center, radius });
   }
   return discs;
 }
@@ -108,7 +114,9 @@ export function arrangeInCircle(random: Random, options: CircleOptions): Disc[] 
 
 export interface ChainOptions {
   readonly chainCount: number;
-  readonly discsPerChain: number;
+  readonly maximumDiscCount: number;
+  /** Smallest distance from the arc to a disc of another chain. */
+  readonly gap: number;
   readonly radius: Range;
   /** Distance between neighbouring centres. */
   readonly spacing: number;
@@ -120,15 +128,20 @@ export interface ChainOptions {
   readonly margin: number;
 }
 
-/** Returns discs along an arc, which ends early where it leaves the margin. */
-function traceArc(random: Random, options: ChainOptions): Disc[] {
+/** Returns discs along an arc, which ends early where it leaves the margin or nears `occupied`. */
+function traceArc(random: Random, options: ChainOptions, occupied: readonly Disc[]): Disc[] {
   const { margin } = options;
   const isInside = (position: number): boolean => position >= margin && position <= 1 - margin;
   const turn = pickNumber(random, ...options.turnRadians);
   const arc: Disc[] = [];
   let center = pickPoint(random, margin);
   let direction = pickDirection(random);
-  while (arc.length < options.discsPerChain && isInside(center.x) && isInside(center.y)) {
+  while (
+    arc.length < options.maximumDiscCount &&
+    isInside(center.x) &&
+    isInside(center.y) &&
+    measureGap(center, occupied) > options.gap
+  ) {
     const offset = pickNumber(random, -options.scatter, options.scatter);
     const discCenter = translatePoint(center, { x: -direction.y, y: direction.x }, offset);
     arc.push({ ...discCenter, radius: getSkewedRadius(options.radius, random()) });
@@ -139,13 +152,15 @@ function traceArc(random: Random, options: ChainOptions): Disc[] {
 }
 
 export function arrangeInChains(random: Random, options: ChainOptions): Disc[][] {
-  const createChain = (): Disc[] => {
-    const arc = traceArc(random, options);
-    return arc.length === options.discsPerChain ? arc : createChain();
-  };
   const chains: Disc[][] = [];
   while (chains.length < options.chainCount) {
-    chains.push(pickFarthest(chains.flat(), createChain));
+    const occupied = chains.flat();
+    chains.push(
+      pickBest(
+        () => traceArc(random, options, occupied),
+        (arc) => arc.length,
+      ),
+    );
   }
   return chains;
 }

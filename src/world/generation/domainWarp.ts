@@ -1,7 +1,6 @@
 import { FIELD_CELL_COUNT, FIELD_SIDE, getSide, SAMPLE_MARGIN, type Field } from './field';
 import type { Random } from './random';
-import type { Steps } from './steps';
-import { createNoise, type NoiseSpectrum } from './valueNoise';
+import { createNoiseField, type NoiseSpectrum } from './valueNoise';
 import type { Vector } from './vector';
 
 /** A displacement from -1 to 1 on each axis for each field cell. */
@@ -12,9 +11,9 @@ export interface DomainWarp {
 
 const WARP_SPECTRUM: NoiseSpectrum = { frequency: 4.5, octaveCount: 5, persistence: 0.6 };
 
-export function* createDomainWarp(random: Random): Steps<DomainWarp> {
-  const offsetsX = yield* createNoise(random, WARP_SPECTRUM);
-  const offsetsY = yield* createNoise(random, WARP_SPECTRUM);
+export function createDomainWarp(random: Random): DomainWarp {
+  const offsetsX = createNoiseField(random, WARP_SPECTRUM);
+  const offsetsY = createNoiseField(random, WARP_SPECTRUM);
   return { offsetsX, offsetsY };
 }
 

@@ -1,8 +1,8 @@
+import type { Task } from '../task';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
 import { createRandom } from './random';
-import type { Steps } from './steps';
 import { COAST_ROUGHNESS } from './tileHeights';
-import { createNoise, createWhiteNoise, type NoiseSpectrum } from './valueNoise';
+import { createNoiseField, createWhiteNoise, type NoiseSpectrum } from './valueNoise';
 
 /** A forest of flow paths whose roots are cells of open water. */
 export interface Drainage {
@@ -112,12 +112,12 @@ function floodFromOutlets(coastDistance: Field, priorities: Uint16Array): Draina
   return { receivers, upstreamOrder: upstreamOrder.subarray(0, orderLength) };
 }
 
-export function* traceDrainage(seed: string, coastDistance: Field, uplift: Field): Steps<Drainage> {
+export function* traceDrainage(seed: string, coastDistance: Field, uplift: Field): Task<Drainage> {
   const random = createRandom(seed, 'drainage');
-  const valleyNoise = yield* createNoise(random, VALLEY_SPECTRUM);
+  const valleyNoise = createNoiseField(random, VALLEY_SPECTRUM);
   const jitter = createWhiteNoise(random, FIELD_SIDE, 1);
   const priorities = rankCells(coastDistance, uplift, valleyNoise, jitter);
-  yield;
+  yield 0.5;
   return floodFromOutlets(coastDistance, priorities);
 }
 

@@ -1,7 +1,11 @@
 import { clamp } from './arithmetic';
+import type { IndexRange } from './batches';
 
 /** A square of numbers in row-major order. */
 export type Field = Float32Array;
+
+/** One byte per field cell: 1 for land and 0 for water. */
+export type LandMask = Uint8Array;
 
 /** Geography is simulated at this resolution for every world size, so all sizes show one world. */
 export const FIELD_SIDE = 192;
@@ -32,6 +36,13 @@ export function createAxisSamples(
   return { indices, weights };
 }
 
+/** A square `source` and the positions in it of each column and row of a larger square. */
+export interface Layer {
+  readonly source: Field;
+  readonly columns: AxisSamples;
+  readonly rows: AxisSamples;
+}
+
 function interpolateRow(target: Field, source: Field, offset: number, columns: AxisSamples): void {
   const { indices, weights } = columns;
   for (let x = 0, side = target.length; x < side; x++) {
@@ -41,20 +52,15 @@ function interpolateRow(target: Field, source: Field, offset: number, columns: A
   }
 }
 
-/** Adds `source` to `target`. Each source row is widened once and shared by the rows near it. */
-export function addInterpolated(
-  target: Field,
-  source: Field,
-  columns: AxisSamples,
-  rows: AxisSamples,
-): void {
-  const side = getSide(target);
+/** Each source row is widened once and shared by the target rows near it. */
+function addLayer(target: Field, { source, columns, rows }: Layer, firstRow: number): void {
+  const side = columns.indices.length;
   const sourceSide = getSide(source);
   const upperRow = new Float32Array(side);
   const lowerRow = new Float32Array(side);
-  let lowerRowIndex = rows.indices[0];
+  let lowerRowIndex = rows.indices[firstRow];
   interpolateRow(lowerRow, source, lowerRowIndex * sourceSide, columns);
-  for (let y = 0, index = 0; y < side; y++) {
+  for (let y = firstRow, index = 0; index < target.length; y++) {
     while (lowerRowIndex <= rows.indices[y]) {
       lowerRowIndex++;
       upperRow.set(lowerRow);
@@ -68,18 +74,23 @@ export function addInterpolated(
   }
 }
 
+/** Returns the sum of `layers`, which have one side, in `rows`. */
+export function sumLayers(layers: readonly Layer[], rows: IndexRange): Field {
+  const sum = new Float32Array((rows.end - rows.start) * layers[0].columns.indices.length);
+  layers.forEach((layer) => addLayer(sum, layer, rows.start));
+  return sum;
+}
+
 /** Keeps a sample position below the last row or column, which has no next one. */
 export const SAMPLE_MARGIN = 1.001;
 
-/** Enlarges `source` by bilinear interpolation between cell centres. */
-export function upsampleField(source: Field, side: number): Field {
+/** Enlarges `source` to `side` by bilinear interpolation between cell centres. */
+export function createUpsampledLayer(source: Field, side: number): Layer {
   const sourceSide = getSide(source);
   const samples = createAxisSamples(side, (index) =>
     clamp(((index + 0.5) * sourceSide) / side - 0.5, 0, sourceSide - SAMPLE_MARGIN),
   );
-  const target = new Float32Array(side * side);
-  addInterpolated(target, source, samples, samples);
-  return target;
+  return { source, columns: samples, rows: samples };
 }
 
 /** Averages each cell with its four neighbours. Border cells keep their value. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-/** Version 0 is not frozen: a seed may give another world in a later release. */
-export const GENERATOR_VERSION = 0;
+/** Frozen: a seed gives the same world in every release. Stored projects may name version 0. */
+export const GENERATOR_VERSION = 1;
 
 export const LAYOUT_IDS = [
   'continents',
@@ -55,6 +55,12 @@ export const genParamsSchema = z.object({
 });
 
 export type GenParams = z.infer<typeof genParamsSchema>;
+
+/** The settings that apply to any land, generated or drawn. */
+export type GeographyParams = Pick<
+  GenParams,
+  'theme' | 'mountains' | 'rivers' | 'climate' | 'rain'
+>;
 
 export const DEFAULT_GEN_PARAMS: GenParams = {
   generatorVersion: GENERATOR_VERSION,

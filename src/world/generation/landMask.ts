@@ -1,16 +1,14 @@
+import type { Task } from '../task';
 import { createDomainWarp, OBLIQUE_AXIS, warpField, type DomainWarp } from './domainWarp';
-import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
-import type { GenParams } from './genParams';
+import { FIELD_CELL_COUNT, FIELD_SIDE, type Field, type LandMask } from './field';
+import { DEFAULT_GEN_PARAMS, type GenParams } from './genParams';
+import { satisfiesRule } from './layoutRules';
 import { LAYOUTS, type Layout } from './layouts';
 import { rasterizeOutline, type OutlineFields } from './outlineFields';
 import { findThresholds } from './quantiles';
 import { createRandom, type Random } from './random';
-import { mapSlider } from './sliderRange';
-import type { Steps } from './steps';
-import { createNoise, type NoiseSpectrum } from './valueNoise';
-
-/** One byte per field cell: 1 for land and 0 for water. */
-export type LandMask = Uint8Array;
+import { mapSlider, type SliderRange } from './sliderRange';
+import { createNoiseField, type NoiseSpectrum } from './valueNoise';
 
 const BAY_OCTAVE_COUNT = 3;
 const BAY_PERSISTENCE = 0.65;
@@ -25,11 +23,13 @@ const NOISE_WARP_AMPLITUDE = 0.05;
 
 // The margin of water at the map's edge, in map widths.
 const MINIMUM_EDGE_DISTANCE = 0.015;
-const TYPICAL_EDGE_DISTANCE = 0.04;
-const EDGE_NOISE_AMPLITUDE = 0.05;
+const TYPICAL_EDGE_DISTANCE = 0.048;
+const EDGE_NOISE_AMPLITUDE = 0.085;
 
 /** Distance outside the outline at which land can still rise, in noise amplitudes. */
 const OUTLINE_REACH_RATIO = 1.3;
+/** Straits and lakes narrow as the land slider rises. */
+const CLEARANCE_SCALE: SliderRange = [1.4, 1, 0.6];
 /** How strongly noise varies the clearance. */
 const CLEARANCE_NOISE_RATIO = 1.6;
 /** Land is lowered within this many clearances of a strait, so that few coasts run along it. */
@@ -46,22 +46,28 @@ function addInlets(bayNoise: Field, inletNoise: Field, ruggedness: Field): void 
 }
 
 /** Returns broad bays everywhere, with inlets and islets on some stretches of coast. */
-function* createCoastNoise(random: Random, layout: Layout, warp: DomainWarp): Steps<Field> {
-  const noise = yield* createNoise(random, {
+function createCoastNoise(random: Random, layout: Layout, warp: DomainWarp): Field {
+  const noise = createNoiseField(random, {
     frequency: layout.noiseFrequency,
     octaveCount: BAY_OCTAVE_COUNT,
     persistence: BAY_PERSISTENCE,
   });
-  const inletNoise = yield* createNoise(random, INLET_SPECTRUM);
-  const ruggedness = yield* createNoise(random, RUGGEDNESS_SPECTRUM);
+  const inletNoise = createNoiseField(random, INLET_SPECTRUM);
+  const ruggedness = createNoiseField(random, RUGGEDNESS_SPECTRUM);
   addInlets(noise, inletNoise, ruggedness);
   return warpField(noise, warp, NOISE_WARP_AMPLITUDE, OBLIQUE_AXIS);
 }
 
 /** Returns the cells that may be land: those clear of straits, basins and the map's edge. */
-function findCandidateCells(clearance: Field, noise: Field, layout: Layout): LandMask {
+function findCandidateCells(
+  clearance: Field,
+  noise: Field,
+  layout: Layout,
+  land: number,
+): LandMask {
   const side = FIELD_SIDE;
-  const { minimumClearance, typicalClearance } = layout;
+  const { minimumClearance } = layout;
+  const typicalClearance = layout.typicalClearance * mapSlider(land, CLEARANCE_SCALE);
   const candidates = new Uint8Array(FIELD_CELL_COUNT);
   const edgeDistances = Float32Array.from({ length: side }, (_, position) =>
     position < side / 2 ? position / side : (side - 1 - position) / side,
@@ -120,29 +126,47 @@ function floodBelow(landMask: LandMask, potential: Field, seaLevel: number): voi
   }
 }
 
-/** Decides where land is. The land slider moves only the sea level. */
-export function* createLandMask(seed: string, params: GenParams): Steps<LandMask> {
-  const layout = LAYOUTS[params.layout];
-  const random = createRandom(seed, 'terrain', params.layout);
+/** Yields no progress, since the number of attempts is not known. */
+function* drawLandMask(random: Random, layout: Layout, land: number): Task<LandMask | undefined> {
   const outline = layout.drawOutline(random);
-  yield;
+  yield 0;
   const { depth, clearance } = rasterizeOutline(
     outline,
     layout.noiseAmplitude * OUTLINE_REACH_RATIO,
+    layout.typicalClearance,
   );
-  yield;
-  const warp = yield* createDomainWarp(random);
+  yield 0;
+  const warp = createDomainWarp(random);
+  yield 0;
   const warpedOutline = {
     depth: warpField(depth, warp, layout.warpAmplitude),
     clearance: warpField(clearance, warp, layout.warpAmplitude),
   };
-  yield;
-  const noise = yield* createCoastNoise(random, layout, warp);
-  yield;
-  const landMask = findCandidateCells(warpedOutline.clearance, noise, layout);
+  yield 0;
+  const noise = createCoastNoise(random, layout, warp);
+  yield 0;
   const potential = computePotential(warpedOutline, noise, layout);
-  const landCellCount = mapSlider(params.land, layout.landShare) * FIELD_CELL_COUNT;
-  const [seaLevel] = findThresholds(potential, landMask, [landCellCount]);
-  floodBelow(landMask, potential, seaLevel);
+  const selectLand = (slider: number): LandMask => {
+    const landMask = findCandidateCells(warpedOutline.clearance, noise, layout, slider);
+    const landCellCount = mapSlider(slider, layout.landShare) * FIELD_CELL_COUNT;
+    floodBelow(landMask, potential, findThresholds(potential, landMask, [landCellCount])[0]);
+    return landMask;
+  };
+  const defaultMask = selectLand(DEFAULT_GEN_PARAMS.land);
+  yield 0;
+  return satisfiesRule(defaultMask, layout.rule) ? selectLand(land) : undefined;
+}
+
+/**
+ * Decides where land is, by rejection sampling against the layout's rule. The rule is checked at
+ * the default sea level, so the land slider does not affect which attempt is accepted.
+ */
+export function* createLandMask(seed: string, params: GenParams): Task<LandMask> {
+  const random = createRandom(seed, 'terrain', params.layout);
+  let landMask: LandMask | undefined;
+  while (!landMask) {
+    landMask = yield* drawLandMask(random, LAYOUTS[params.layout], params.land);
+    yield 0;
+  }
   return landMask;
 }

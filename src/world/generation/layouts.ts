@@ -1,5 +1,15 @@
 import type { LayoutId } from './genParams';
 import {
+  hasArchipelago,
+  hasContinents,
+  hasIslands,
+  hasLagoon,
+  hasManyLakes,
+  hasSupercontinent,
+  hasTwinLands,
+  type LayoutRule,
+} from './layoutRules';
+import {
   drawArchipelago,
   drawContinents,
   drawIslands,
@@ -16,6 +26,7 @@ import type { SliderRange } from './sliderRange';
 export interface Layout {
   readonly name: string;
   readonly drawOutline: (random: Random) => Outline;
+  readonly rule: LayoutRule;
   /** Fraction of the map that is land, by the land slider. */
   readonly landShare: SliderRange;
   /** How far the domain warp bends the outline. */
@@ -34,7 +45,8 @@ export const LAYOUTS: Readonly<Record<LayoutId, Layout>> = {
   continents: {
     name: 'Continents',
     drawOutline: drawContinents,
-    landShare: [0.18, 0.38, 0.53],
+    rule: hasContinents,
+    landShare: [0.18, 0.37, 0.5],
     warpAmplitude: 0.09,
     noiseAmplitude: 0.14,
     noiseFrequency: 10,
@@ -44,6 +56,7 @@ export const LAYOUTS: Readonly<Record<LayoutId, Layout>> = {
   islands: {
     name: 'Islands',
     drawOutline: drawIslands,
+    rule: hasIslands,
     landShare: [0.11, 0.27, 0.42],
     warpAmplitude: 0.07,
     noiseAmplitude: 0.08,
@@ -54,7 +67,8 @@ export const LAYOUTS: Readonly<Record<LayoutId, Layout>> = {
   archipelago: {
     name: 'Archipelago',
     drawOutline: drawArchipelago,
-    landShare: [0.07, 0.14, 0.25],
+    rule: hasArchipelago,
+    landShare: [0.07, 0.14, 0.24],
     warpAmplitude: 0.05,
     noiseAmplitude: 0.058,
     noiseFrequency: 24,
@@ -64,7 +78,8 @@ export const LAYOUTS: Readonly<Record<LayoutId, Layout>> = {
   pangaea: {
     name: 'Pangaea',
     drawOutline: drawPangaea,
-    landShare: [0.22, 0.46, 0.64],
+    rule: hasSupercontinent,
+    landShare: [0.22, 0.45, 0.6],
     warpAmplitude: 0.1,
     noiseAmplitude: 0.17,
     noiseFrequency: 10,
@@ -74,7 +89,8 @@ export const LAYOUTS: Readonly<Record<LayoutId, Layout>> = {
   'twin-lands': {
     name: 'Twin lands',
     drawOutline: drawTwinLands,
-    landShare: [0.2, 0.41, 0.58],
+    rule: hasTwinLands,
+    landShare: [0.2, 0.4, 0.54],
     warpAmplitude: 0.075,
     noiseAmplitude: 0.13,
     noiseFrequency: 11,
@@ -84,7 +100,8 @@ export const LAYOUTS: Readonly<Record<LayoutId, Layout>> = {
   'ring-atoll': {
     name: 'Ring atoll',
     drawOutline: drawRingAtoll,
-    landShare: [0.16, 0.33, 0.5],
+    rule: hasLagoon,
+    landShare: [0.16, 0.32, 0.46],
     warpAmplitude: 0.07,
     noiseAmplitude: 0.078,
     noiseFrequency: 14,
@@ -94,11 +111,12 @@ export const LAYOUTS: Readonly<Record<LayoutId, Layout>> = {
   'lake-land': {
     name: 'Lake land',
     drawOutline: drawLakeLand,
-    landShare: [0.42, 0.61, 0.7],
-    warpAmplitude: 0.07,
-    noiseAmplitude: 0.14,
+    rule: hasManyLakes,
+    landShare: [0.4, 0.565, 0.64],
+    warpAmplitude: 0.09,
+    noiseAmplitude: 0.15,
     noiseFrequency: 12,
     typicalClearance: 0.012,
-    minimumClearance: 0.008,
+    minimumClearance: 0.002,
   },
 };

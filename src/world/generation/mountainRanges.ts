@@ -1,8 +1,8 @@
+import type { Task } from '../task';
 import { createDomainWarp, OBLIQUE_AXIS, warpField } from './domainWarp';
 import { FIELD_CELL_COUNT, getSide, type Field } from './field';
 import { createRandom } from './random';
-import type { Steps } from './steps';
-import { createNoise, type NoiseSpectrum } from './valueNoise';
+import { createNoiseField, type NoiseSpectrum } from './valueNoise';
 
 /** Crests are smooth until they are warped, so a low resolution is enough. */
 const CREST_SIDE = 96;
@@ -71,16 +71,18 @@ function shapeFlanks(crests: Field, spurNoise: Field, coastDistance: Field): Fie
 }
 
 /** Returns the tectonic uplift of each land cell, from 0 on plains to about 1 on crests. */
-export function* createUplift(seed: string, coastDistance: Field): Steps<Field> {
+export function* createUplift(seed: string, coastDistance: Field): Task<Field> {
   const random = createRandom(seed, 'uplift');
   const crests = new Float32Array(CREST_SIDE * CREST_SIDE);
   for (const system of RANGE_SYSTEMS) {
-    const noise = yield* createNoise(random, system.spectrum, CREST_SIDE);
-    const strengthNoise = yield* createNoise(random, STRENGTH_SPECTRUM, CREST_SIDE);
+    const noise = createNoiseField(random, system.spectrum, CREST_SIDE);
+    const strengthNoise = createNoiseField(random, STRENGTH_SPECTRUM, CREST_SIDE);
     raiseCrests(crests, system, noise, strengthNoise);
   }
-  const warp = yield* createDomainWarp(random);
-  const spurNoise = yield* createNoise(random, SPUR_SPECTRUM);
+  yield 0.3;
+  const warp = createDomainWarp(random);
+  yield 0.6;
+  const spurNoise = createNoiseField(random, SPUR_SPECTRUM);
   return shapeFlanks(
     warpField(crests, warp, WARP_AMPLITUDE, OBLIQUE_AXIS),
     spurNoise,

@@ -15,6 +15,8 @@ export interface OutlineFields {
 const OUTLINE_SIDE = 96;
 /** Basins have no effect on land that is farther away than this. A `Field` stores it exactly. */
 const BASIN_REACH = 1 / 32;
+/** Typical distance from a basin to the shore of its lake. */
+const BASIN_CLEARANCE = 0.011;
 
 interface Ranking {
   readonly depth: Field;
@@ -64,15 +66,23 @@ function rankDiscGroups(groups: Outline['landmasses'], reach: number): Ranking {
   return ranking;
 }
 
-/** Distances are exact up to `reach` outside each disc. */
-export function rasterizeOutline(outline: Outline, reach: number): OutlineFields {
+/**
+ * Distances are exact up to `reach` outside each disc. Those to basins are scaled, so that lakes
+ * have one size whatever the layout's `typicalClearance`.
+ */
+export function rasterizeOutline(
+  outline: Outline,
+  reach: number,
+  typicalClearance: number,
+): OutlineFields {
   const { depth, rivalDepth } = rankDiscGroups(outline.landmasses, reach);
   const basinDepth = rankDiscGroups([outline.basins ?? []], BASIN_REACH).depth;
+  const basinScale = typicalClearance / BASIN_CLEARANCE;
   const clearance = depth.map((cellDepth, index) => {
     const straitDistance = (cellDepth - rivalDepth[index]) / 2;
     const basinDistance = -basinDepth[index];
-    return basinDistance < BASIN_REACH && basinDistance < straitDistance
-      ? basinDistance
+    return basinDistance < BASIN_REACH && basinDistance * basinScale < straitDistance
+      ? basinDistance * basinScale
       : straitDistance;
   });
   return { depth, clearance };

@@ -6,7 +6,7 @@ import {
   scatterDiscs,
   type Disc,
 } from './discs';
-import { pickItem, type Random } from './random';
+import { pickInteger, pickItem, pickNumber, type Random } from './random';
 import { pickDirection, translatePoint } from './vector';
 
 /** The rough plan of a layout, before noise. */
@@ -17,9 +17,31 @@ export interface Outline {
   readonly basins?: readonly Disc[];
 }
 
+/** Returns a few small lakes at random offsets of up to `core.radius` from the centre of `core`. */
+function drawLakes(random: Random, core: Disc, count: number): Disc[] {
+  return Array.from({ length: count }).flatMap(() => {
+    const center = translatePoint(
+      core,
+      pickDirection(random),
+      core.radius * pickNumber(random, 0.2, 0.8),
+    );
+    return growArms(random, { ...center, radius: pickNumber(random, 0.008, 0.02) }, 2);
+  });
+}
+
 export function drawContinents(random: Random): Outline {
-  const cores = scatterDiscs(random, { count: [4, 4], radius: [0.12, 0.155], margin: 0.07 });
-  return { landmasses: cores.map((core) => growArms(random, core, 3)) };
+  const count = pickInteger(random, 3, 6);
+  // The total area does not depend on the count.
+  const scale = 1 / Math.sqrt(count);
+  const cores = scatterDiscs(random, {
+    count: [count, count],
+    radius: [0.215 * scale, 0.33 * scale],
+    margin: 0.08,
+  });
+  return {
+    landmasses: cores.map((core) => growArms(random, core, 3)),
+    basins: drawLakes(random, cores[0], 1),
+  };
 }
 
 export function drawIslands(random: Random): Outline {
@@ -30,13 +52,14 @@ export function drawIslands(random: Random): Outline {
 /** Each island is a run of one to three discs, so the longer ones lie along their chain. */
 export function drawArchipelago(random: Random): Outline {
   const chains = arrangeInChains(random, {
-    chainCount: 5,
-    discsPerChain: 13,
-    radius: [0.009, 0.032],
-    spacing: 0.048,
+    chainCount: 6,
+    maximumDiscCount: 16,
+    gap: 0.105,
+    radius: [0.009, 0.036],
+    spacing: 0.05,
     scatter: 0.016,
     turnRadians: [0.06, 0.2],
-    margin: 0.08,
+    margin: 0.085,
   });
   const landmasses: Disc[][] = [];
   for (const chain of chains) {
@@ -48,7 +71,11 @@ export function drawArchipelago(random: Random): Outline {
 }
 
 export function drawPangaea(random: Random): Outline {
-  return { landmasses: [growArms(random, { ...MAP_CENTER, radius: 0.24 }, 4)] };
+  const core = { ...MAP_CENTER, radius: 0.24 };
+  return {
+    landmasses: [growArms(random, core, pickInteger(random, 3, 5))],
+    basins: drawLakes(random, core, pickInteger(random, 1, 3)),
+  };
 }
 
 /** The second land is the first turned half around the map's centre, so both have one area. */
@@ -59,7 +86,13 @@ export function drawTwinLands(random: Random): Outline {
   const isInOwnHalf = ({ x, y, radius }: Disc): boolean =>
     (x - MAP_CENTER.x) * axis.x + (y - MAP_CENTER.y) * axis.y > radius / 2;
   const land = growArms(random, core, 4).filter(isInOwnHalf);
-  return { landmasses: [land, land.map(({ x, y, radius }) => ({ x: 1 - x, y: 1 - y, radius }))] };
+  const rotateDisc = ({ x, y, radius }: Disc): Disc => ({ x: 1 - x, y: 1 - y, radius });
+  return {
+    landmasses: [land, land.map(rotateDisc)],
+    basins: [core, rotateDisc(core)].flatMap((disc) =>
+      drawLakes(random, disc, pickInteger(random, 0, 1)),
+    ),
+  };
 }
 
 export function drawRingAtoll(random: Random): Outline {
@@ -76,9 +109,9 @@ export function drawRingAtoll(random: Random): Outline {
 }
 
 export function drawLakeLand(random: Random): Outline {
-  const lakes = scatterDiscs(random, { count: [18, 23], radius: [0.004, 0.032], margin: 0.16 });
+  const lakes = scatterDiscs(random, { count: [22, 28], radius: [0.002, 0.028], margin: 0.17 });
   return {
-    landmasses: [[{ ...MAP_CENTER, radius: 0.47 }]],
+    landmasses: [[{ ...MAP_CENTER, radius: 0.44 }]],
     basins: lakes.flatMap((core) => growArms(random, core, 3)),
   };
 }

@@ -1,35 +1,56 @@
+import { scaleProgress } from '../saveFormat/scaleProgress';
+import type { Task } from '../task';
 import { createTileGrid, type TileGrid } from '../tileGrid';
+import { processInStrips } from './batches';
 import { assignTiles } from './biomes';
-import { upsampleField } from './field';
-import { SIDE_LENGTH_BY_SIZE, type GenParams } from './genParams';
+import { createUpsampledLayer, sumLayers, type Field } from './field';
+import type { ThemeId } from './genParams';
 import type { Geography } from './geography';
 import { createRandom } from './random';
 import { carveRivers } from './riverChannels';
 import { removeSpeckle } from './speckle';
-import { processInStrips, type Steps } from './steps';
 import { THEMES } from './themes';
 import { writeTileHeights } from './tileHeights';
-import { createNoise, type NoiseSpectrum } from './valueNoise';
+import { createOctaves, type NoiseSpectrum } from './valueNoise';
 
 const DETAIL_SPECTRUM: NoiseSpectrum = { frequency: 85, octaveCount: 2, persistence: 0.8 };
 
-/** Turns `geography` into tiles at the size and in the theme of `params`. */
+/** Writes the heights of `grid`, and returns the detail noise of each tile. */
+function* rasterizeHeights(seed: string, geography: Geography, grid: TileGrid): Task<Field> {
+  const side = grid.width;
+  const detail = new Float32Array(side * side);
+  const detailLayers = createOctaves(createRandom(seed, 'detail'), DETAIL_SPECTRUM, side);
+  const coastLayer = createUpsampledLayer(geography.coastDistance, side);
+  const heightLayer = createUpsampledLayer(geography.heights, side);
+  yield 0;
+  yield* processInStrips(grid, (rows) => {
+    const samples = {
+      coastDistance: sumLayers([coastLayer], rows),
+      heights: sumLayers([heightLayer], rows),
+      detail: sumLayers(detailLayers, rows),
+    };
+    detail.set(samples.detail, rows.start * side);
+    writeTileHeights(grid.heights.subarray(rows.start * side, rows.end * side), samples);
+  });
+  return detail;
+}
+
+/** Turns `geography` into a square of tiles. `side` is at least that of a small world. */
 export function* rasterizeGeography(
   seed: string,
-  params: GenParams,
+  theme: ThemeId,
   geography: Geography,
-): Steps<TileGrid> {
-  const side = SIDE_LENGTH_BY_SIZE[params.size];
-  const detail = yield* createNoise(createRandom(seed, 'detail'), DETAIL_SPECTRUM, side);
-  const coastDistance = upsampleField(geography.coastDistance, side);
-  yield;
-  const samples = { coastDistance, heights: upsampleField(geography.heights, side), detail };
-  yield;
+  side: number,
+): Task<TileGrid> {
+  yield 0;
   const grid = createTileGrid(side, side);
-  yield* processInStrips(side, (rows) => writeTileHeights(grid.heights, samples, rows));
-  yield* assignTiles(grid, THEMES[params.theme], geography.climate, detail);
-  carveRivers(grid, geography.rivers);
-  yield;
-  removeSpeckle(grid);
+  const detail = yield* scaleProgress(rasterizeHeights(seed, geography, grid), 0, 0.55);
+  yield* scaleProgress(assignTiles(grid, THEMES[theme], geography.climate, detail), 0.55, 0.8);
+  yield* scaleProgress(carveRivers(grid, geography.rivers), 0.8, 0.9);
+  yield* scaleProgress(
+    processInStrips(grid, (rows) => removeSpeckle(grid, rows)),
+    0.9,
+    1,
+  );
   return grid;
 }

@@ -1,7 +1,6 @@
 import { ELEVATION, ELEVATION_COUNT, getMinimumHeight } from '../tiles/elevation';
 import { accumulateFlow, type Drainage } from './drainage';
-import { blurField, FIELD_CELL_COUNT, type Field } from './field';
-import type { LandMask } from './landMask';
+import { blurField, FIELD_CELL_COUNT, type Field, type LandMask } from './field';
 import { findThresholds } from './quantiles';
 import { mapSlider, type SliderRange } from './sliderRange';
 
@@ -46,10 +45,15 @@ const SHARES_FROM_HIGH_SOIL: readonly SliderRange[] = [
   [0, 0, 0],
 ];
 
+/** Returns the share of the land in each row of `SHARES_FROM_HIGH_SOIL`. */
+export function getElevationShares(mountains: number): number[] {
+  return SHARES_FROM_HIGH_SOIL.map((share) => mapSlider(mountains, share));
+}
+
 /** Maps `relief` to heights by quantile, so each elevation takes its share of any land. */
-export function levelRelief(relief: Field, landMask: LandMask, mountains: number): Field {
+export function levelRelief(relief: Field, landMask: LandMask, shares: readonly number[]): Field {
   const landCellCount = landMask.reduce((sum, isLand) => sum + isLand, 0);
-  const counts = SHARES_FROM_HIGH_SOIL.map((share) => mapSlider(mountains, share) * landCellCount);
+  const counts = shares.map((share) => share * landCellCount);
   const thresholds = [0, ...findThresholds(relief, landMask, counts)];
   const lowestHeight = getMinimumHeight(ELEVATION.lowSoil);
   const heightsPerLevel = getMinimumHeight(ELEVATION_COUNT) / ELEVATION_COUNT;

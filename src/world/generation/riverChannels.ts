@@ -1,6 +1,8 @@
+import type { Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { ELEVATION, getDefaultHeight, getMinimumHeight } from '../tiles/elevation';
 import { getTile } from '../tiles/tileCatalog';
+import { processInBatches } from './batches';
 import type { RiverSegment } from './riverNetwork';
 
 const RIVER_TILE_INDEX = getTile('shallow_waters').index;
@@ -8,6 +10,7 @@ const RIVER_HEIGHT = getDefaultHeight(ELEVATION.shallowWater);
 const LAND_HEIGHT = getMinimumHeight(ELEVATION.sand);
 /** Width in map widths of a river with a flow of 1. Width grows with the square root of flow. */
 const UNIT_WIDTH = 0.0002;
+const SEGMENTS_PER_STEP = 20;
 
 function floodSquare(grid: TileGrid, x: number, y: number, width: number): void {
   const { tiles, heights } = grid;
@@ -48,6 +51,8 @@ function carveSegment(grid: TileGrid, { start, end, flow }: RiverSegment): void 
   }
 }
 
-export function carveRivers(grid: TileGrid, segments: readonly RiverSegment[]): void {
-  segments.forEach((segment) => carveSegment(grid, segment));
+export function carveRivers(grid: TileGrid, segments: readonly RiverSegment[]): Task<void> {
+  return processInBatches(segments.length, SEGMENTS_PER_STEP, ({ start, end }) =>
+    segments.slice(start, end).forEach((segment) => carveSegment(grid, segment)),
+  );
 }

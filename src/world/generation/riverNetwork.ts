@@ -1,8 +1,8 @@
+import { clamp } from './arithmetic';
 import { accumulateFlow, type Drainage } from './drainage';
-import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
-import type { LandMask } from './landMask';
+import { FIELD_CELL_COUNT, FIELD_SIDE, type Field, type LandMask } from './field';
 import { mapSlider, type SliderRange } from './sliderRange';
-import { findStreamCells, SOURCE_FLOW } from './streams';
+import { findStreamCells } from './streams';
 import type { Vector } from './vector';
 
 /** A straight piece of a river. Positions are fractions of the map's width. */
@@ -10,7 +10,7 @@ export interface RiverSegment {
   readonly start: Vector;
   /** Open water, or the start of another segment. */
   readonly end: Vector;
-  /** About the number of field cells that drain through the segment, at average rainfall. */
+  /** On a continent at default sliders, about the number of field cells that drain through it. */
   readonly flow: number;
 }
 
@@ -18,8 +18,11 @@ const MINIMUM_RUNOFF = 0.25;
 const RUNOFF_PER_RAINFALL = 1.4;
 /** The reciprocal of the smallest flow that makes a river or tributary, by the rivers slider. */
 const RIVER_DENSITY: SliderRange = [0, 1 / 75, 1 / 20];
+/** The rivers slider also widens the rivers. */
+const DISCHARGE_SCALE: SliderRange = [0.6, 1, 1.7];
 /** Typical flow of the largest river of a continent. */
 const CONTINENTAL_FLOW = 400;
+const MINIMUM_FLOW_SCALE = 0.2;
 
 function computeRunoff(landMask: LandMask, rainfall: Field): Field {
   const runoff = new Float32Array(FIELD_CELL_COUNT);
@@ -48,13 +51,13 @@ function findMainDonors(
   return donors;
 }
 
-/** Lowers the flow that makes a river where all basins are small, so that islands have rivers too. */
-function getDensityBoost(streamCells: Int32Array, flow: Field): number {
-  const largestFlow = streamCells.reduce(
-    (largest, cell) => (flow[cell] > largest ? flow[cell] : largest),
-    SOURCE_FLOW,
-  );
-  return largestFlow < CONTINENTAL_FLOW ? Math.sqrt(CONTINENTAL_FLOW / largestFlow) : 1;
+/** Returns a factor of at most 1 for the flow thresholds, so that small islands have rivers too. */
+function getFlowScale(flow: Field): number {
+  let largestFlow = 0;
+  for (let index = 0, count = flow.length; index < count; index++) {
+    largestFlow = flow[index] > largestFlow ? flow[index] : largestFlow;
+  }
+  return clamp(largestFlow / CONTINENTAL_FLOW, MINIMUM_FLOW_SCALE, 1);
 }
 
 function getCentroid(cells: readonly number[]): Vector {
@@ -67,7 +70,7 @@ function getCentroid(cells: readonly number[]): Vector {
   return { x: x / cells.length / FIELD_SIDE, y: y / cells.length / FIELD_SIDE };
 }
 
-/** Selects the flow paths that become rivers. A higher `rivers` slider only adds segments. */
+/** Selects the flow paths that become rivers. A higher `rivers` slider only adds and widens. */
 export function traceRivers(
   drainage: Drainage,
   landMask: LandMask,
@@ -76,9 +79,11 @@ export function traceRivers(
 ): RiverSegment[] {
   const { receivers } = drainage;
   const flow = accumulateFlow(drainage, computeRunoff(landMask, rainfall));
-  const streamCells = findStreamCells(drainage, flow);
+  const flowScale = getFlowScale(flow);
+  const streamCells = findStreamCells(drainage, landMask, flow, flowScale);
   const donors = findMainDonors(receivers, streamCells, flow);
-  const density = mapSlider(rivers, RIVER_DENSITY) * getDensityBoost(streamCells, flow);
+  const density = mapSlider(rivers, RIVER_DENSITY) / flowScale;
+  const discharge = mapSlider(rivers, DISCHARGE_SCALE) / flowScale;
   const pointByCell = new Map<number, Vector>();
   const segments: RiverSegment[] = [];
   for (const cell of streamCells) {
@@ -88,7 +93,11 @@ export function traceRivers(
       // Averaging along the course rounds the grid's corners into bends.
       const start = getCentroid([donors.get(cell) ?? cell, cell, receiver]);
       pointByCell.set(cell, start);
-      segments.push({ start, end: downstreamPoint ?? getCentroid([receiver]), flow: flow[cell] });
+      segments.push({
+        start,
+        end: downstreamPoint ?? getCentroid([receiver]),
+        flow: flow[cell] * discharge,
+      });
     }
   }
   return segments;

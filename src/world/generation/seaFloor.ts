@@ -1,8 +1,8 @@
 import { ELEVATION, getDefaultHeight, getMinimumHeight } from '../tiles/elevation';
-import type { Field } from './field';
+import type { Field, LandMask } from './field';
 import { createRandom } from './random';
-import type { Steps } from './steps';
-import { createNoise, type NoiseSpectrum } from './valueNoise';
+import { labelRegions, OCEAN_LABEL } from './regions';
+import { createNoiseField, type NoiseSpectrum } from './valueNoise';
 
 const SHELF_SPECTRUM: NoiseSpectrum = { frequency: 8, octaveCount: 4, persistence: 0.65 };
 
@@ -10,19 +10,31 @@ const SHORE_HEIGHT = getMinimumHeight(ELEVATION.shallowWater) + 6;
 const ABYSS_HEIGHT = getDefaultHeight(ELEVATION.deepOcean) / 2;
 /** Distance in cells from the coast at which the floor has dropped halfway to the abyss. */
 const MEAN_SHELF_WIDTH = 3.6;
+/** Lakes and lagoons are shallower: their shelf is wider, and their floor is coastal ocean. */
+const LAKE_FLOOR_HEIGHT = getDefaultHeight(ELEVATION.coastalOcean);
+const LAKE_FLOOR_VARIATION = 26;
+const LAKE_SHELF_WIDTH = 4;
 
-function lowerSeaFloor(heights: Field, coastDistance: Field, noise: Field): void {
+/** Writes the water cells of `heights`: a shelf of varying width that drops to the floor. */
+export function shapeSeaFloor(
+  seed: string,
+  heights: Field,
+  landMask: LandMask,
+  coastDistance: Field,
+): void {
+  const noise = createNoiseField(createRandom(seed, 'sea floor'), SHELF_SPECTRUM);
+  const { labels } = labelRegions(landMask);
   for (let index = 0, count = heights.length; index < count; index++) {
-    if (coastDistance[index] < 0) {
+    if (!landMask[index]) {
+      const isOcean = labels[index] === OCEAN_LABEL;
+      const floorHeight = isOcean
+        ? ABYSS_HEIGHT
+        : LAKE_FLOOR_HEIGHT + noise[index] * LAKE_FLOOR_VARIATION;
       const widthFactor = 1 + noise[index];
-      const offshore = coastDistance[index] / (MEAN_SHELF_WIDTH * widthFactor * widthFactor);
-      heights[index] = ABYSS_HEIGHT + (SHORE_HEIGHT - ABYSS_HEIGHT) / (1 + offshore * offshore);
+      const shelfWidth =
+        (isOcean ? MEAN_SHELF_WIDTH : LAKE_SHELF_WIDTH) * widthFactor * widthFactor;
+      const offshore = coastDistance[index] / shelfWidth;
+      heights[index] = floorHeight + (SHORE_HEIGHT - floorHeight) / (1 + offshore * offshore);
     }
   }
-}
-
-/** Writes the water cells of `heights`: a shelf of varying width that drops to the deep ocean. */
-export function* shapeSeaFloor(seed: string, heights: Field, coastDistance: Field): Steps<void> {
-  const noise = yield* createNoise(createRandom(seed, 'sea floor'), SHELF_SPECTRUM);
-  lowerSeaFloor(heights, coastDistance, noise);
 }

@@ -1,6 +1,7 @@
 import type { TileGrid } from '../tileGrid';
 import { DEEP_OCEAN, TILES } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
+import type { IndexRange } from './batches';
 
 // Added to a neighbour's height difference, which is always smaller, to rank it after the others.
 const DEEP_OCEAN_PENALTY = 256;
@@ -47,9 +48,12 @@ function copyClosestNeighbor(grid: TileGrid, index: number): void {
  * Replaces each tile that differs from all four neighbours. Water stays water unless land encloses
  * it, so no river is interrupted, and deep ocean does not spread towards land.
  */
-export function removeSpeckle(grid: TileGrid): void {
+export function removeSpeckle(
+  grid: TileGrid,
+  rows: IndexRange = { start: 0, end: grid.height },
+): void {
   const { tiles, width } = grid;
-  for (let index = 0, count = tiles.length; index < count; index++) {
+  for (let index = rows.start * width, end = rows.end * width; index < end; index++) {
     const tile = tiles[index];
     if (
       tile !== tiles[index - width] &&

@@ -1,14 +1,14 @@
 import type { Drainage } from './drainage';
-import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
+import { FIELD_CELL_COUNT, FIELD_SIDE, type Field, type LandMask } from './field';
 
 /** A stream is followed upstream until its flow falls below this. */
-export const SOURCE_FLOW = 12;
+const SOURCE_FLOW = 12;
 /** Streams below this flow give way to their neighbours. */
 const HEADWATER_FLOW = 50;
 /** Streams this many cells apart can touch once they are drawn as tiles. */
 const CONTACT_DISTANCE = 2;
 
-/** Gives each of `cells`, which are in upstream order, the id of the outlet that it drains into. */
+/** Gives each of `cells`, which are in upstream order, the index of the cell at its river's mouth. */
 function labelBasins(receivers: Int32Array, cells: Int32Array): Int32Array {
   const basins = new Int32Array(FIELD_CELL_COUNT);
   for (const cell of cells) {
@@ -30,17 +30,28 @@ function isNearLargerBasin(cell: number, basins: Int32Array, flow: Field): boole
 }
 
 /**
- * Returns the cells that can carry a river, in upstream order. A headwater ends before it nears a
- * stream of another basin, since two rivers that touch would cut the land in two.
+ * Returns the cells that can carry a river, in upstream order. `flowScale` scales both limits. A
+ * headwater ends before it nears a stream of another basin, since two rivers that touch would cut
+ * the land in two.
  */
-export function findStreamCells({ receivers, upstreamOrder }: Drainage, flow: Field): Int32Array {
-  const cells = upstreamOrder.filter((cell) => flow[cell] >= SOURCE_FLOW);
-  const basins = labelBasins(receivers, cells);
+export function findStreamCells(
+  { receivers, upstreamOrder }: Drainage,
+  landMask: LandMask,
+  flow: Field,
+  flowScale: number,
+): Int32Array {
+  const cells = upstreamOrder.filter((cell) => flow[cell] >= SOURCE_FLOW * flowScale);
+  const basins = labelBasins(
+    receivers,
+    cells.filter((cell) => landMask[cell]),
+  );
   const isDry = new Uint8Array(FIELD_CELL_COUNT);
   for (const cell of cells) {
     if (
       isDry[receivers[cell]] ||
-      (flow[cell] < HEADWATER_FLOW && isNearLargerBasin(cell, basins, flow))
+      (landMask[cell] &&
+        flow[cell] < HEADWATER_FLOW * flowScale &&
+        isNearLargerBasin(cell, basins, flow))
     ) {
       isDry[cell] = 1;
     }

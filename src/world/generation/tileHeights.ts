@@ -1,6 +1,5 @@
 import { ELEVATION, ELEVATION_COUNT, getMinimumHeight } from '../tiles/elevation';
 import type { Field } from './field';
-import type { RowRange } from './steps';
 
 /** Fields with one value per tile. */
 export interface TerrainSamples {
@@ -31,15 +30,10 @@ const BEACH_NARROWING_PER_HEIGHT = 0.04;
 const PLAIN_ROUGHNESS = 2.5;
 const ROUGHNESS_PER_HEIGHT = 0.23;
 
-/** Writes the height of each tile in `rows`, which also decides its coast band or elevation. */
-export function writeTileHeights(
-  target: Uint8Array,
-  samples: TerrainSamples,
-  rows: RowRange,
-): void {
+/** Writes the height of each tile, which also decides its coast band or elevation. */
+export function writeTileHeights(target: Uint8Array, samples: TerrainSamples): void {
   const { coastDistance, heights, detail } = samples;
-  const side = Math.sqrt(target.length);
-  for (let index = rows.start * side, end = rows.end * side; index < end; index++) {
+  for (let index = 0, count = target.length; index < count; index++) {
     const noise = detail[index];
     const distance = coastDistance[index] + noise * COAST_ROUGHNESS;
     if (distance <= 0) {

@@ -1,11 +1,11 @@
 import { smoothstep } from './arithmetic';
 import {
-  addInterpolated,
   createAxisSamples,
   FIELD_SIDE,
-  getSide,
+  sumLayers,
   type AxisSamples,
   type Field,
+  type Layer,
 } from './field';
 import type { Random } from './random';
 import type { Steps } from './steps';
@@ -32,31 +32,37 @@ export function createWhiteNoise(random: Random, side: number, amplitude: number
   return noise;
 }
 
-function addOctave(target: Field, random: Random, frequency: number, amplitude: number): void {
-  const side = getSide(target);
-  const lattice = createWhiteNoise(random, Math.floor(frequency) + LATTICE_PADDING, amplitude);
+function createOctave(random: Random, side: number, frequency: number, amplitude: number): Layer {
+  const source = createWhiteNoise(random, Math.floor(frequency) + LATTICE_PADDING, amplitude);
   const createSamples = (offset: number): AxisSamples =>
     createAxisSamples(side, (index) => offset + ((index + 0.5) * frequency) / side, smoothstep);
-  addInterpolated(target, lattice, createSamples(random()), createSamples(random()));
+  return { source, columns: createSamples(random()), rows: createSamples(random()) };
 }
 
-/** Returns layered value noise from -1 to 1. Every `side` samples the same pattern. */
-export function* createNoise(
-  random: Random,
-  { frequency, octaveCount, persistence }: NoiseSpectrum,
-  side = FIELD_SIDE,
-): Steps<Field> {
+/** Returns layers whose sum is value noise from -1 to 1. Every `side` samples the same pattern. */
+export function createOctaves(random: Random, spectrum: NoiseSpectrum, side: number): Layer[] {
   const amplitudes = [1];
-  while (amplitudes.length < octaveCount) {
-    amplitudes.push(amplitudes[amplitudes.length - 1] * persistence);
+  const frequencies = [spectrum.frequency];
+  for (let index = 1; index < spectrum.octaveCount; index++) {
+    amplitudes.push(amplitudes[index - 1] * spectrum.persistence);
+    frequencies.push(frequencies[index - 1] * LACUNARITY);
   }
   const amplitudeSum = amplitudes.reduce((sum, amplitude) => sum + amplitude);
-  const noise = new Float32Array(side * side);
-  let octaveFrequency = frequency;
-  for (const amplitude of amplitudes) {
-    addOctave(noise, random, octaveFrequency, amplitude / amplitudeSum);
-    octaveFrequency *= LACUNARITY;
-    yield;
-  }
-  return noise;
+  return amplitudes.map((amplitude, index) =>
+    createOctave(random, side, frequencies[index], amplitude / amplitudeSum),
+  );
+}
+
+export function createNoiseField(
+  random: Random,
+  spectrum: NoiseSpectrum,
+  side = FIELD_SIDE,
+): Field {
+  return sumLayers(createOctaves(random, spectrum, side), { start: 0, end: side });
+}
+
+/** `createNoiseField` as `Steps`, for `reportProgress`. */
+export function* createNoise(random: Random, spectrum: NoiseSpectrum, side: number): Steps<Field> {
+  yield;
+  return createNoiseField(random, spectrum, side);
 }

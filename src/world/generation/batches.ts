@@ -1,0 +1,31 @@
+import type { Task } from '../task';
+import type { GridSize } from '../tileGrid';
+
+/** From `start` up to but excluding `end`. */
+export interface IndexRange {
+  readonly start: number;
+  readonly end: number;
+}
+
+const CELLS_PER_STRIP = 40_000;
+
+/** Passes the indexes below `count` to `processBatch`, at most `batchSize` in each step. */
+export function* processInBatches(
+  count: number,
+  batchSize: number,
+  processBatch: (range: IndexRange) => void,
+): Task<void> {
+  for (let start = 0; start < count; start += batchSize) {
+    const end = start + batchSize < count ? start + batchSize : count;
+    processBatch({ start, end });
+    yield end / count;
+  }
+}
+
+/** Passes the rows of a map to `processRows` in strips whose area does not depend on its size. */
+export function processInStrips(
+  { width, height }: GridSize,
+  processRows: (rows: IndexRange) => void,
+): Task<void> {
+  return processInBatches(height, Math.floor(CELLS_PER_STRIP / width), processRows);
+}
