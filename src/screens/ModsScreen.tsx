@@ -59,7 +59,7 @@ export function ModsScreen({ navigation }: RootScreenProps<'Mods'>): ReactElemen
     </>
   );
   const enabledCount = (
-    <AppText variant="label" color="textSecondary">
+    <AppText variant="label" color="textSecondary" style={styles.enabledCount}>
       {enabledMods.length} on
     </AppText>
   );
@@ -112,6 +112,7 @@ export function ModsScreen({ navigation }: RootScreenProps<'Mods'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
+  enabledCount: { marginHorizontal: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flexGrow: 1 },

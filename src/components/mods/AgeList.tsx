@@ -9,7 +9,7 @@ import { SymbolLabel } from './SymbolLabel';
 
 export function describeAge(ageId: AgeId, { laws }: WorldRules): string {
   const isSwitchedOff = ageId in laws && !laws[ageId];
-  return isSwitchedOff ? 'Switched off in this world, so left out.' : AGE_TEXTS[ageId].description;
+  return isSwitchedOff ? 'Switched off, so left out.' : AGE_TEXTS[ageId].description;
 }
 
 interface AgeListProps {

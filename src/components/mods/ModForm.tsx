@@ -78,7 +78,7 @@ export function ModForm({
     </>
   );
   const lawCount = (
-    <AppText variant="label" color="textSecondary">
+    <AppText variant="label" color="textSecondary" style={styles.lawCount}>
       {formatCount(Object.keys(laws.field.value).length, 'law')}
     </AppText>
   );
@@ -119,5 +119,6 @@ export function ModForm({
 }
 
 const styles = StyleSheet.create({
+  lawCount: { marginHorizontal: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
 });

@@ -32,7 +32,7 @@ export function ModsStatus(): ReactElement | null {
           text="Nothing was changed, and the ready-made mods still work."
           action={{
             label: 'Retry',
-            onPress: () => runAction(async () => void (await loadMods())),
+            onPress: () => runAction(() => loadMods().then(() => undefined)),
           }}
         />
       );

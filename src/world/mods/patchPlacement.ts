@@ -1,5 +1,7 @@
 import { clamp } from '../generation/arithmetic';
 import { pickNumber, type Random } from '../generation/random';
+import { getCapital } from '../kingdoms/kingdomWorld';
+import { getZoneCenter, ZONE_SIDE_LENGTH } from '../kingdoms/townSite';
 import { computeLandShare } from '../landShare';
 import type { WorldProject } from '../project/worldProject';
 import type { Task } from '../task';
@@ -18,12 +20,11 @@ export interface Patch {
 
 /** Cells between a patch and a capital, which leaves the town room to grow. */
 export const CAPITAL_CLEARANCE = 20;
-const ZONE_SIDE = 8;
 const MINIMUM_RADIUS = 6;
 const MAXIMUM_RADIUS = 56;
 const RADIUS_PER_MAP_SIDE = 0.11;
 const MAXIMUM_PATCH_COUNT = 12;
-/** The discs' share of the land. Their paint covers about half of that. */
+/** The discs' share of the land. Their paint covers about a quarter of that. */
 const COVERED_LAND_SHARE = 0.4;
 const LATTICE_SIDE = 40;
 const SAMPLE_OFFSETS = [-0.4, 0, 0.4];
@@ -31,16 +32,18 @@ const SAMPLE_OFFSETS = [-0.4, 0, 0.4];
 /** Returns the discs that no patch may overlap: around capitals and a played world's zones. */
 function listProtectedDiscs({ width, kingdoms, playedWorld }: SettledGrid): Patch[] {
   const capitals = [
-    ...kingdoms.map(({ capitalX, capitalY }) => ({ x: capitalX, y: capitalY })),
+    ...kingdoms.map(getCapital),
     ...(playedWorld?.kingdoms.flatMap(({ capital }) => capital ?? []) ?? []),
   ];
-  const zoneColumnCount = Math.ceil(width / ZONE_SIDE);
+  const zoneColumnCount = Math.ceil(width / ZONE_SIDE_LENGTH);
   return [
     ...capitals.map((capital) => ({ ...capital, radius: CAPITAL_CLEARANCE })),
     ...(playedWorld?.occupiedZones ?? []).map((zoneIndex) => ({
-      x: ((zoneIndex % zoneColumnCount) + 0.5) * ZONE_SIDE,
-      y: (Math.floor(zoneIndex / zoneColumnCount) + 0.5) * ZONE_SIDE,
-      radius: ZONE_SIDE,
+      ...getZoneCenter({
+        x: zoneIndex % zoneColumnCount,
+        y: Math.floor(zoneIndex / zoneColumnCount),
+      }),
+      radius: ZONE_SIDE_LENGTH,
     })),
   ];
 }

@@ -8,7 +8,7 @@ const PRESET_DEFINITIONS = [
   {
     id: 'peaceful-kingdoms',
     name: 'Peaceful Kingdoms',
-    description: 'Kingdoms start no wars, and no town rebels',
+    description: 'No new wars or rebellions',
     laws: {
       world_law_diplomacy: false,
       world_law_rebellions: false,
@@ -19,7 +19,7 @@ const PRESET_DEFINITIONS = [
   {
     id: 'total-chaos',
     name: 'Total Chaos',
-    description: 'Allows wars, rebels, disasters and plague',
+    description: 'Wars, rebels and disasters on',
     laws: {
       world_law_diplomacy: true,
       world_law_rebellions: true,
@@ -66,7 +66,7 @@ const PRESET_DEFINITIONS = [
   {
     id: 'weird-science',
     name: 'Weird Science',
-    description: 'New subspecies and cultures get random traits',
+    description: 'Extra random traits',
     laws: {
       world_law_gene_spaghetti: true,
       world_law_mutant_box: true,
@@ -96,7 +96,7 @@ const PRESET_DEFINITIONS = [
   {
     id: 'tiny-towns',
     name: 'Tiny Towns',
-    description: 'Towns stop growing at 100 people',
+    description: 'Towns stop at 100 people',
     laws: { world_law_civ_limit_population_100: true, world_law_civ_migrants: false },
   },
   {

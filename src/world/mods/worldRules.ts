@@ -42,6 +42,8 @@ export const DEFAULT_SWITCH_VALUES: SwitchValues = {
   ...Object.fromEntries(NAMED_AGE_IDS.map((ageId) => [ageId, true])),
 };
 
+const SWITCH_IDS = new Set(Object.keys(DEFAULT_SWITCH_VALUES));
+
 /** Leaves out the ages that are not in `enabledAgeIds`, and starts with a named age. */
 function restrictAgeCycle(ageCycle: readonly AgeId[], enabledAgeIds: readonly AgeId[]): AgeId[] {
   if (enabledAgeIds.length <= 1) {
@@ -68,7 +70,7 @@ export function getChosenAgeCycle({
 export function computeWorldRules({ base, mods, ageCycle }: WorldRulesInput): WorldRules {
   const baseLaws = { ...DEFAULT_SWITCH_VALUES, ...base?.laws };
   const chosenCycle = getChosenAgeCycle({ base, ageCycle });
-  const modLaws = Object.entries(mergeModLaws(mods)).filter(([id]) => id in DEFAULT_SWITCH_VALUES);
+  const modLaws = Object.entries(mergeModLaws(mods)).filter(([id]) => SWITCH_IDS.has(id));
   const laws = { ...baseLaws, ...Object.fromEntries(modLaws) };
 
   const enabledAgeIds = NAMED_AGE_IDS.filter((ageId) => laws[ageId]);
