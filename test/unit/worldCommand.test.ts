@@ -1,13 +1,12 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { generateWorld } from '../../src/world/generation/generateWorld';
 import { DEFAULT_GEN_PARAMS, type GenParams } from '../../src/world/generation/genParams';
-import { decodeTerrain, parseTerrainDocument } from '../../src/world/saveFormat/terrainDocument';
-import { convertToTileGrid } from '../../src/world/saveFormat/tileMatching';
 import { runTaskSync } from '../../src/world/task';
-import { readWorldZip } from './saveFormat/worldZipFixtures';
+import { createPlayedSaveFile } from '../fakes/playedSaves';
+import { createZip, decodeSaveGrid, readWorldZip } from './saveFormat/worldZipFixtures';
 
 const COMMAND_PATH = path.resolve(__dirname, '../../scripts/world/main.ts');
 const VALID_ARGS = ['generate', '--seed', 'river42', '--output', 'world.zip'];
@@ -33,14 +32,14 @@ function readOutputZip(slot: number) {
   return readWorldZip(readFileSync(path.join(workingDirectory, 'world.zip')), slot);
 }
 
-describe('world generate', () => {
+describe('the world command', () => {
   it('writes the map that the app generates for the seed into slot 1', async () => {
     const expectedGrid = runTaskSync(generateWorld('river42', DEFAULT_GEN_PARAMS));
 
     expect(runWorldCommand(VALID_ARGS)).toMatchObject({ status: 0, stderr: '' });
 
     const { saveBytes } = await readOutputZip(1);
-    const grid = convertToTileGrid(decodeTerrain(parseTerrainDocument(saveBytes)));
+    const grid = decodeSaveGrid(saveBytes);
     expect(Buffer.compare(grid.tiles, expectedGrid.tiles)).toBe(0);
   });
 
@@ -57,10 +56,40 @@ describe('world generate', () => {
     };
     const optionArgs = Object.entries(options).map(([name, value]) => `--${name}=${value}`);
 
-    runWorldCommand([...VALID_ARGS, ...optionArgs, '--slot', '30', '--seed', ' delta ']);
+    runWorldCommand([
+      ...VALID_ARGS,
+      ...optionArgs,
+      '--slot',
+      '30',
+      '--seed',
+      ' delta ',
+      '--kingdom-count=3',
+      '--mod=tiny-towns',
+      '--mod=lava-world',
+    ]);
 
     const { manifest } = await readOutputZip(30);
-    expect(manifest).toMatchObject({ seed: 'delta', width: 256, genParams: options });
+    expect(manifest).toMatchObject({
+      seed: 'delta',
+      width: 256,
+      genParams: options,
+      modIds: ['tiny-towns', 'lava-world'],
+    });
+    expect(manifest.kingdoms).toHaveLength(3);
+  });
+
+  it('imports the chosen save of a zip, and names the saves when none is chosen', async () => {
+    const zipBytes = await createZip({
+      'save1/map.wbox': 'damaged',
+      'save2/map.wbox': createPlayedSaveFile(),
+    });
+    writeFileSync(path.join(workingDirectory, 'saves.zip'), zipBytes);
+    const args = ['import', 'saves.zip', '--output', 'world.zip', '--kingdom-count', '1'];
+
+    expect(runWorldCommand(args).stderr).toContain('"save1", "save2"');
+    expect(runWorldCommand([...args, '--save', 'save2'])).toMatchObject({ status: 0, stderr: '' });
+
+    expect((await readOutputZip(1)).document.kingdoms).toHaveLength(2);
   });
 
   it.each([
@@ -71,6 +100,13 @@ describe('world generate', () => {
     ['a slider out of range', [...VALID_ARGS, '--land', '101'], '--land'],
     ['an empty slider value', [...VALID_ARGS, '--rain', ''], '--rain'],
     ['a slot out of range', [...VALID_ARGS, '--slot', '31'], '1 to 30'],
+    ['an unknown mod', [...VALID_ARGS, '--mod', 'frost'], 'eternal-winter'],
+    ['too many kingdoms', [...VALID_ARGS, '--kingdom-count', '13'], '0 to 12'],
+    [
+      'a file that is no save',
+      ['import', COMMAND_PATH, '--output', 'a.zip'],
+      'File not recognised',
+    ],
     ['a misspelled option', [...VALID_ARGS, '--lnd', '50'], '--land'],
     ['a missing output directory', [...VALID_ARGS, '--output', 'missing/world.zip'], 'ENOENT'],
   ])('prints one line, exits with 1 and writes nothing for %s', (_, args, expectedText) => {

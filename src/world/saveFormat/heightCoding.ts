@@ -1,5 +1,5 @@
 import type { Task } from '../task';
-import type { TileGrid } from '../tileGrid';
+import type { GridSize, TileGrid } from '../tileGrid';
 
 const ROWS_PER_STEP = 32;
 
@@ -50,4 +50,44 @@ export function* encodeHeights({ width, height, heights }: TileGrid): Task<Uint8
     bytes[output.byteCount++] = output.bitBuffer << (8 - output.bitCount);
   }
   return bytes.subarray(0, output.byteCount);
+}
+
+/** Reverses `encodeHeights`. Returns `undefined` unless `bytes` is the code of a map of that size. */
+export function* decodeHeights(
+  bytes: Uint8Array,
+  { width, height }: GridSize,
+): Task<Uint8Array | undefined> {
+  const heights = new Uint8Array(width * height);
+
+  /** Returns the bit offset after the row, or `Infinity` at an invalid code. */
+  function readRow(row: Uint8Array, rowAbove: Uint8Array, startBitOffset: number): number {
+    const { clz32 } = Math;
+    let bitOffset = startBitOffset;
+    for (let x = 0, difference = 0; x < width; x++) {
+      const index = bitOffset >> 3;
+      const word = (bytes[index] << 24) | (bytes[index + 1] << 16) | (bytes[index + 2] << 8);
+      const bits = word << (bitOffset & 7);
+      const codeBitCount = 2 * clz32(bits) + 1;
+      if (codeBitCount > MAXIMUM_CODE_BIT_COUNT) {
+        return Infinity;
+      }
+      const code = bits >>> (32 - codeBitCount);
+      bitOffset += codeBitCount;
+      difference += code & 1 ? -(code >> 1) : code >> 1;
+      row[x] = rowAbove[x] + difference;
+    }
+    return bitOffset;
+  }
+
+  let bitOffset = 0;
+  let rowAbove: Uint8Array = new Uint8Array(width);
+  for (let y = 0; y < height && bitOffset !== Infinity; y++) {
+    const row = heights.subarray(y * width, (y + 1) * width);
+    bitOffset = readRow(row, rowAbove, bitOffset);
+    rowAbove = row;
+    if (y % ROWS_PER_STEP === 0) {
+      yield y / height;
+    }
+  }
+  return Math.ceil(bitOffset / 8) === bytes.length ? heights : undefined;
 }

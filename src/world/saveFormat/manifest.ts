@@ -1,44 +1,91 @@
 import { fromByteArray } from 'base64-js';
-import type { GenParams } from '../generation/genParams';
-import type { WorldProject } from '../project/worldProject';
+import { z } from 'zod';
+import { genParamsSchema, seedSchema } from '../generation/genParams';
+import { kingdomSchema, MAXIMUM_KINGDOM_COUNT, relationSchema } from '../kingdoms/kingdom';
+import { MAXIMUM_KINGDOM_NAME_LENGTH } from '../kingdoms/kingdomNames';
+import { ageCycleSchema } from '../mods/ages';
+import { MAXIMUM_MOD_NAME_LENGTH } from '../mods/customMods';
+import { type RuleMod, ruleModSchema } from '../mods/ruleMod';
+import { projectNameSchema, type WorldProject } from '../project/worldProject';
 import type { Task } from '../task';
 import { encodeHeights } from './heightCoding';
+import { selectKnownLaws } from './worldLaws';
 
-const MANIFEST_FORMAT_VERSION = 1;
+export const MANIFEST_FILE_NAME = 'terraquill.json';
+
+const MANIFEST_FORMAT_VERSION = 2;
 const ADLER32_BYTE_LENGTH = 4;
+const MAXIMUM_MOD_COUNT = 1000;
+
+const idSchema = z.string().min(1).max(100);
+
+const manifestKingdomSchema = kingdomSchema.extend({
+  id: idSchema,
+  name: z.string().trim().min(1).max(MAXIMUM_KINGDOM_NAME_LENGTH),
+});
+
+const manifestModSchema = ruleModSchema.extend({
+  id: idSchema,
+  name: z.string().trim().min(1).max(MAXIMUM_MOD_NAME_LENGTH),
+  preset: z.literal(false),
+  laws: ruleModSchema.shape.laws.transform(selectKnownLaws),
+});
 
 /** The content of terraquill.json: the parts of a project that a game save has no field for. */
-export interface WorldManifest {
-  formatVersion: number;
+export const manifestSchema = z.object({
+  /** Version 1 lacks `isPlayedWorld` and the fields after it. */
+  formatVersion: z.literal([1, MANIFEST_FORMAT_VERSION]),
   /** Adler-32 of the JSON in map.wbox. A manifest beside a save with another value is stale. */
-  saveAdler32: number;
-  name: string;
+  saveAdler32: z.int(),
+  name: projectNameSchema,
   /** The size in tiles before padding. */
-  width: number;
-  height: number;
-  seed?: string;
-  genParams?: GenParams;
+  width: z.int().positive(),
+  height: z.int().positive(),
+  seed: seedSchema.optional(),
+  genParams: genParamsSchema.optional(),
   /** Base64 of the output of `encodeHeights`. */
-  heights: string;
-}
+  heights: z.string(),
+  /** The save then holds more than the project's fields describe, and only the heights apply. */
+  isPlayedWorld: z.boolean().default(false),
+  kingdoms: z.array(manifestKingdomSchema).max(MAXIMUM_KINGDOM_COUNT).default([]),
+  relations: z
+    .array(relationSchema)
+    .max(MAXIMUM_KINGDOM_COUNT * MAXIMUM_KINGDOM_COUNT)
+    .default([]),
+  modIds: z.array(idSchema).max(MAXIMUM_MOD_COUNT).default([]),
+  /** The custom mods among `modIds`. */
+  customMods: z.array(manifestModSchema).max(MAXIMUM_MOD_COUNT).default([]),
+  ageCycle: ageCycleSchema.optional(),
+});
+
+export type WorldManifest = z.infer<typeof manifestSchema>;
 
 /** A zlib stream ends with the big-endian Adler-32 of its uncompressed data. */
-function readAdler32({ buffer, byteOffset, byteLength }: Uint8Array): number {
+export function readAdler32({ buffer, byteOffset, byteLength }: Uint8Array): number {
   return new DataView(buffer).getUint32(byteOffset + byteLength - ADLER32_BYTE_LENGTH);
 }
 
-export function* createManifest(project: WorldProject, saveBytes: Uint8Array): Task<WorldManifest> {
-  const { name, width, height, seed, genParams } = project;
+/** `mods` is the project's resolved stack. */
+export function* createManifest(
+  project: WorldProject,
+  mods: readonly RuleMod[],
+  saveBytes: Uint8Array,
+): Task<object> {
+  const { name, width, height, seed, genParams, kingdoms, relations, ageCycle } = project;
   const heightBytes = yield* encodeHeights(project);
   yield 1;
-  return {
+  const commonFields = {
     formatVersion: MANIFEST_FORMAT_VERSION,
     saveAdler32: readAdler32(saveBytes),
     name,
     width,
     height,
-    seed,
-    genParams,
     heights: fromByteArray(heightBytes),
   };
+  if (project.playedWorld) {
+    return { ...commonFields, isPlayedWorld: true };
+  }
+  const modIds = mods.map((mod) => mod.id);
+  const customMods = mods.filter((mod) => !mod.preset);
+  return { ...commonFields, seed, genParams, kingdoms, relations, modIds, customMods, ageCycle };
 }

@@ -1,75 +1,83 @@
-import type { ProjectSummary } from '../project/worldProject';
+import { encodeJson } from '../jsonBytes';
+import { DEFAULT_AGE_CYCLE } from '../mods/ages';
+import type { RuleMod } from '../mods/ruleMod';
+import { computeWorldRules } from '../mods/worldRules';
+import type { WorldProject } from '../project/worldProject';
+import type { Task } from '../task';
 import type { GridSize } from '../tileGrid';
-import { CHUNK_SIDE_LENGTH } from './chunks';
+import { TILES } from '../tiles/tileCatalog';
+import { CHUNK_SIDE_LENGTH, type PaddedGrid } from './chunks';
+import { createRecordLists, type RecordLists, TILE_INDEX_LIST_KEYS } from './gameRecords';
+import { createKingdomRecords } from './kingdomRecords/createKingdomRecords';
 import { createMapStats, type MapStats } from './mapStats';
-import type { TerrainRuns } from './terrainRuns';
+import type { EncodedSave } from './saveMetadata';
+import { scaleProgress } from './scaleProgress';
+import { encodeTerrainRuns, type TerrainRuns } from './terrainRuns';
 import { createLawEntries, type LawEntry } from './worldLaws';
 
 const SAVE_VERSION = 17;
+const CATALOG_PALETTE = TILES.map((tile) => tile.key);
 
-/** The lists that follow the terrain, in the game's order. The game writes each even when empty. */
-const RECORD_LIST_KEYS = [
-  'fire',
-  'conwayEater',
-  'conwayCreator',
-  'frozen_tiles',
-  'tiles',
-  'cities',
-  'actors_data',
-  'buildings',
-  'kingdoms',
-  'clans',
-  'alliances',
-  'wars',
-  'plots',
-  'relations',
-  'cultures',
-  'books',
-  'subspecies',
-  'languages',
-  'religions',
-  'families',
-  'armies',
-  'items',
-];
-
-/** The content of map.wbox. `width` and `height` count chunks; the camera is measured in tiles. */
-export interface SaveDocument extends TerrainRuns {
-  saveVersion: number;
+/** `width` and `height` count chunks; the camera is measured in tiles. */
+interface FrameFields {
   width: number;
   height: number;
   hotkey_tabs_data: object;
   camera_pos_x: number;
   camera_pos_y: number;
   camera_zoom: number;
+}
+
+/** The content of map.wbox. The game writes each list even when it is empty. */
+export interface SaveDocument extends FrameFields, TerrainRuns, RecordLists {
+  saveVersion: number;
   mapStats: MapStats;
   worldLaws: { list: LawEntry[] };
 }
 
-/** Keys are in the order in which the game writes them. */
-export function createSaveDocument(
-  project: ProjectSummary,
-  paddedSize: GridSize,
-  terrainRuns: TerrainRuns,
-): SaveDocument {
+export function createFrameFields({ width, height }: GridSize): FrameFields {
   return {
-    saveVersion: SAVE_VERSION,
-    width: paddedSize.width / CHUNK_SIDE_LENGTH,
-    height: paddedSize.height / CHUNK_SIDE_LENGTH,
+    width: width / CHUNK_SIDE_LENGTH,
+    height: height / CHUNK_SIDE_LENGTH,
     hotkey_tabs_data: {},
-    camera_pos_x: paddedSize.width / 2,
-    camera_pos_y: paddedSize.height / 2,
-    camera_zoom: paddedSize.width / 2,
-    mapStats: createMapStats(project),
-    worldLaws: { list: createLawEntries() },
-    ...terrainRuns,
-    ...Object.fromEntries(RECORD_LIST_KEYS.map((key) => [key, []])),
+    camera_pos_x: width / 2,
+    camera_pos_y: height / 2,
+    camera_zoom: width / 2,
   };
 }
 
-/** Returns the content of map.meta, which the game's load screen reads. Counts of 0 are omitted. */
-export function createSaveMetadata(document: SaveDocument, exportTime: Date): object {
-  const { saveVersion, width, height, mapStats } = document;
-  const timestamp = exportTime.getTime() / 1000;
-  return { saveVersion, width, height, mapStats, modsActive: [], timestamp };
+export function encodeCatalogTerrain({ width, height, tiles }: PaddedGrid): Task<TerrainRuns> {
+  return encodeTerrainRuns({ width, height, palette: CATALOG_PALETTE, cells: tiles });
+}
+
+/** Writes a project without `sourceSave`, with the keys in the order of the game's saves. */
+export function* encodeNewSave(
+  project: WorldProject,
+  grid: PaddedGrid,
+  mods: readonly RuleMod[],
+): Task<EncodedSave> {
+  const terrainRuns = yield* scaleProgress(encodeCatalogTerrain(grid), 0, 0.7);
+  const kingdomRecords = createKingdomRecords(project, { paddedHeight: grid.height });
+  yield 0.9;
+  const newRecords: Partial<RecordLists> = kingdomRecords.records;
+  const records = createRecordLists((key) => newRecords[key] ?? []);
+  const ageCycle = project.ageCycle ?? DEFAULT_AGE_CYCLE;
+  const rules = computeWorldRules({ base: project.playedWorld, mods, ageCycle });
+  const mapStats = createMapStats(project, rules, kingdomRecords.counters);
+  const document: SaveDocument = {
+    saveVersion: SAVE_VERSION,
+    ...createFrameFields(grid),
+    mapStats,
+    worldLaws: { list: createLawEntries(rules.laws) },
+    ...terrainRuns,
+    ...Object.fromEntries([...TILE_INDEX_LIST_KEYS, 'tiles'].map((key) => [key, []])),
+    ...records,
+  };
+  return {
+    jsonBytes: encodeJson(document),
+    saveVersion: SAVE_VERSION,
+    mapStatsJson: encodeJson(mapStats),
+    deathCount: 0,
+    records,
+  };
 }

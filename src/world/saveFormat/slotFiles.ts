@@ -1,14 +1,15 @@
+import { listKingdomProblems } from '../kingdoms/kingdomProblems';
+import { resolveMods } from '../mods/modStack';
 import type { RuleMod } from '../mods/ruleMod';
 import type { WorldProject } from '../project/worldProject';
 import { type PngEncoder, renderGridImage } from '../rgbaImage';
 import { runTask, type Task, type TaskOptions } from '../task';
-import { TILES } from '../tiles/tileCatalog';
 import { padToChunks } from './chunks';
-import { encodeJson } from '../jsonBytes';
+import { encodePlayedSave } from './playedSave';
 import { compressSave } from './saveCompression';
-import { createSaveDocument, createSaveMetadata } from './saveDocument';
+import { encodeNewSave } from './saveDocument';
+import { encodeSaveMetadata } from './saveMetadata';
 import { scaleProgress } from './scaleProgress';
-import { encodeTerrainRuns } from './terrainRuns';
 
 /** The files of one slot directory of the game, by file name. */
 export type SlotFiles = Record<
@@ -23,25 +24,35 @@ export interface SlotFileOptions {
   customMods?: readonly RuleMod[];
 }
 
-const CATALOG_PALETTE = TILES.map((tile) => tile.key);
 const SMALL_PREVIEW_SIZE = { width: 32, height: 32 };
 
+function assertExportable(project: WorldProject): void {
+  const messages = listKingdomProblems(project).map((problem) => problem.message);
+  if (messages.length > 0) {
+    throw new Error(`The project cannot be exported: ${messages.join(' ')}`);
+  }
+}
+
+/** Throws for a project that has `listKingdomProblems`. */
 export function* encodeSlotFiles(
   project: WorldProject,
-  { exportTime, encodePng }: SlotFileOptions,
+  { exportTime, encodePng, customMods = [] }: SlotFileOptions,
 ): Task<SlotFiles> {
+  assertExportable(project);
   const grid = padToChunks(project);
-  const { width, height, tiles } = grid;
-  const terrain = { width, height, palette: CATALOG_PALETTE, cells: tiles };
-  const terrainRuns = yield* scaleProgress(encodeTerrainRuns(terrain), 0, 0.2);
-  const document = createSaveDocument(project, grid, terrainRuns);
-  const saveBytes = yield* scaleProgress(compressSave(encodeJson(document)), 0.2, 0.8);
-  yield 0.8;
-  const previewImage = renderGridImage(grid);
+  const mods = resolveMods(project.modIds, customMods);
+  const saveTask = project.sourceSave
+    ? encodePlayedSave(project, project.sourceSave, grid, mods)
+    : encodeNewSave(project, grid, mods);
+  const save = yield* scaleProgress(saveTask, 0, 0.35);
+  yield 0.35;
+  const saveBytes = yield* scaleProgress(compressSave(save.jsonBytes), 0.35, 0.9);
   yield 0.9;
+  const previewImage = renderGridImage(grid);
+  yield 0.95;
   return {
     'map.wbox': saveBytes,
-    'map.meta': encodeJson(createSaveMetadata(document, exportTime)),
+    'map.meta': encodeSaveMetadata(save, grid, exportTime),
     'preview.png': encodePng(previewImage),
     'preview_small.png': encodePng(renderGridImage(grid, SMALL_PREVIEW_SIZE)),
   };

@@ -1,62 +1,74 @@
-import { inflate } from 'pako';
-import { z } from 'zod';
+import type { Task } from '../task';
 import { CHUNK_SIDE_LENGTH } from './chunks';
-import { decodeTerrainRuns, type PalettedTerrain, type TerrainRuns } from './terrainRuns';
+import { type GameRecord, readInteger, readList } from './gameRecords';
+import { assertRecognised, assertWithinLimit, MAXIMUM_SIDE_LENGTH } from './importLimits';
+import type { PalettedTerrain } from './terrainRuns';
 
-const MAXIMUM_SIDE_LENGTH = 2048;
-/** Decoded cells are 16-bit indexes into `tileMap`. */
-const MAXIMUM_TILE_ID_COUNT = 0x10000;
+/** Cells are 16-bit indexes into `tileMap`, to which an export can add the catalog's 8-bit range. */
+const MAXIMUM_TILE_ID_COUNT = 0x10000 - 0x100;
+const ROWS_PER_STEP = 8;
 
-export class InvalidSaveError extends Error {}
+function readSideLength(chunkCount: unknown): number {
+  const sideLength = readInteger(chunkCount) * CHUNK_SIDE_LENGTH;
+  assertRecognised(sideLength > 0, 'a positive width and height');
+  assertWithinLimit(sideLength, MAXIMUM_SIDE_LENGTH, 'map-too-large');
+  return sideLength;
+}
 
-function hasConsistentRuns(save: TerrainRuns & { width: number; height: number }): boolean {
-  const { tileMap, tileArray, tileAmounts } = save;
-  const rowCount = save.height * CHUNK_SIDE_LENGTH;
-  const rowLength = save.width * CHUNK_SIDE_LENGTH;
-  return (
-    tileArray.length === rowCount &&
-    tileAmounts.length === rowCount &&
-    tileAmounts.every(
-      (runLengths, rowIndex) =>
-        runLengths.length === tileArray[rowIndex].length &&
-        runLengths.reduce((sum, runLength) => sum + runLength, 0) === rowLength &&
-        tileArray[rowIndex].every((tileMapIndex) => tileMapIndex < tileMap.length),
-    )
+function readPalette(tileMap: unknown): readonly string[] {
+  const tileIds = readList(tileMap);
+  assertRecognised(tileIds.length <= MAXIMUM_TILE_ID_COUNT, 'fewer entries in tileMap');
+  assertRecognised(
+    tileIds.every((tileId) => typeof tileId === 'string'),
+    'strings in tileMap',
+  );
+  return tileIds;
+}
+
+function expandRow(
+  row: Uint16Array,
+  runIndexes: readonly unknown[],
+  runLengths: readonly unknown[],
+  paletteLength: number,
+): void {
+  let x = 0;
+  for (let runIndex = 0; runIndex < runIndexes.length; runIndex++) {
+    const paletteIndex = readInteger(runIndexes[runIndex], -1);
+    const runLength = readInteger(runLengths[runIndex], -1);
+    assertRecognised(
+      paletteIndex >= 0 && paletteIndex < paletteLength && runLength > 0,
+      'an index into tileMap and a positive length for each run',
+    );
+    row.fill(paletteIndex, x, x + runLength);
+    x += runLength;
+  }
+  assertRecognised(
+    x === row.length && runIndexes.length === runLengths.length,
+    'runs that fill each row',
   );
 }
 
-const chunkCountSchema = z
-  .int()
-  .positive()
-  .max(MAXIMUM_SIDE_LENGTH / CHUNK_SIDE_LENGTH);
+/** Validates and expands the terrain of a save of any version. */
+export function* decodeTerrain(document: GameRecord): Task<PalettedTerrain> {
+  const palette = readPalette(document.tileMap);
+  assertRecognised(palette.length > 0, 'a tileMap');
+  const width = readSideLength(document.width);
+  const height = readSideLength(document.height);
+  const tileArray = readList(document.tileArray);
+  const tileAmounts = readList(document.tileAmounts);
+  assertRecognised(
+    tileArray.length === height && tileAmounts.length === height,
+    `${height} rows in tileArray and tileAmounts`,
+  );
 
-const terrainDocumentSchema = z
-  .object({
-    width: chunkCountSchema,
-    height: chunkCountSchema,
-    tileMap: z.array(z.string()).max(MAXIMUM_TILE_ID_COUNT),
-    tileArray: z.array(z.array(z.int().nonnegative())),
-    tileAmounts: z.array(z.array(z.int().positive())),
-  })
-  .refine(hasConsistentRuns, 'tileArray and tileAmounts disagree with width, height or tileMap');
-
-/** The terrain fields of a save of any version. `width` and `height` count chunks. */
-export type TerrainDocument = z.infer<typeof terrainDocumentSchema>;
-
-/** Parses the bytes of a map.wbox file. Throws `InvalidSaveError` if they hold no valid terrain. */
-export function parseTerrainDocument(saveBytes: Uint8Array): TerrainDocument {
-  try {
-    return terrainDocumentSchema.parse(JSON.parse(inflate(saveBytes, { toText: true })));
-  } catch (cause) {
-    throw new InvalidSaveError('saveBytes is not a zlib stream of JSON with valid terrain', {
-      cause,
-    });
+  const cells = new Uint16Array(width * height);
+  for (let rowIndex = 0; rowIndex < height; rowIndex++) {
+    const rowOffset = (height - 1 - rowIndex) * width;
+    const row = cells.subarray(rowOffset, rowOffset + width);
+    expandRow(row, readList(tileArray[rowIndex]), readList(tileAmounts[rowIndex]), palette.length);
+    if (rowIndex % ROWS_PER_STEP === 0) {
+      yield rowIndex / height;
+    }
   }
-}
-
-export function decodeTerrain(document: TerrainDocument): PalettedTerrain {
-  return decodeTerrainRuns(document, {
-    width: document.width * CHUNK_SIDE_LENGTH,
-    height: document.height * CHUNK_SIDE_LENGTH,
-  });
+  return { width, height, palette, cells };
 }

@@ -55,17 +55,3 @@ export function* encodeTerrainRuns(terrain: PalettedTerrain): Task<TerrainRuns> 
   }
   return runs;
 }
-
-/** Expands `runs`, whose rows must each hold `size.width` cells. */
-export function decodeTerrainRuns(runs: TerrainRuns, size: GridSize): PalettedTerrain {
-  const { width, height } = size;
-  const cells = new Uint16Array(width * height);
-  runs.tileArray.forEach((runIndexes, rowIndex) => {
-    let offset = (height - 1 - rowIndex) * width;
-    runs.tileAmounts[rowIndex].forEach((runLength, runIndex) => {
-      cells.fill(runIndexes[runIndex], offset, offset + runLength);
-      offset += runLength;
-    });
-  });
-  return { width, height, palette: runs.tileMap, cells };
-}

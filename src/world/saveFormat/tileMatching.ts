@@ -1,7 +1,10 @@
+import type { Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { getDefaultHeight } from '../tiles/elevation';
 import { findTile, getTile, TILES } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
+import { CELLS_PER_STEP, runInBatches } from './runInBatches';
+import { scaleProgress } from './scaleProgress';
 import type { PalettedTerrain } from './terrainRuns';
 
 const FALLBACK_TILE = getTile('soil_low');
@@ -18,16 +21,29 @@ export function matchTile(tileId: string): Tile {
   return findTile(tileId) ?? findByTopTile() ?? findTile(mainId) ?? FALLBACK_TILE;
 }
 
+/** Returns the catalog index of the tile that matches each id of `palette`. */
+export function* matchPalette(palette: readonly string[]): Task<Uint8Array> {
+  const tileIndexes = new Uint8Array(palette.length);
+  for (const [paletteIndex, tileId] of palette.entries()) {
+    tileIndexes[paletteIndex] = matchTile(tileId).index;
+    yield paletteIndex / palette.length;
+  }
+  return tileIndexes;
+}
+
 /** A save stores no heights, so each cell takes the default height of its tile. */
-export function convertToTileGrid({ width, height, palette, cells }: PalettedTerrain): TileGrid {
-  const paletteTiles = palette.map(matchTile);
-  const paletteHeights = paletteTiles.map((tile) => getDefaultHeight(tile.elevation));
+export function* convertToTileGrid(terrain: PalettedTerrain): Task<TileGrid> {
+  const { width, height, palette, cells } = terrain;
+  const paletteTiles = yield* scaleProgress(matchPalette(palette), 0, 0);
+  const paletteHeights = paletteTiles.map((index) => getDefaultHeight(TILES[index].elevation));
   const tiles = new Uint8Array(cells.length);
   const heights = new Uint8Array(cells.length);
-  for (let cellIndex = 0; cellIndex < cells.length; cellIndex++) {
-    const paletteIndex = cells[cellIndex];
-    tiles[cellIndex] = paletteTiles[paletteIndex].index;
-    heights[cellIndex] = paletteHeights[paletteIndex];
-  }
+  yield* runInBatches(cells.length, CELLS_PER_STEP, (startIndex, endIndex) => {
+    for (let cellIndex = startIndex; cellIndex < endIndex; cellIndex++) {
+      const paletteIndex = cells[cellIndex];
+      tiles[cellIndex] = paletteTiles[paletteIndex];
+      heights[cellIndex] = paletteHeights[paletteIndex];
+    }
+  });
   return { width, height, tiles, heights };
 }

@@ -1,8 +1,9 @@
 import JSZip from 'jszip';
+import { resolveMods } from '../mods/modStack';
 import type { WorldProject } from '../project/worldProject';
 import { runTask, type Task, TaskCancelledError, type TaskOptions } from '../task';
 import { encodeJson } from '../jsonBytes';
-import { createManifest } from './manifest';
+import { createManifest, MANIFEST_FILE_NAME } from './manifest';
 import { formatReadme } from './readme';
 import { scaleProgress } from './scaleProgress';
 import { encodeSlotFiles, type SlotFileOptions, snapshotProject } from './slotFiles';
@@ -14,10 +15,15 @@ export interface WorldZipOptions extends SlotFileOptions, TaskOptions {
 
 function* createArchive(project: WorldProject, options: WorldZipOptions): Task<JSZip> {
   const directoryName = formatSlotDirectoryName(slotSchema.parse(options.slot));
-  const slotFiles = yield* scaleProgress(encodeSlotFiles(project, options), 0, 0.6);
-  yield 0.6;
-  const manifest = yield* scaleProgress(createManifest(project, slotFiles['map.wbox']), 0.6, 0.85);
-  yield 0.9;
+  const slotFiles = yield* scaleProgress(encodeSlotFiles(project, options), 0, 0.8);
+  yield 0.8;
+  const mods = resolveMods(project.modIds, options.customMods ?? []);
+  const manifest = yield* scaleProgress(
+    createManifest(project, mods, slotFiles['map.wbox']),
+    0.8,
+    0.95,
+  );
+  yield 0.95;
 
   const date = options.exportTime;
   const archive = new JSZip().file(directoryName, null, { date, dir: true });
@@ -27,7 +33,7 @@ function* createArchive(project: WorldProject, options: WorldZipOptions): Task<J
   const readmeBytes = new TextEncoder().encode(formatReadme(project.name, options.slot));
   return archive
     .file('README.txt', readmeBytes, { date })
-    .file('terraquill.json', encodeJson(manifest), { date });
+    .file(MANIFEST_FILE_NAME, encodeJson(manifest), { date });
 }
 
 /**

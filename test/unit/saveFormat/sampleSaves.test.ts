@@ -6,11 +6,18 @@ import { PNG } from 'pngjs';
 import { z } from 'zod';
 import { renderGridImage } from '../../../src/world/rgbaImage';
 import type { SaveDocument } from '../../../src/world/saveFormat/saveDocument';
-import { decodeTerrain, parseTerrainDocument } from '../../../src/world/saveFormat/terrainDocument';
 import { encodeTerrainRuns, type PalettedTerrain } from '../../../src/world/saveFormat/terrainRuns';
-import { convertToTileGrid } from '../../../src/world/saveFormat/tileMatching';
 import { runTaskSync } from '../../../src/world/task';
-import { createOceanProject, exportAndRead } from './worldZipFixtures';
+import { addTestKingdoms, paintSquare } from './projectEdits';
+import { listSaveProblems } from './saveChecks';
+import {
+  createOceanProject,
+  decodeSaveGrid,
+  decodeSaveTerrain,
+  exportAndRead,
+  exportProject,
+  importProject,
+} from './worldZipFixtures';
 
 /** Holds one subdirectory per game-written save, and SOURCES.md with a section for each. */
 const SAMPLE_DIRECTORY = z.string().optional().parse(process.env.SAMPLE_SAVES_DIRECTORY);
@@ -31,6 +38,10 @@ function reversePalette(terrain: PalettedTerrain): PalettedTerrain {
   return { ...terrain, palette, cells: terrain.cells.map((index) => palette.length - 1 - index) };
 }
 
+function listTileIds({ palette, cells }: PalettedTerrain) {
+  return Array.from(cells, (paletteIndex) => palette[paletteIndex]);
+}
+
 function listLawNames(document: SaveDocument) {
   return document.worldLaws.list.map((entry) => entry.name);
 }
@@ -38,8 +49,8 @@ function listLawNames(document: SaveDocument) {
 function defineSampleTests(sampleDirectory: string) {
   const readSampleFile = (...segments: string[]) =>
     readFileSync(path.join(sampleDirectory, ...segments));
-  const decodeSample = (name: string) =>
-    decodeTerrain(parseTerrainDocument(readSampleFile(name, 'map.wbox')));
+  const decodeSample = (name: string) => decodeSaveTerrain(readSampleFile(name, 'map.wbox'));
+  const decodeSampleGrid = (name: string) => decodeSaveGrid(readSampleFile(name, 'map.wbox'));
   const readGameDocument = (name: string) =>
     JSON.parse(inflateSync(readSampleFile(name, 'map.wbox')).toString()) as SaveDocument;
 
@@ -67,10 +78,56 @@ function defineSampleTests(sampleDirectory: string) {
     expect(runs).toEqual({ tileMap, tileArray, tileAmounts });
   });
 
+  describe.each(samples)('$name as a played world', ({ name }) => {
+    const importSample = () => importProject(readSampleFile(name, 'map.wbox'));
+
+    it('is exported unedited with the same JSON, byte for byte', async () => {
+      const { saveText } = await exportAndRead(await importSample());
+
+      expect(saveText === inflateSync(readSampleFile(name, 'map.wbox')).toString()).toBe(true);
+    });
+
+    it('differs only in its terrain after one cell is painted', async () => {
+      const project = paintSquare(await importSample(), 'soil_high:candy_high', 0, 0, 1);
+      const noTerrain = { tileMap: [], tileArray: [], tileAmounts: [] };
+
+      const { document, saveBytes } = await exportAndRead(project);
+
+      const expectedTileIds = listTileIds(decodeSample(name)).fill('soil_high:candy_high', 0, 1);
+      expect(listTileIds(decodeSaveTerrain(saveBytes)).join() === expectedTileIds.join()).toBe(
+        true,
+      );
+      expect(JSON.stringify({ ...document, ...noTerrain })).toBe(
+        JSON.stringify({ ...readGameDocument(name), ...noTerrain }),
+      );
+    });
+
+    it('gains a new kingdom once over two round trips', async () => {
+      const project = addTestKingdoms(paintSquare(await importSample(), 'soil_low', 0, 0, 32), 1);
+
+      const { document } = await exportAndRead(await importProject(await exportProject(project)));
+
+      expect(document.kingdoms.map((kingdom) => kingdom.name)).toEqual([
+        ...readGameDocument(name).kingdoms.map((kingdom) => kingdom.name),
+        project.kingdoms[0].name,
+      ]);
+      expect(listSaveProblems(document)).toEqual([]);
+    });
+  });
+
+  it('keeps a played world consistent when half of its cities are flooded', async () => {
+    const project = await importProject(readSampleFile('v17-orc-kingdom-wars', 'map.wbox'));
+
+    const { document } = await exportAndRead(paintSquare(project, 'deep_ocean', 0, 0, 170));
+
+    expect(document.actors_data.length).toBeLessThan(2772);
+    expect(listSaveProblems(document)).toEqual([]);
+  });
+
   it('draws the same preview as the game', () => {
     const gamePreview = PNG.sync.read(readSampleFile('v17-orientation', 'preview.png'));
 
-    const { pixels } = renderGridImage(convertToTileGrid(decodeSample('v17-orientation')));
+    const { pixels } = renderGridImage(decodeSampleGrid('v17-orientation'));
 
     expect(Buffer.compare(pixels, gamePreview.data)).toBe(0);
   });
@@ -79,7 +136,7 @@ function defineSampleTests(sampleDirectory: string) {
     const SAMPLE_NAME = 'v17-human-kingdom';
 
     async function exportSample() {
-      const grid = convertToTileGrid(decodeSample(SAMPLE_NAME));
+      const grid = decodeSampleGrid(SAMPLE_NAME);
       const { document } = await exportAndRead({ ...createOceanProject(), ...grid });
       return { document, gameDocument: readGameDocument(SAMPLE_NAME) };
     }

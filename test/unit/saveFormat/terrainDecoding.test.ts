@@ -1,12 +1,9 @@
-import { deflateSync, gzipSync } from 'node:zlib';
-import {
-  decodeTerrain,
-  InvalidSaveError,
-  parseTerrainDocument,
-} from '../../../src/world/saveFormat/terrainDocument';
-import { convertToTileGrid, matchTile } from '../../../src/world/saveFormat/tileMatching';
+import { deflateSync } from 'node:zlib';
+import { ImportError } from '../../../src/world/saveFormat/importLimits';
+import { matchTile } from '../../../src/world/saveFormat/tileMatching';
 import { getElevationOfHeight } from '../../../src/world/tiles/elevation';
 import { TILES } from '../../../src/world/tiles/tileCatalog';
+import { decodeSaveGrid, decodeSaveTerrain } from './worldZipFixtures';
 
 /** Returns 64 rows: `bottomRow` and 63 copies of `otherRow`. */
 function createRows(bottomRow: number[], otherRow: number[]) {
@@ -27,13 +24,13 @@ function compressDocument(overrides: object = {}) {
 
 describe('decoding terrain', () => {
   it('puts the first row of the save at the bottom', () => {
-    const { palette, cells } = decodeTerrain(parseTerrainDocument(compressDocument()));
+    const { palette, cells } = decodeSaveTerrain(compressDocument());
 
     expect(cells.indexOf(palette.indexOf('summit'))).toBe(63 * 64);
   });
 
   it('gives each cell a height in the elevation level of its tile', () => {
-    const grid = convertToTileGrid(decodeTerrain(parseTerrainDocument(compressDocument())));
+    const grid = decodeSaveGrid(compressDocument());
 
     expect(Array.from(grid.heights, getElevationOfHeight)).toEqual(
       Array.from(grid.tiles, (tileIndex) => TILES[tileIndex].elevation),
@@ -44,7 +41,7 @@ describe('decoding terrain', () => {
     const tileMap = Array.from({ length: 300 }, (_, index) => `sand:modded_${index}`);
     const saveBytes = compressDocument({ tileMap, tileArray: createRows([0, 1], [299]) });
 
-    const { palette, cells } = decodeTerrain(parseTerrainDocument(saveBytes));
+    const { palette, cells } = decodeSaveTerrain(saveBytes);
 
     expect(palette[cells[0]]).toBe('sand:modded_299');
   });
@@ -53,7 +50,7 @@ describe('decoding terrain', () => {
     ['no bytes', new Uint8Array(0)],
     ['bytes that are not compressed', Buffer.from('not a save')],
     ['a truncated stream', compressDocument().subarray(0, 40)],
-    ['compressed text that is not JSON', gzipSync('not a save')],
+    ['compressed text that is not JSON', deflateSync('not a save')],
     ['JSON that is not an object', deflateSync('null')],
     ['no tileMap', compressDocument({ tileMap: undefined })],
     ['too few rows', compressDocument({ height: 2 })],
@@ -66,7 +63,7 @@ describe('decoding terrain', () => {
       compressDocument({ width: 33, tileAmounts: createRows([1, 2111], [2112]) }),
     ],
   ])('rejects %s', (_, saveBytes) => {
-    expect(() => parseTerrainDocument(saveBytes)).toThrow(InvalidSaveError);
+    expect(() => decodeSaveTerrain(saveBytes)).toThrow(ImportError);
   });
 });
 

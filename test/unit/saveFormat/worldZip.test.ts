@@ -9,6 +9,7 @@ import {
   exportAndRead,
   exportProject,
   readWorldZip,
+  simulateSlowSteps,
 } from './worldZipFixtures';
 
 function computeAdler32(bytes: Uint8Array) {
@@ -70,7 +71,7 @@ describe('terraquill.json', () => {
     const { manifest } = await exportAndRead({ ...createOceanProject(200, 65), ...generatorInput });
 
     expect(manifest).toMatchObject({
-      formatVersion: 1,
+      formatVersion: 2,
       name: 'River Realms',
       width: 200,
       height: 65,
@@ -78,7 +79,7 @@ describe('terraquill.json', () => {
     });
   });
 
-  it('has only the required fields for a world that was not generated', async () => {
+  it('has no generator input for a world that was not generated', async () => {
     const { manifest } = await exportAndRead(createOceanProject());
 
     expect(Object.keys(manifest)).toEqual([
@@ -88,6 +89,10 @@ describe('terraquill.json', () => {
       'width',
       'height',
       'heights',
+      'kingdoms',
+      'relations',
+      'modIds',
+      'customMods',
     ]);
   });
 
@@ -107,10 +112,7 @@ describe('terraquill.json', () => {
 });
 
 describe('a slow export', () => {
-  beforeEach(() => {
-    let time = 0;
-    jest.spyOn(Date, 'now').mockImplementation(() => (time += 1000));
-  });
+  beforeEach(simulateSlowSteps);
 
   afterEach(() => {
     jest.restoreAllMocks();

@@ -3,9 +3,14 @@ import JSZip from 'jszip';
 import { PNG } from 'pngjs';
 import { encodePngOnNode } from '../../../scripts/nodePngEncoder';
 import { createProject, type WorldProject } from '../../../src/world/project/worldProject';
+import { parseGameSave } from '../../../src/world/saveFormat/gameSave';
+import { decodeHeights } from '../../../src/world/saveFormat/heightCoding';
+import { listSaveCandidates } from '../../../src/world/saveFormat/importWorld';
 import type { WorldManifest } from '../../../src/world/saveFormat/manifest';
 import type { SaveDocument } from '../../../src/world/saveFormat/saveDocument';
+import { convertToTileGrid } from '../../../src/world/saveFormat/tileMatching';
 import { exportWorldZip, type WorldZipOptions } from '../../../src/world/saveFormat/worldZip';
+import { runTaskSync } from '../../../src/world/task';
 import { createTileGrid } from '../../../src/world/tileGrid';
 
 export const CREATION_TIME = new Date('2026-03-04T05:06:07.000Z');
@@ -21,6 +26,7 @@ export function exportProject(project: WorldProject, options: Partial<WorldZipOp
     slot: 1,
     exportTime: EXPORT_TIME,
     encodePng: encodePngOnNode,
+    customMods: [],
     ...options,
   });
 }
@@ -30,10 +36,12 @@ export async function readWorldZip(zipBytes: Uint8Array, slot = 1) {
   const archive = await JSZip.loadAsync(zipBytes, { checkCRC32: true });
   const readEntry = (entryName: string) => archive.files[entryName].async('nodebuffer');
   const saveBytes = await readEntry(`save${slot}/map.wbox`);
+  const saveText = inflateSync(saveBytes).toString();
   return {
+    saveText,
     entryNames: Object.keys(archive.files),
     saveBytes,
-    document: JSON.parse(inflateSync(saveBytes).toString()) as SaveDocument,
+    document: JSON.parse(saveText) as SaveDocument,
     metadata: JSON.parse((await readEntry(`save${slot}/map.meta`)).toString()) as object,
     preview: PNG.sync.read(await readEntry(`save${slot}/preview.png`)),
     smallPreview: PNG.sync.read(await readEntry(`save${slot}/preview_small.png`)),
@@ -46,23 +54,37 @@ export async function exportAndRead(project: WorldProject, slot = 1) {
   return readWorldZip(await exportProject(project, { slot }), slot);
 }
 
-/** Follows the specification in docs/save-format.md. */
-export function decodeManifestHeights(manifest: WorldManifest): Uint8Array {
-  const { width, height } = manifest;
-  const bytes = Buffer.from(manifest.heights, 'base64');
-  const bits = Array.from(bytes, (byte) => byte.toString(2).padStart(8, '0')).join('');
-  const heights = new Uint8Array(width * height);
-  const getHeight = (x: number, y: number) => (x < 0 || y < 0 ? 0 : heights[y * width + x]);
-  let bitOffset = 0;
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const codeBitCount = 2 * (bits.indexOf('1', bitOffset) - bitOffset) + 1;
-      const code = parseInt(bits.slice(bitOffset, bitOffset + codeBitCount), 2);
-      bitOffset += codeBitCount;
-      const residual = code % 2 === 0 ? code / 2 : (1 - code) / 2;
-      heights[y * width + x] =
-        getHeight(x - 1, y) + getHeight(x, y - 1) - getHeight(x - 1, y - 1) + residual;
-    }
-  }
-  return heights;
+export function decodeSaveTerrain(saveBytes: Uint8Array) {
+  return runTaskSync(parseGameSave(saveBytes)).terrain;
+}
+
+export function decodeSaveGrid(saveBytes: Uint8Array) {
+  return runTaskSync(convertToTileGrid(decodeSaveTerrain(saveBytes)));
+}
+
+export function decodeManifestHeights(manifest: WorldManifest) {
+  return runTaskSync(decodeHeights(Buffer.from(manifest.heights, 'base64'), manifest));
+}
+
+/** Imports the first save of a file. */
+export async function importFile(fileBytes: Uint8Array) {
+  return (await listSaveCandidates(fileBytes))[0].readWorld();
+}
+
+export async function importProject(fileBytes: Uint8Array) {
+  return createProject((await importFile(fileBytes)).draft, 'id', CREATION_TIME);
+}
+
+export function createZip(files: Record<string, Uint8Array | string>) {
+  const archive = new JSZip();
+  Object.entries(files).forEach(([name, data]) =>
+    archive.file(name, data, { createFolders: false, date: EXPORT_TIME }),
+  );
+  return archive.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
+}
+
+/** Makes `runTask` end its time slice after every step. */
+export function simulateSlowSteps() {
+  let time = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => (time += 1000));
 }

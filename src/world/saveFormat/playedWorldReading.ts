@@ -1,0 +1,74 @@
+import type { Position } from '../kingdoms/kingdomWorld';
+import { getZoneCenter, ZONE_SIDE_LENGTH } from '../kingdoms/townSite';
+import { ageCycleSchema } from '../mods/ages';
+import type { GameKingdom, PlayedWorld } from '../project/playedWorld';
+import { MAXIMUM_NAME_LENGTH } from '../project/worldProject';
+import type { GridSize } from '../tileGrid';
+import {
+  type GameRecord,
+  hasPositionedRecords,
+  readInteger,
+  readList,
+  readRecord,
+  readText,
+} from './gameRecords';
+import type { GameSave } from './gameSave';
+import { readLaws, selectKnownLaws } from './worldLaws';
+
+const FALLBACK_WORLD_NAME = 'Imported World';
+const SPLIT_SURROGATE_PAIR = /[\uD800-\uDBFF]$/;
+const FALLBACK_KINGDOM_NAME = 'Unnamed kingdom';
+
+function readName(value: unknown, fallbackName: string): string {
+  const name = readText(value).replace(/\s+/g, ' ').trim().slice(0, MAXIMUM_NAME_LENGTH);
+  return name.replace(SPLIT_SURROGATE_PAIR, '').trimEnd() || fallbackName;
+}
+
+/** Returns the save's name as a valid project name. */
+export function readWorldName({ mapStats }: GameSave): string {
+  return readName(mapStats.name, FALLBACK_WORLD_NAME);
+}
+
+/** Returns the zones of `city` that are inside the map, with row 0 at the top. */
+function listZones(city: GameRecord | undefined, { width, height }: GridSize): Position[] {
+  const columnCount = width / ZONE_SIDE_LENGTH;
+  const rowCount = height / ZONE_SIDE_LENGTH;
+  return readList(city?.zones)
+    .map(readRecord)
+    .map(({ x, y }) => ({ x: readInteger(x), y: rowCount - 1 - readInteger(y) }))
+    .filter(({ x, y }) => x >= 0 && x < columnCount && y >= 0 && y < rowCount);
+}
+
+function listKingdoms({ records, terrain }: GameSave): GameKingdom[] {
+  const citiesById = new Map(records.cities.map((city) => [city.id, city]));
+  const populationById = new Map<unknown, number>();
+  for (const { civ_kingdom_id: kingdomId } of records.actors_data) {
+    populationById.set(kingdomId, (populationById.get(kingdomId) ?? 0) + 1);
+  }
+  return records.kingdoms.map((kingdom) => {
+    // A city has no position, and lists the zone of its founding first.
+    const capitalZone = listZones(citiesById.get(kingdom.capitalID), terrain).at(0);
+    return {
+      name: readName(kingdom.name, FALLBACK_KINGDOM_NAME),
+      speciesId: readName(kingdom.original_actor_asset, ''),
+      colorId: readInteger(kingdom.color_id),
+      bannerBackgroundId: readInteger(kingdom.banner_background_id),
+      bannerIconId: readInteger(kingdom.banner_icon_id),
+      population: populationById.get(kingdom.id) ?? 0,
+      capital: capitalZone && getZoneCenter(capitalZone),
+    };
+  });
+}
+
+export function readPlayedWorld(save: GameSave): PlayedWorld {
+  const { records, terrain, mapStats } = save;
+  const columnCount = terrain.width / ZONE_SIDE_LENGTH;
+  const zones = records.cities.flatMap((city) => listZones(city, terrain));
+  return {
+    hasRecords: hasPositionedRecords(records),
+    kingdoms: listKingdoms(save),
+    occupiedZones: [...new Set(zones.map(({ x, y }) => y * columnCount + x))],
+    laws: selectKnownLaws(readLaws(save.lawEntries)),
+    ageCycle: ageCycleSchema.safeParse(mapStats.world_ages_slots).data,
+  };
+}
