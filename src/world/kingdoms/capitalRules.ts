@@ -1,7 +1,7 @@
 import { canHoldTown } from '../tiles/settlement';
-import { TILES } from '../tiles/tileCatalog';
 import { getCapital, getSquaredDistance, type KingdomWorld, type Position } from './kingdomWorld';
-import { getZone, getZoneCenter, TownSurvey } from './townSite';
+import { TownSurvey } from './townSurvey';
+import { getZone, getZoneCenter } from './zones';
 
 /** A town owns up to 3 x 3 zones, so capitals this many zones apart share none. */
 const MINIMUM_ZONE_DISTANCE = 3;
@@ -30,13 +30,13 @@ export function findCapitalProblem(
   if (cell.x < 0 || cell.y < 0 || cell.x >= world.width || cell.y >= world.height) {
     return { kind: 'outside-map' };
   }
-  const tile = TILES[world.tiles[cell.y * world.width + cell.x]];
+  const survey = new TownSurvey(world);
+  const tile = survey.getTile(cell);
   if (!canHoldTown(tile)) {
     const tileName = tile.name.replace(/ \((low|high)\)$/, '');
     return { kind: tile.isLand ? 'unbuildable' : 'not-land', tileName };
   }
   const zone = getZone(cell);
-  const survey = new TownSurvey(world);
   if (survey.isZoneOccupied(zone)) {
     return { kind: 'occupied' };
   }
@@ -49,28 +49,27 @@ export function findCapitalProblem(
   return survey.findLayout(zone) ? undefined : { kind: 'no-room' };
 }
 
-/** Returns the centre of the zone nearest to `cell` that can hold a further capital. */
+/** Returns a cell in the middle of the zone nearest to `cell` that can hold a further capital. */
 export function findNearestCapitalSite(world: KingdomWorld, cell: Position): Position | undefined {
   const survey = new TownSurvey(world);
   const capitalZones = listCapitalZones(world);
-  let nearestSite: Position | undefined;
+  let nearestZone: Position | undefined;
   let nearestDistance = Infinity;
   for (let y = 0; y < survey.zoneRowCount; y++) {
     for (let x = 0; x < survey.zoneColumnCount; x++) {
       const zone = { x, y };
-      const site = getZoneCenter(zone);
-      const distance = getSquaredDistance(site, cell);
+      const distance = getSquaredDistance(getZoneCenter(zone), cell);
       if (
         distance < nearestDistance &&
         survey.findLayout(zone) &&
         !capitalZones.some((capitalZone) => areZonesTooClose(capitalZone, zone))
       ) {
-        nearestSite = site;
+        nearestZone = zone;
         nearestDistance = distance;
       }
     }
   }
-  return nearestSite;
+  return nearestZone && survey.getCapitalCell(nearestZone);
 }
 
 /** Returns the text for a tapped position that was refused. */

@@ -1,28 +1,44 @@
-import { findAdaptationTrait } from '../tiles/settlement';
+import { canHoldTown, findAdaptationTrait } from '../tiles/settlement';
 import { TILES } from '../tiles/tileCatalog';
 import { areZonesTooClose, listCapitalZones } from './capitalRules';
 import { getSquaredDistance, type KingdomWorld, type Position } from './kingdomWorld';
-import { getZoneCenter, TownSurvey } from './townSite';
+import { TownSurvey } from './townSurvey';
+import { getZoneOrigin, ZONE_SIDE_LENGTH } from './zones';
 
-/** A zone that can hold a capital. */
+/** A candidate zone for a capital. */
 interface Site extends Position {
-  /** Above 0 and at most 1: the mean fertility of the 3 x 3 zones around the site. */
+  /** The total fertility of the 3 x 3 zones around the site. */
   readonly quality: number;
 }
 
 const HOSTILE_BIOME_FERTILITY = 0.4;
-const FERTILITY_BY_TILE = TILES.map((tile) =>
-  findAdaptationTrait(tile) ? HOSTILE_BIOME_FERTILITY : 1,
+const FERTILITY_BY_TILE = TILES.map(
+  (tile) => Number(canHoldTown(tile)) * (findAdaptationTrait(tile) ? HOSTILE_BIOME_FERTILITY : 1),
 );
-const NEIGHBORHOOD_ZONE_COUNT = 9;
+/** Fertility is read at every third cell of every third row of a zone. */
+const PROBE_INTERVAL = 3;
 const RELAXATION_ROUND_COUNT = 5;
 /** Bounds the cost of the spread on a map with much land. */
 const MAXIMUM_SAMPLE_COUNT = 500;
 /** In squared zones. It lets quality decide among the sites close to a territory's centre. */
 const CENTER_TOLERANCE = 4;
 
-function listSites(world: KingdomWorld): Site[] {
-  const survey = new TownSurvey(world);
+/** Returns the total fertility of the probed cells of `zone`. */
+function measureFertility({ width, height, tiles }: KingdomWorld, zone: Position): number {
+  const origin = getZoneOrigin(zone);
+  const endX = Math.min(origin.x + ZONE_SIDE_LENGTH, width);
+  const endY = Math.min(origin.y + ZONE_SIDE_LENGTH, height);
+  let sum = 0;
+  for (let y = origin.y; y < endY; y += PROBE_INTERVAL) {
+    for (let x = origin.x; x < endX; x += PROBE_INTERVAL) {
+      sum += FERTILITY_BY_TILE[tiles[y * width + x]];
+    }
+  }
+  return sum;
+}
+
+/** Returns the free zones with buildable land. Whether a town fits there is checked later. */
+function listSites(world: KingdomWorld, survey: TownSurvey): Site[] {
   // A border of one zone on each side saves the bounds checks.
   const stride = survey.zoneColumnCount + 2;
   const fertilities = new Float32Array(stride * (survey.zoneRowCount + 2));
@@ -30,10 +46,9 @@ function listSites(world: KingdomWorld): Site[] {
   for (let y = 0; y < survey.zoneRowCount; y++) {
     for (let x = 0; x < survey.zoneColumnCount; x++) {
       const zone = { x, y };
-      if (survey.findLayout(zone)) {
-        const center = getZoneCenter(zone);
-        const tileIndex = world.tiles[center.y * world.width + center.x];
-        fertilities[(y + 1) * stride + x + 1] = FERTILITY_BY_TILE[tileIndex];
+      const fertility = measureFertility(world, zone);
+      if (fertility > 0 && !survey.isZoneOccupied(zone)) {
+        fertilities[(y + 1) * stride + x + 1] = fertility;
         zones.push(zone);
       }
     }
@@ -43,7 +58,7 @@ function listSites(world: KingdomWorld): Site[] {
     for (let index = y * stride + x; index < (y + 3) * stride; index += stride) {
       sum += fertilities[index] + fertilities[index + 1] + fertilities[index + 2];
     }
-    return { x, y, quality: sum / NEIGHBORHOOD_ZONE_COUNT };
+    return { x, y, quality: sum };
   });
 }
 
@@ -90,11 +105,19 @@ function seedCapitals(sites: Site[], fixedCapitals: Position[], count: number): 
 }
 
 /** Adds up to `count` capitals in row order, which fits more of them on scarce land. */
-function packCapitals(sites: Site[], fixedCapitals: Position[], count: number): Position[] {
+function packCapitals(
+  sites: Site[],
+  survey: TownSurvey,
+  fixedCapitals: Position[],
+  count: number,
+): Position[] {
   const capitals = [...fixedCapitals];
   for (const site of sites) {
-    const isNeeded = capitals.length < fixedCapitals.length + count;
-    if (isNeeded && !capitals.some((capital) => areZonesTooClose(capital, site))) {
+    if (
+      capitals.length < fixedCapitals.length + count &&
+      !capitals.some((capital) => areZonesTooClose(capital, site)) &&
+      survey.findLayout(site)
+    ) {
       capitals.push(site);
     }
   }
@@ -152,17 +175,20 @@ function relaxCapitals(sites: Site[], capitals: Position[], fixedCount: number):
  * each other and with the capitals that `world` has.
  */
 export function spreadCapitals(world: KingdomWorld, count: number): Position[] {
-  const sites = listSites(world);
+  const survey = new TownSurvey(world);
+  const sites = listSites(world, survey);
   const sampleInterval = Math.ceil(sites.length / MAXIMUM_SAMPLE_COUNT);
-  const samples = sites.filter((_, index) => index % sampleInterval === 0);
+  const samples = sites.filter(
+    (site, index) => index % sampleInterval === 0 && survey.findLayout(site),
+  );
   const fixedCapitals = listCapitalZones(world);
   let capitals = seedCapitals(samples, fixedCapitals, count);
   if (capitals.length < fixedCapitals.length + count) {
-    const packedCapitals = packCapitals(sites, fixedCapitals, count);
+    const packedCapitals = packCapitals(sites, survey, fixedCapitals, count);
     capitals = packedCapitals.length > capitals.length ? packedCapitals : capitals;
   }
   for (let round = 0; round < RELAXATION_ROUND_COUNT && capitals.length > 0; round++) {
     relaxCapitals(samples, capitals, fixedCapitals.length);
   }
-  return capitals.slice(fixedCapitals.length).map(getZoneCenter);
+  return capitals.slice(fixedCapitals.length).map((zone) => survey.getCapitalCell(zone));
 }

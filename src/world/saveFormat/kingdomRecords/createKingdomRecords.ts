@@ -1,7 +1,7 @@
 import type { Kingdom } from '../../kingdoms/kingdom';
 import type { KingdomWorld } from '../../kingdoms/kingdomWorld';
 import { type Diplomacy, listAlliances, listWars } from '../../kingdoms/relations';
-import { TownSurvey } from '../../kingdoms/townSite';
+import { TownSurvey } from '../../kingdoms/townSurvey';
 import { createAllianceRecord, createRelationRecord, createWarRecord } from './diplomacyRecords';
 import { createKingdomPlan, type KingdomPlan } from './kingdomPlan';
 import {

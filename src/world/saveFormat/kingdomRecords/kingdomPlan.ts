@@ -3,7 +3,9 @@ import { type BannerDesign, decodeBanner } from '../../kingdoms/banner';
 import type { Kingdom, RaceId } from '../../kingdoms/kingdom';
 import { pickRulerNames } from '../../kingdoms/kingdomNames';
 import { getCapital, type Position } from '../../kingdoms/kingdomWorld';
-import { getZone, type TownLayout, type TownSurvey } from '../../kingdoms/townSite';
+import type { TownLayout } from '../../kingdoms/townLayout';
+import type { TownSurvey } from '../../kingdoms/townSurvey';
+import { getZone } from '../../kingdoms/zones';
 import type { Tile } from '../../tiles/tileTypes';
 import { RACE_TEMPLATES, type RaceTemplate } from './raceTemplates';
 import type { AllocateId } from './recordLists';
@@ -36,7 +38,8 @@ export interface KingdomPlan {
   readonly bonfireId: number;
   /** The capital's zone is first. */
   readonly zones: readonly Position[];
-  /** The tiles of `zones`, starting with those of the capital's zone. */
+  readonly capitalTile: Tile;
+  /** The distinct tiles of `zones`. */
   readonly tiles: readonly Tile[];
   readonly layout: TownLayout;
 }
@@ -76,7 +79,8 @@ export function createKingdomPlan(
     stockpileId: allocateId('buildings'),
     bonfireId: allocateId('buildings'),
     zones,
-    tiles: zones.flatMap((zone) => survey.listZoneTiles(zone)),
+    capitalTile: survey.getTile(getCapital(kingdom)),
+    tiles: survey.listTiles(zones),
     layout,
   };
 }

@@ -137,7 +137,7 @@ export function createSubspeciesRecord(plan: KingdomPlan): SaveRecord {
     saved_chromosome_data: template.chromosomes,
     saved_traits: [...new Set([...template.subspeciesTraits, ...adaptationTraits])],
     saved_actor_birth_traits: template.birthTraits,
-    biome_variant: BIOME_VARIANTS[findBiomeId(tiles[0]) ?? ''] ?? DEFAULT_BIOME_VARIANT,
+    biome_variant: BIOME_VARIANTS[findBiomeId(plan.capitalTile) ?? ''] ?? DEFAULT_BIOME_VARIANT,
     banner_background_id: 1,
     species_id: plan.race,
     skin_id: pickIndex(plan, SPRITE_COUNTS.skin),

@@ -1,4 +1,5 @@
-import { type Area, getZoneArea, ZONE_SIDE_LENGTH } from '../../kingdoms/townSite';
+import type { Area } from '../../kingdoms/townLayout';
+import { ZONE_SIDE_LENGTH } from '../../kingdoms/zones';
 import {
   createRulerHistory,
   type KingdomPlan,
@@ -59,18 +60,18 @@ export function createCityRecord(plan: KingdomPlan, paddedHeight: number): SaveR
   };
 }
 
-/** The actors stand in two rows inside the capital's zone, and their sexes alternate. */
+/** The actors stand in two rows on the stockpile, which is known to be land, and their sexes alternate. */
 export function createActorRecords(plan: KingdomPlan, paddedHeight: number): SaveRecord[] {
   const { template } = plan;
-  const zoneArea = getZoneArea(plan.zones[0]);
+  const { stockpile } = plan.layout;
   const members = [
     { profession: PROFESSION.king, identity: plan.king },
     { profession: PROFESSION.leader, identity: plan.leader },
     ...plan.citizenIds.map((id) => ({ profession: PROFESSION.citizen, identity: { id } })),
   ];
-  const firstRowIndex = zoneArea.y + zoneArea.height - members.length / ACTORS_PER_ROW;
+  const firstRowIndex = stockpile.y + stockpile.height - members.length / ACTORS_PER_ROW;
   return members.map(({ profession, identity }, index) => ({
-    x: zoneArea.x + 1 + (index % ACTORS_PER_ROW),
+    x: stockpile.x + (index % ACTORS_PER_ROW),
     y: flipRow(firstRowIndex + Math.floor(index / ACTORS_PER_ROW), paddedHeight),
     profession,
     saved_traits: template.birthTraits,

@@ -1,0 +1,121 @@
+import { canHoldTown } from '../tiles/settlement';
+import { TILES } from '../tiles/tileCatalog';
+import type { Tile } from '../tiles/tileTypes';
+import { getSquaredDistance, type KingdomWorld, type Position } from './kingdomWorld';
+import { findTownLayout, type TownLayout } from './townLayout';
+import { getZoneCenter, getZoneOrigin, ZONE_SIDE_LENGTH } from './zones';
+
+const NEIGHBOR_OFFSETS = [0, -1, 1].flatMap((x) => [0, -1, 1].map((y) => ({ x, y })));
+const IS_BUILDABLE_BY_TILE = Uint8Array.from(TILES, (tile) => Number(canHoldTown(tile)));
+const EMPTY_MASK: readonly number[] = Array<number>(ZONE_SIDE_LENGTH).fill(0);
+
+/**
+ * Answers where the terrain and the cities of a played save leave room for a town. It caches what
+ * it reads, so it is valid only until the map is edited.
+ */
+export class TownSurvey {
+  readonly zoneColumnCount: number;
+  readonly zoneRowCount: number;
+  private readonly occupiedZones: ReadonlySet<number>;
+  private readonly masksByZone = new Map<number, readonly number[]>();
+
+  constructor(private readonly world: KingdomWorld) {
+    this.zoneColumnCount = Math.ceil(world.width / ZONE_SIDE_LENGTH);
+    this.zoneRowCount = Math.ceil(world.height / ZONE_SIDE_LENGTH);
+    this.occupiedZones = new Set(world.playedWorld?.occupiedZones);
+  }
+
+  isZoneOccupied(zone: Position): boolean {
+    return this.occupiedZones.has(zone.y * this.zoneColumnCount + zone.x);
+  }
+
+  /** Returns undefined when the buildings of a capital in `zone` do not fit. */
+  findLayout(zone: Position): TownLayout | undefined {
+    if (!this.hasFreeLand(zone)) {
+      return undefined;
+    }
+    const rowMasks: number[] = [];
+    for (let zoneY = zone.y - 1; zoneY <= zone.y + 1; zoneY++) {
+      const left = this.getZoneMask(zone.x - 1, zoneY);
+      const middle = this.getZoneMask(zone.x, zoneY);
+      const right = this.getZoneMask(zone.x + 1, zoneY);
+      for (let y = 0; y < ZONE_SIDE_LENGTH; y++) {
+        rowMasks.push(left[y] | ((middle[y] | (right[y] << ZONE_SIDE_LENGTH)) << ZONE_SIDE_LENGTH));
+      }
+    }
+    return findTownLayout(rowMasks, getZoneOrigin({ x: zone.x - 1, y: zone.y - 1 }));
+  }
+
+  /** Returns the buildable cell nearest to the centre of `zone`, which must have a layout. */
+  getCapitalCell(zone: Position): Position {
+    const center = getZoneCenter(zone);
+    const cells = this.listZoneCells(zone).filter((cell) => canHoldTown(this.getTile(cell)));
+    return cells.reduce((nearest, cell) =>
+      getSquaredDistance(cell, center) < getSquaredDistance(nearest, center) ? cell : nearest,
+    );
+  }
+
+  /** Returns `capitalZone`, then each of its eight neighbours that has free, buildable land. */
+  listTownZones(capitalZone: Position): Position[] {
+    return NEIGHBOR_OFFSETS.map(({ x, y }) => ({
+      x: capitalZone.x + x,
+      y: capitalZone.y + y,
+    })).filter((zone) => this.hasFreeLand(zone));
+  }
+
+  /** Returns the distinct tiles of `zones`. */
+  listTiles(zones: readonly Position[]): Tile[] {
+    const cells = zones.flatMap((zone) => this.listZoneCells(zone));
+    return [...new Set(cells.map((cell) => this.getTile(cell)))];
+  }
+
+  getTile({ x, y }: Position): Tile {
+    return TILES[this.world.tiles[y * this.world.width + x]];
+  }
+
+  private listZoneCells(zone: Position): Position[] {
+    const origin = getZoneOrigin(zone);
+    const cells: Position[] = [];
+    for (let y = origin.y; y < Math.min(origin.y + ZONE_SIDE_LENGTH, this.world.height); y++) {
+      for (let x = origin.x; x < Math.min(origin.x + ZONE_SIDE_LENGTH, this.world.width); x++) {
+        cells.push({ x, y });
+      }
+    }
+    return cells;
+  }
+
+  private hasFreeLand(zone: Position): boolean {
+    return this.getZoneMask(zone.x, zone.y).some(Boolean);
+  }
+
+  /** Returns one number per row of a zone, whose bit `x` is set for a free, buildable cell. */
+  private getZoneMask(zoneX: number, zoneY: number): readonly number[] {
+    const zoneIndex = zoneY * this.zoneColumnCount + zoneX;
+    const isInside =
+      zoneX >= 0 && zoneY >= 0 && zoneX < this.zoneColumnCount && zoneY < this.zoneRowCount;
+    if (!isInside || this.occupiedZones.has(zoneIndex)) {
+      return EMPTY_MASK;
+    }
+    const mask = this.masksByZone.get(zoneIndex) ?? this.readZoneMask({ x: zoneX, y: zoneY });
+    this.masksByZone.set(zoneIndex, mask);
+    return mask;
+  }
+
+  private readZoneMask(zone: Position): number[] {
+    const { width, height, tiles } = this.world;
+    const isBuildable = IS_BUILDABLE_BY_TILE;
+    const origin = getZoneOrigin(zone);
+    const columnCount = Math.min(ZONE_SIDE_LENGTH, width - origin.x);
+    const rowCount = Math.min(ZONE_SIDE_LENGTH, height - origin.y);
+    const mask = EMPTY_MASK.slice();
+    for (let y = 0; y < rowCount; y++) {
+      const rowStart = (origin.y + y) * width + origin.x;
+      let bits = 0;
+      for (let x = 0; x < columnCount; x++) {
+        bits |= isBuildable[tiles[rowStart + x]] << x;
+      }
+      mask[y] = bits;
+    }
+    return mask;
+  }
+}

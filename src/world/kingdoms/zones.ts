@@ -1,0 +1,17 @@
+import type { Position } from './kingdomWorld';
+
+/** The game gives land to cities in square zones with this many cells a side. */
+export const ZONE_SIDE_LENGTH = 8;
+
+export function getZone({ x, y }: Position): Position {
+  return { x: Math.floor(x / ZONE_SIDE_LENGTH), y: Math.floor(y / ZONE_SIDE_LENGTH) };
+}
+
+/** Returns the top left cell of `zone`. */
+export function getZoneOrigin(zone: Position): Position {
+  return { x: zone.x * ZONE_SIDE_LENGTH, y: zone.y * ZONE_SIDE_LENGTH };
+}
+
+export function getZoneCenter(zone: Position): Position {
+  return getZoneOrigin({ x: zone.x + 0.5, y: zone.y + 0.5 });
+}
