@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Menu } from 'react-native-popup-menu';
 import type { ProjectEntry, ProjectProblem } from '../../services/projects/projectRepository';
 import { colors, spacing } from '../../theme/tokens';
-import { formatEditTime, formatGridSize } from '../../utils/formatting';
+import { formatCount, formatEditTime, formatGridSize } from '../../utils/formatting';
 import { AppText } from '../common/AppText';
 import { Card, TouchableCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Skeleton } from '../common/Skeleton';
+import { KingdomCountBadge } from '../kingdoms/KingdomCountBadge';
 import { WorldThumbnail } from '../map/WorldThumbnail';
 import { WorldMenu, type WorldAction } from './WorldMenu';
 
@@ -35,11 +36,15 @@ export function WorldCard({ entry, currentTime, onOpen, onAction }: WorldCardPro
   const caption = isReadable
     ? `${formatGridSize(entry.summary)} · ${formatEditTime(new Date(entry.summary.updatedAt), currentTime)}`
     : PROBLEM_CAPTIONS[entry.problem];
+  const kingdomCount = isReadable
+    ? entry.summary.kingdoms.length + (entry.summary.playedWorld?.kingdoms.length ?? 0)
+    : 0;
+  const kingdomLabel = kingdomCount > 0 ? `, ${formatCount(kingdomCount, 'kingdom')}` : '';
 
   return (
     <View style={styles.card}>
       <TouchableCard
-        label={`${name}, ${caption}`}
+        label={`${name}, ${caption}${kingdomLabel}`}
         onPress={onOpen}
         style={styles.card}
         onLongPress={() => void menuRef.current?.open()}
@@ -51,6 +56,7 @@ export function WorldCard({ entry, currentTime, onOpen, onAction }: WorldCardPro
             <Icon name="map-marker-alert-outline" color="danger" size={40} />
           </View>
         )}
+        {kingdomCount > 0 && <KingdomCountBadge count={kingdomCount} />}
         <View style={styles.text}>
           <AppText variant="itemTitle" numberOfLines={2}>
             {name}

@@ -1,3 +1,5 @@
+import type { GameKingdom } from '../project/playedWorld';
+
 /** The game's three banner indexes. A kingdom's `bannerId` packs them into one integer. */
 export interface BannerDesign {
   readonly colorId: number;
@@ -34,4 +36,9 @@ export function decodeBanner(bannerId: number): BannerDesign {
     iconId: artIndex % BANNER_ICON_COUNT,
     backgroundId: Math.floor(artIndex / BANNER_ICON_COUNT) % BANNER_BACKGROUND_COUNT,
   };
+}
+
+export function getGameKingdomBanner(kingdom: GameKingdom): BannerDesign {
+  const { colorId, bannerIconId, bannerBackgroundId } = kingdom;
+  return { colorId, iconId: bannerIconId, backgroundId: bannerBackgroundId };
 }

@@ -2,6 +2,7 @@ import { createRandom } from '../generation/random';
 import type { ProjectDetails } from '../project/worldProject';
 import { type CapitalProblem, findCapitalProblem, findNearestCapitalSite } from './capitalRules';
 import { type Kingdom, MAXIMUM_KINGDOM_COUNT } from './kingdom';
+import { upsertKingdom } from './kingdomForm';
 import { createKingdomNameSchema, suggestKingdomName } from './kingdomNames';
 import { excludeKingdom, getCapital, type KingdomWorld } from './kingdomWorld';
 import { type Diplomacy, listWarsWithinAlliances, removeKingdom, setRelation } from './relations';
@@ -43,9 +44,7 @@ function changeKingdom(
   kingdom: Kingdom,
   changes: Partial<Kingdom>,
 ): Partial<ProjectDetails> {
-  return {
-    kingdoms: kingdoms.map((other) => (other === kingdom ? { ...other, ...changes } : other)),
-  };
+  return { kingdoms: upsertKingdom(kingdoms, { ...kingdom, ...changes }) };
 }
 
 function reportRemoval(project: KingdomProject, kingdom: Kingdom, message: string): ProblemReport {
