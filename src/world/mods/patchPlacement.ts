@@ -1,7 +1,7 @@
 import { clamp } from '../generation/arithmetic';
 import { pickNumber, type Random } from '../generation/random';
 import { getCapital } from '../kingdoms/kingdomWorld';
-import { getZoneCenter, ZONE_SIDE_LENGTH } from '../kingdoms/townSite';
+import { getZoneCenter, ZONE_SIDE_LENGTH } from '../kingdoms/zones';
 import { computeLandShare } from '../landShare';
 import type { WorldProject } from '../project/worldProject';
 import type { Task } from '../task';
