@@ -90,35 +90,39 @@ function KingdomForm({
         style={styles.fieldArea}
         contentContainerStyle={styles.fields}
       >
-        <Controller
-          control={control}
-          name="name"
-          render={({ field, fieldState }) => (
-            <TextField
-              label="Name"
-              value={field.value}
-              onChangeText={field.onChange}
-              errorMessage={fieldState.error?.message}
-              autoCapitalize="words"
-              autoCorrect={false}
-              returnKeyType="done"
-              trailingControl={
-                <IconButton
-                  label="Suggest a name"
-                  icon="dice-5-outline"
-                  color="accent"
-                  onPress={suggestName}
+        <View style={styles.identityRow}>
+          <BannerField
+            kingdomName={name}
+            bannerId={bannerId}
+            onChange={(value) => form.setValue('bannerId', value, { shouldDirty: true })}
+          />
+          <View style={styles.nameField}>
+            <Controller
+              control={control}
+              name="name"
+              render={({ field, fieldState }) => (
+                <TextField
+                  label="Name"
+                  value={field.value}
+                  onChangeText={field.onChange}
+                  errorMessage={fieldState.error?.message}
+                  autoCapitalize="words"
+                  autoCorrect={false}
+                  returnKeyType="done"
+                  trailingControl={
+                    <IconButton
+                      label="Suggest a name"
+                      icon="dice-5-outline"
+                      color="accent"
+                      onPress={suggestName}
+                    />
+                  }
                 />
-              }
+              )}
             />
-          )}
-        />
+          </View>
+        </View>
         <SegmentedControl label="Race" options={RACE_OPTIONS} value={race} onChange={selectRace} />
-        <BannerField
-          kingdomName={name}
-          bannerId={bannerId}
-          onChange={(value) => form.setValue('bannerId', value, { shouldDirty: true })}
-        />
       </ScrollView>
       <View style={styles.capitalArea}>
         <Controller
@@ -159,6 +163,8 @@ function KingdomForm({
 const styles = StyleSheet.create({
   fieldArea: { flexGrow: 0 },
   fields: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
+  identityRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  nameField: { flex: 1 },
   // It takes the height that the fields leave, and gives way to the keyboard.
   capitalArea: {
     flex: 1,

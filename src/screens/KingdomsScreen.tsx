@@ -89,7 +89,7 @@ export function KingdomsScreen({ navigation }: RootScreenProps<'Kingdoms'>): Rea
         {tab === 'list' && kingdomCount + gameKingdoms.length === 0 && (
           <KingdomPlaceholder
             title="No kingdoms yet"
-            message="Each one starts with a king, citizens and a full stockpile. Add your own, or let Terraquill place them."
+            message="Each starts with a king, citizens and supplies. Add one, or have them placed for you."
           />
         )}
         {tab === 'relations' &&

@@ -11,9 +11,12 @@ export async function placeKingdoms(app: AppDriver, count: number) {
   await app.tapButton(`Place ${count} kingdoms`);
 }
 
-/** Taps near the left edge of the form's map, where a generated world has ocean. */
+/** Taps the top edge of the form's map, where a generated world has ocean. */
 export async function tapOcean({ page }: AppDriver) {
-  await page.getByRole('img', { name: 'Capital map' }).tap({ position: { x: 8, y: 60 } });
+  const map = page.getByRole('img', { name: 'Capital map' });
+  const { width = 0, height = 0 } = (await map.boundingBox()) ?? {};
+  const mapTop = Math.max(0, (height - width) / 2);
+  await map.tap({ position: { x: width / 2, y: mapTop + 4 } });
 }
 
 export async function selectRelation(app: AppDriver, cellIndex: number, stateName: string) {

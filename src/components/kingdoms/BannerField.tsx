@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
 import { decodeBanner } from '../../world/kingdoms/banner';
 import { TouchableCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { BANNER_COLOR_NAMES, BANNER_EMBLEMS, BANNER_SHAPES } from './bannerArt';
 import { BannerSheet } from './BannerSheet';
-import { KingdomRow } from './KingdomRow';
+import { KingdomBanner } from './KingdomBanner';
 
 interface BannerFieldProps {
   kingdomName: string;
@@ -24,7 +24,7 @@ export function BannerField(props: BannerFieldProps): ReactElement {
     BANNER_SHAPES[design.backgroundId].name,
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(', ');
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -34,12 +34,8 @@ export function BannerField(props: BannerFieldProps): ReactElement {
   return (
     <>
       <TouchableCard label={`Banner, ${description}`} onPress={openPicker} style={styles.card}>
-        <KingdomRow
-          design={design}
-          title="Banner"
-          caption={description}
-          accessory={<Icon name="chevron-right" color="textSecondary" />}
-        />
+        <KingdomBanner design={design} />
+        <Icon name="chevron-down" color="textSecondary" size={18} />
       </TouchableCard>
       {isOpen && <BannerSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
@@ -47,5 +43,13 @@ export function BannerField(props: BannerFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  card: {
+    minHeight: sizes.touchTarget + spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderRadius: radii.button,
+  },
 });

@@ -98,7 +98,7 @@ export function CapitalPicker({
     return (
       <Banner
         tone={errorMessage === undefined ? 'info' : 'danger'}
-        text={errorMessage ?? 'Tap the map to place the capital.'}
+        text={errorMessage ?? 'Tap to place the capital.'}
         action={{
           label: 'Pick a spot',
           onPress: () => selectSuggestedSite(findCapitalSite(world)),

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors, opacities, radii, sizes, spacing } from '../../theme/tokens';
 import { decodeBanner } from '../../world/kingdoms/banner';
 import type { Kingdom, Relation } from '../../world/kingdoms/kingdom';
@@ -16,6 +17,10 @@ import { KingdomBanner } from './KingdomBanner';
 import { RACE_NAMES, RELATION_STYLES } from './kingdomLabels';
 import { RelationSheet } from './RelationSheet';
 
+const CELL_SIZE = sizes.touchTarget;
+const NAME_COLUMN_WIDTH = 116;
+/** From this many rows the header can scroll out of view, so it is repeated below them. */
+const REPEATED_HEADER_ROW_COUNT = 7;
 /** Two lines of text stay within a row's fixed height up to this font scale. */
 const MAXIMUM_FONT_SCALE = 1.2;
 
@@ -36,7 +41,13 @@ function renderBannerCell(kingdom: Kingdom, opacity = 1): ReactElement {
 export function RelationMatrix({ diplomacy, onChange }: RelationMatrixProps): ReactElement {
   const { kingdoms } = diplomacy;
   const [selectedPair, setSelectedPair] = useState<KingdomPair>();
+  const [columnsSize, handleColumnsLayout] = useLayoutSize();
   const matrix = createRelationMatrix(diplomacy);
+  const hasHiddenColumns =
+    kingdoms.length * (CELL_SIZE + spacing.xs) > (columnsSize?.width ?? Infinity);
+  const bannerRow = (
+    <View style={styles.row}>{kingdoms.map((kingdom) => renderBannerCell(kingdom))}</View>
+  );
 
   function renderRelationCell(rowIndex: number, columnIndex: number): ReactElement {
     const pair = [kingdoms[rowIndex], kingdoms[columnIndex]] as const;
@@ -60,6 +71,13 @@ export function RelationMatrix({ diplomacy, onChange }: RelationMatrixProps): Re
     <>
       <Card style={styles.card}>
         <View style={styles.names}>
+          <View style={styles.name}>
+            {hasHiddenColumns && (
+              <AppText variant="caption" color="info" maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}>
+                Swipe sideways for more
+              </AppText>
+            )}
+          </View>
           {kingdoms.map(({ id, name, race }) => (
             <View key={id} style={styles.name}>
               <AppText
@@ -79,14 +97,20 @@ export function RelationMatrix({ diplomacy, onChange }: RelationMatrixProps): Re
             </View>
           ))}
         </View>
-        <ScrollView horizontal persistentScrollbar style={styles.columns}>
+        <ScrollView
+          horizontal
+          persistentScrollbar
+          onLayout={handleColumnsLayout}
+          style={styles.columns}
+        >
           <View style={styles.rows}>
-            <View style={styles.row}>{kingdoms.map((kingdom) => renderBannerCell(kingdom))}</View>
+            {bannerRow}
             {kingdoms.map(({ id }, rowIndex) => (
               <View key={id} style={styles.row}>
                 {kingdoms.map((_, columnIndex) => renderRelationCell(rowIndex, columnIndex))}
               </View>
             ))}
+            {kingdoms.length >= REPEATED_HEADER_ROW_COUNT && bannerRow}
           </View>
         </ScrollView>
       </Card>
@@ -112,9 +136,6 @@ export function RelationMatrix({ diplomacy, onChange }: RelationMatrixProps): Re
   );
 }
 
-const CELL_SIZE = sizes.touchTarget;
-const NAME_COLUMN_WIDTH = 116;
-
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingTop: spacing.xs },
   names: {
@@ -122,7 +143,6 @@ const styles = StyleSheet.create({
     flexBasis: NAME_COLUMN_WIDTH,
     minWidth: 0,
     gap: spacing.xs,
-    paddingTop: CELL_SIZE + spacing.xs,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },

@@ -1,5 +1,5 @@
 import { Canvas, Group, Picture } from '@shopify/react-native-skia';
-import { memo, useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import {
@@ -10,15 +10,19 @@ import {
 } from 'react-native-reanimated';
 import { useLayoutSize, type LayoutSize } from '../../hooks/useLayoutSize';
 import { colors, radii, spacing, TRANSITION_MILLISECONDS } from '../../theme/tokens';
+import { clamp } from '../../world/generation/arithmetic';
 import type { TileGrid } from '../../world/tileGrid';
+import { DEEP_OCEAN } from '../../world/tiles/tileCatalog';
 import { IconButton } from '../common/IconButton';
 import { useBrowseGesture, zoomViewport } from './useBrowseGesture';
 import { useMapPicture } from './useMapPicture';
 import { fitViewport, getViewportTransform, type Point, type Viewport } from './viewport';
 
 const ZOOM_STEP = 2;
-/** A revealed cell that is nearer than this to an edge, in dp, moves to the centre. */
-const REVEAL_MARGIN = 48;
+/** Up to this multiple of the scale that fits the whole map, the map counts as not zoomed. */
+const ZOOM_TOLERANCE = 1.05;
+/** The least distance of a revealed cell from the edges, in dp. */
+const REVEAL_MARGIN = 64;
 
 interface ZoomableMapProps {
   label: string;
@@ -57,20 +61,18 @@ function MeasuredMap({
   const viewport = useSharedValue(fitViewport(bounds, 'contain'));
   const gesture = useBrowseGesture(viewport, bounds, onTapCell);
 
+  const wholeMapScaleRef = useRef(fitViewport(bounds, 'contain').scale);
+
+  // A map that was in view as a whole stays so when its frame is resized.
   useEffect(() => {
+    const wholeMap = fitViewport(bounds, 'contain');
     const current = viewport.get();
-    if (!revealedCell || current.scale <= fitViewport(bounds, 'contain').scale) {
-      return;
+    if (current.scale <= wholeMapScaleRef.current * ZOOM_TOLERANCE) {
+      viewport.set(wholeMap);
+    } else if (revealedCell) {
+      animateViewport(viewport, panToReveal(current, revealedCell, bounds.visibleArea));
     }
-    const { visibleArea } = bounds;
-    const offsetX = visibleArea.width / 2 - (current.x + revealedCell.x * current.scale);
-    const offsetY = visibleArea.height / 2 - (current.y + revealedCell.y * current.scale);
-    if (
-      Math.abs(offsetX) > visibleArea.width / 2 - REVEAL_MARGIN ||
-      Math.abs(offsetY) > visibleArea.height / 2 - REVEAL_MARGIN
-    ) {
-      animateViewport(viewport, { ...current, x: current.x + offsetX, y: current.y + offsetY });
-    }
+    wholeMapScaleRef.current = wholeMap.scale;
   }, [revealedCell, viewport, bounds]);
 
   function zoomBy(factor: number): void {
@@ -96,6 +98,14 @@ function MeasuredMap({
   );
 }
 
+function panToReveal({ x, y, scale }: Viewport, cell: Point, size: LayoutSize): Viewport {
+  return {
+    scale,
+    x: clamp(x + cell.x * scale, REVEAL_MARGIN, size.width - REVEAL_MARGIN) - cell.x * scale,
+    y: clamp(y + cell.y * scale, REVEAL_MARGIN, size.height - REVEAL_MARGIN) - cell.y * scale,
+  };
+}
+
 function animateViewport(viewport: SharedValue<Viewport>, target: Viewport): void {
   viewport.set(withTiming({ ...target }, { duration: TRANSITION_MILLISECONDS }));
 }
@@ -118,7 +128,7 @@ const MapCanvas = memo(function MapCanvas({ grid, viewport }: MapCanvasProps): R
 });
 
 const styles = StyleSheet.create({
-  frame: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  frame: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: DEEP_OCEAN.color },
   canvas: { flex: 1 },
   zoomButtons: {
     position: 'absolute',
