@@ -1,0 +1,1 @@
+export { getZoneCenter, ZONE_SIDE_LENGTH } from './zones';
