@@ -19,13 +19,19 @@ async function openFirstKingdom(app: AppDriver): Promise<void> {
 }
 
 test('kingdom form', async ({ app, page }) => {
+  const { width = 0, height = 0 } = page.viewportSize() ?? {};
   await openKingdoms(app);
   await captureScreen(app, 'kingdoms-empty');
   await app.tapButton('Add');
   await captureScreen(app, 'kingdom-form');
   await tapOcean(app);
   await captureScreen(app, 'kingdom-form-water');
-  await app.tapButton('Zoom in');
+  await app.performTouches(
+    [20, 30, 40, 50, 60, 70].map((radius) => [
+      { x: width / 2 - radius, y: height / 2 },
+      { x: width / 2 + radius, y: height / 2 },
+    ]),
+  );
   await captureScreen(app, 'kingdom-form-zoomed');
   await app.tapButton('Use it');
   await captureScreen(app, 'kingdom-form-placed');
@@ -36,7 +42,6 @@ test('kingdom form', async ({ app, page }) => {
   await captureScreen(app, 'kingdom-form-discard');
   await app.tapButton('Cancel');
 
-  const { width = 0, height = 0 } = page.viewportSize() ?? {};
   await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
   await page.getByRole('textbox', { name: 'Name' }).fill(`${LONGEST_KINGDOM_NAME}!`);
   await captureScreen(app, 'kingdom-form-keyboard');

@@ -45,7 +45,7 @@ async function sendGesture(testId: string, events: object[]) {
 
 /** In the 400 x 200 dp frame, the whole map starts at 100 dp and has 2 dp per cell. */
 async function tapCell(x: number, y: number) {
-  await sendGesture('map-tap', [{ x: 100 + 2 * x, y: 2 * y }]);
+  await sendGesture('map-tap', [{ state: State.ACTIVE, x: 100 + 2 * x, y: 2 * y }]);
 }
 
 async function typeName(name: string) {
@@ -95,7 +95,7 @@ it('offers the nearest working position after a tap near another capital', async
 it('places the capital on the tapped cell after a pinch and a pan', async () => {
   const closeAndLoadProject = await openKingdoms();
   await openForm('Add');
-  const focus = { focalX: 100, focalY: 0 };
+  const focus = { focalX: 100, focalY: 0, scale: 1 };
   await sendGesture('map-pinch', [
     { ...focus, state: State.BEGAN },
     { ...focus, state: State.ACTIVE },
@@ -106,7 +106,7 @@ it('places the capital on the tapped cell after a pinch and a pan', async () => 
     { state: State.ACTIVE, translationX: 0 },
     { translationX: -40 },
   ]);
-  await sendGesture('map-tap', [{ x: 140, y: 120 }]);
+  await sendGesture('map-tap', [{ state: State.ACTIVE, x: 140, y: 120 }]);
   await pressControl('button', 'Save');
   expect((await closeAndLoadProject()).kingdoms).toMatchObject([{ capitalX: 20, capitalY: 30 }]);
 });

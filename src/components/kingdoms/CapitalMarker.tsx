@@ -26,6 +26,7 @@ export function CapitalMarker({
   width = 24,
   opacity = 1,
 }: CapitalMarkerProps): ReactElement {
+  const bannerHeight = width * BANNER_ASPECT_RATIO + DOT_SIZE / 2;
   const positionStyle = useAnimatedStyle(() => {
     const current = viewport.get();
     return {
@@ -35,7 +36,14 @@ export function CapitalMarker({
       ],
     };
   });
-  const anchorStyle = { left: -width / 2, top: -width * BANNER_ASPECT_RATIO - DOT_SIZE / 2 };
+  // Near the top edge the banner slides down behind its dot, so that it is not cut off.
+  const slideStyle = useAnimatedStyle(() => {
+    const dotY = viewport.get().y + (y + 0.5) * viewport.get().scale;
+    return {
+      transform: [{ translateY: Math.min(Math.max(bannerHeight - dotY, 0), bannerHeight) }],
+    };
+  });
+  const anchorStyle = { left: -width / 2, top: -bannerHeight };
   return (
     <Animated.View
       accessible
@@ -43,7 +51,9 @@ export function CapitalMarker({
       aria-label={label}
       style={[styles.marker, anchorStyle, { opacity }, positionStyle]}
     >
-      <KingdomBanner design={design} width={width} />
+      <Animated.View style={slideStyle}>
+        <KingdomBanner design={design} width={width} />
+      </Animated.View>
       <View style={styles.dot} />
     </Animated.View>
   );

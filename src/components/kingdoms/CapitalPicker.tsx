@@ -71,7 +71,8 @@ export function CapitalPicker({
   function selectSuggestedSite(site: Position | undefined): void {
     if (site) {
       selectCell(site);
-      setRevealedCell(site);
+      // A new object, so that the map pans again if the user has moved it since the offer.
+      setRevealedCell({ ...site });
     } else {
       playHaptic('refusal');
       setRefusal({ reason: 'There is no room for a town' });

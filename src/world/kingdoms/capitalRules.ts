@@ -49,24 +49,27 @@ export function findCapitalProblem(
   return survey.findLayout(zone) ? undefined : { kind: 'no-room' };
 }
 
-/** Returns a cell in the middle of the zone nearest to `cell` that can hold a further capital. */
-export function findNearestCapitalSite(world: KingdomWorld, cell: Position): Position | undefined {
-  const survey = new TownSurvey(world);
+/**
+ * Returns a cell in the middle of the zone nearest to `cell` that can hold a further capital.
+ * Several searches on one map can share a `survey`.
+ */
+export function findNearestCapitalSite(
+  world: KingdomWorld,
+  cell: Position,
+  survey = new TownSurvey(world),
+): Position | undefined {
   const capitalZones = listCapitalZones(world);
   let nearestZone: Position | undefined;
   let nearestDistance = Infinity;
-  for (let y = 0; y < survey.zoneRowCount; y++) {
-    for (let x = 0; x < survey.zoneColumnCount; x++) {
-      const zone = { x, y };
-      const distance = getSquaredDistance(getZoneCenter(zone), cell);
-      if (
-        distance < nearestDistance &&
-        survey.findLayout(zone) &&
-        !capitalZones.some((capitalZone) => areZonesTooClose(capitalZone, zone))
-      ) {
-        nearestZone = zone;
-        nearestDistance = distance;
-      }
+  for (const zone of survey.listLandZones()) {
+    const distance = getSquaredDistance(getZoneCenter(zone), cell);
+    if (
+      distance < nearestDistance &&
+      survey.findLayout(zone) &&
+      !capitalZones.some((capitalZone) => areZonesTooClose(capitalZone, zone))
+    ) {
+      nearestZone = zone;
+      nearestDistance = distance;
     }
   }
   return nearestZone && survey.getCapitalCell(nearestZone);

@@ -6,6 +6,7 @@ import { upsertKingdom } from './kingdomForm';
 import { createKingdomNameSchema, suggestKingdomName } from './kingdomNames';
 import { excludeKingdom, getCapital, type KingdomWorld } from './kingdomWorld';
 import { type Diplomacy, listWarsWithinAlliances, removeKingdom, setRelation } from './relations';
+import { TownSurvey } from './townSurvey';
 
 /** A reason why a project cannot be exported. */
 export interface KingdomProblem {
@@ -56,6 +57,7 @@ function checkKingdom(
   project: KingdomProject,
   kingdom: Kingdom,
   acceptedKingdoms: Kingdom[],
+  survey: TownSurvey,
 ): ProblemReport | undefined {
   if (project.kingdoms.indexOf(kingdom) >= MAXIMUM_KINGDOM_COUNT) {
     const message = `${kingdom.name} is over the limit of ${MAXIMUM_KINGDOM_COUNT} kingdoms.`;
@@ -65,7 +67,11 @@ function checkKingdom(
   const capitalProblem = findCapitalProblem(acceptedWorld, getCapital(kingdom));
   if (capitalProblem) {
     const message = describeBrokenCapital(kingdom, capitalProblem);
-    const site = findNearestCapitalSite(excludeKingdom(project, kingdom.id), getCapital(kingdom));
+    const site = findNearestCapitalSite(
+      excludeKingdom(project, kingdom.id),
+      getCapital(kingdom),
+      survey,
+    );
     if (!site) {
       return reportRemoval(project, kingdom, `${message} There is no room for it elsewhere.`);
     }
@@ -84,10 +90,11 @@ function checkKingdom(
 }
 
 export function listKingdomProblems(project: KingdomProject): KingdomProblem[] {
+  const survey = new TownSurvey(project);
   const problems: KingdomProblem[] = [];
   const acceptedKingdoms: Kingdom[] = [];
   for (const kingdom of project.kingdoms) {
-    const report = checkKingdom(project, kingdom, acceptedKingdoms);
+    const report = checkKingdom(project, kingdom, acceptedKingdoms, survey);
     if (report) {
       problems.push({ id: `kingdom-${kingdom.id}`, kingdomId: kingdom.id, ...report });
     } else {

@@ -18,6 +18,7 @@ export class TownSurvey {
   readonly zoneRowCount: number;
   private readonly occupiedZones: ReadonlySet<number>;
   private readonly masksByZone = new Map<number, readonly number[]>();
+  private landZones?: readonly Position[];
 
   constructor(private readonly world: KingdomWorld) {
     this.zoneColumnCount = Math.ceil(world.width / ZONE_SIDE_LENGTH);
@@ -27,6 +28,16 @@ export class TownSurvey {
 
   isZoneOccupied(zone: Position): boolean {
     return this.occupiedZones.has(zone.y * this.zoneColumnCount + zone.x);
+  }
+
+  /** Returns every zone of the map that has free, buildable land. */
+  listLandZones(): readonly Position[] {
+    const { zoneColumnCount, zoneRowCount } = this;
+    this.landZones ??= Array.from({ length: zoneColumnCount * zoneRowCount }, (_, index) => ({
+      x: index % zoneColumnCount,
+      y: Math.floor(index / zoneColumnCount),
+    })).filter((zone) => this.hasFreeLand(zone));
+    return this.landZones;
   }
 
   /** Returns undefined when the buildings of a capital in `zone` do not fit. */
