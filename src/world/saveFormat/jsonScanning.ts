@@ -49,16 +49,14 @@ export function* scanCommas(
   function scanUntil(bytes: Uint8Array, endOffset: number): void {
     const { quote, comma, backslash, openBracket, closeBracket, openBrace, closeBrace } =
       JSON_BYTES;
-    const byteCount = bytes.length;
     let { offset, depth } = position;
     for (; offset < endOffset; offset++) {
-      let byte = bytes[offset];
+      const byte = bytes[offset];
       if (byte === quote) {
-        while (++offset < byteCount && (byte = bytes[offset]) !== quote) {
-          if (byte === backslash) {
-            offset++;
-          }
-        }
+        // The native search is much faster on Hermes, and is exact unless it stops at an escape.
+        const quoteOffset = bytes.indexOf(quote, offset + 1);
+        const isClosing = quoteOffset !== -1 && bytes[quoteOffset - 1] !== backslash;
+        offset = isClosing ? quoteOffset : offset + findStringEnd(bytes.subarray(offset)) - 1;
       } else if (byte < openBracket) {
         if (byte === comma && depth <= 1) {
           onComma(offset, depth);

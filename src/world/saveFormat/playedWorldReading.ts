@@ -47,7 +47,7 @@ function listKingdoms({ records, terrain }: GameSave): GameKingdom[] {
   }
   return records.kingdoms.map((kingdom) => {
     // A city has no position, and lists the zone of its founding first.
-    const capitalZone = listZones(citiesById.get(kingdom.capitalID), terrain).at(0);
+    const capitalZones = listZones(citiesById.get(kingdom.capitalID), terrain);
     return {
       name: readName(kingdom.name, FALLBACK_KINGDOM_NAME),
       speciesId: readName(kingdom.original_actor_asset, ''),
@@ -55,7 +55,7 @@ function listKingdoms({ records, terrain }: GameSave): GameKingdom[] {
       bannerBackgroundId: readInteger(kingdom.banner_background_id),
       bannerIconId: readInteger(kingdom.banner_icon_id),
       population: populationById.get(kingdom.id) ?? 0,
-      capital: capitalZone && getZoneCenter(capitalZone),
+      capital: capitalZones.length > 0 ? getZoneCenter(capitalZones[0]) : undefined,
     };
   });
 }

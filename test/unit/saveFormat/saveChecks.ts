@@ -85,7 +85,7 @@ function* checkCities(document: SaveDocument) {
   }
   for (const { cityID, mainX, mainY } of document.buildings.filter((record) => record.cityID)) {
     const [x, y] = [readInteger(mainX), readInteger(mainY)];
-    const isOnWater = /^(\w+_ocean|shallow_waters)/.test(getTileId(document, x, y));
+    const isOnWater = /^(deep_ocean|close_ocean|shallow_waters)/.test(getTileId(document, x, y));
     if (isOnWater || cityIdByZone.get(`${x >> 3},${y >> 3}`) !== cityID) {
       yield `the building at ${x},${y} is on water or outside its city`;
     }
