@@ -50,7 +50,8 @@ function pruneCandidates(head: Candidate, word: number, sideBits: number): Candi
     const g = node.g - nearest.g;
     const b = node.b - nearest.b;
     // The difference of two scores is linear in the colour, so it changes most towards a corner.
-    const centerDifference = node.squaredNorm - nearest.squaredNorm - red * r - green * g - blue * b;
+    const centerDifference =
+      node.squaredNorm - nearest.squaredNorm - red * r - green * g - blue * b;
     const largestChange = extent * ((r < 0 ? -r : r) + (g < 0 ? -g : g) + (b < 0 ? -b : b));
     if (node !== nearest && centerDifference <= largestChange) {
       prunedHead = createCandidate(node, node.index, prunedHead);

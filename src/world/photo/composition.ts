@@ -1,5 +1,4 @@
-import { getPaintedTile } from '../editing/paint';
-import { getPalettePaint, getTilePaint } from '../editing/palette';
+import { getPaintedTile, type Paint } from '../editing/paint';
 import type { Task } from '../task';
 import { createTileGrid, type GridSize, type TileGrid } from '../tileGrid';
 import { getDefaultHeight, getElevationOfHeight } from '../tiles/elevation';
@@ -12,7 +11,9 @@ export interface TileLayer extends GridSize {
   /** For each cell, an index into `palette` or `TRANSPARENT_INDEX`. */
   readonly indexes: Uint8Array;
   readonly palette: readonly Tile[];
-  /** Present when the picture decides the heights, and with them each biome's level. */
+  /** What each entry of `palette` writes over an existing world. */
+  readonly paints: readonly Paint[];
+  /** Present when the picture decides the heights. */
   readonly heights?: Uint8Array;
 }
 
@@ -53,18 +54,17 @@ export function* composeNewWorld(layer: TileLayer): Task<TileGrid> {
 }
 
 /**
- * Returns a copy of `world` with the layer's tiles. Transparent cells stay as they are, and a biome
- * takes the level of the cell below it unless the layer has heights of its own.
+ * Returns a copy of `world` with the layer's paints. Transparent cells stay as they are, and a cell
+ * whose elevation level does not change keeps its height unless the layer has heights.
  */
 export function* composeOverlay(layer: TileLayer, world: TileGrid): Task<TileGrid> {
-  const { width, height, indexes, palette } = layer;
+  const { width, height, indexes, paints } = layer;
   const tiles = world.tiles.slice();
   const heights = world.heights.slice();
   const preferredHeights = layer.heights ?? heights;
-  const paintedTilesByIndex = palette.map((tile) => {
-    const paint = layer.heights ? getTilePaint(tile) : getPalettePaint(tile);
-    return TILES.map((currentTile) => getPaintedTile(paint, currentTile).index);
-  });
+  const paintedTilesByIndex = paints.map((paint) =>
+    TILES.map((currentTile) => getPaintedTile(paint, currentTile).index),
+  );
   yield* processRowsInSteps(layer, (start, end) => {
     for (let cell = start; cell < end; cell++) {
       const index = indexes[cell];

@@ -1,4 +1,5 @@
 import { getPaintTiles } from '../editing/paint';
+import { getPalettePaint, getTilePaint } from '../editing/palette';
 import type { ProjectDraft } from '../project/worldProject';
 import type { RgbaImage } from '../rgbaImage';
 import { scaleProgress } from '../saveFormat/scaleProgress';
@@ -28,23 +29,27 @@ const MAPPER_BY_MODE: Record<PhotoMode, ModeMapper> = {
   *'nearest-biome'(layer, { hasHazardTiles, isDithered }) {
     const palette = listPhotoTiles(hasHazardTiles);
     const findIndexes = isDithered ? ditherColors : matchColors;
-    return { palette, indexes: yield* findIndexes(layer, palette.map(getTileColor)) };
+    const indexes = yield* findIndexes(layer, palette.map(getTileColor));
+    return { palette, paints: palette.map(getPalettePaint), indexes };
   },
 
   *'height-map'(layer, settings) {
     const { tiles, heights } = yield* mapLuminance(layer, settings);
-    return { palette: TILES, indexes: tiles, heights };
+    return { palette: TILES, paints: TILES.map(getTilePaint), indexes: tiles, heights };
   },
 
   *'color-key'(layer, { colorKey, isDithered }, pixelSize) {
     const colors = colorKey.map(({ color }) => color);
-    const palette = colorKey.map(({ color, paint }) => findNearestTile(color, getPaintTiles(paint)));
+    const palette = colorKey.map(({ color, paint }) =>
+      findNearestTile(color, getPaintTiles(paint)),
+    );
+    const paints = colorKey.map(({ paint }) => paint);
     if (isDithered) {
-      return { palette, indexes: yield* ditherColors(layer, colors) };
+      return { palette, paints, indexes: yield* ditherColors(layer, colors) };
     }
     const nearestIndexes = yield* scaleProgress(matchColors(layer, colors), 0, 0.5);
     const fringeRemoval = removeFringes(layer, nearestIndexes, colors, pixelSize);
-    return { palette, indexes: yield* scaleProgress(fringeRemoval, 0.5, 1) };
+    return { palette, paints, indexes: yield* scaleProgress(fringeRemoval, 0.5, 1) };
   },
 };
 

@@ -54,7 +54,7 @@ function clampNumber(value: number, minimum: number, maximum: number): number {
 /** Keeps a smaller picture inside the map, and a larger one over all of it. */
 function clampOffset(offset: number, pictureLength: number, mapLength: number): number {
   const limit = Math.abs(pictureLength - mapLength) / (2 * mapLength);
-  return clampNumber(offset, -limit, limit);
+  return limit > 0 ? clampNumber(offset, -limit, limit) : 0;
 }
 
 export function clampPlacement(
@@ -62,8 +62,10 @@ export function clampPlacement(
   mapSize: GridSize,
   placement: Placement,
 ): Placement {
-  const scalePercentage = Math.round(
-    clampNumber(placement.scalePercentage, MINIMUM_SCALE_PERCENTAGE, MAXIMUM_SCALE_PERCENTAGE),
+  const scalePercentage = clampNumber(
+    placement.scalePercentage,
+    MINIMUM_SCALE_PERCENTAGE,
+    MAXIMUM_SCALE_PERCENTAGE,
   );
   const { width, height } = getPlacedSize(pictureSize, mapSize, { ...placement, scalePercentage });
   return {

@@ -11,11 +11,21 @@ interface AxisSamples {
   readonly second: Int32Array;
 }
 
-/** A cell that covers at most one pixel samples its centre twice, so enlarging never blurs. */
-function computeAxisSamples(pixelCount: number, cellCount: number): AxisSamples {
+/**
+ * Returns the samples of the picture's cells from `start` up to but excluding `end`. A cell that
+ * covers at most one pixel samples its centre twice, so enlarging never blurs.
+ */
+function computeAxisSamples(
+  pixelCount: number,
+  cellCount: number,
+  start: number,
+  end: number,
+): AxisSamples {
   const spread = pixelCount > cellCount ? 0.25 : 0;
   const listCoordinates = (cellFraction: number): Int32Array =>
-    new Int32Array(cellCount).map((_, cell) => ((cell + cellFraction) * pixelCount) / cellCount);
+    new Int32Array(end - start).map(
+      (_, index) => ((start + index + cellFraction) * pixelCount) / cellCount,
+    );
   return { first: listCoordinates(0.5 - spread), second: listCoordinates(0.5 + spread) };
 }
 
@@ -49,10 +59,6 @@ function reduceRow(
   }
 }
 
-function sliceSamples({ first, second }: AxisSamples, start: number, end: number): AxisSamples {
-  return { first: first.subarray(start, end), second: second.subarray(start, end) };
-}
-
 /** Scales `picture` into `rectangle` of a map. Cells outside the rectangle are transparent. */
 export function* resamplePicture(
   picture: RgbaImage,
@@ -63,21 +69,31 @@ export function* resamplePicture(
   const layer = { width, height, words: new Int32Array(width * height) };
   const left = Math.max(0, rectangle.x);
   const right = Math.min(width, rectangle.x + rectangle.width);
-  const allColumns = computeAxisSamples(picture.width, rectangle.width);
-  const columns = sliceSamples(allColumns, left - rectangle.x, right - rectangle.x);
-  const rows = computeAxisSamples(picture.height, rectangle.height);
+  const top = Math.max(0, rectangle.y);
+  const bottom = Math.min(height, rectangle.y + rectangle.height);
+  const columns = computeAxisSamples(
+    picture.width,
+    rectangle.width,
+    left - rectangle.x,
+    right - rectangle.x,
+  );
+  const rows = computeAxisSamples(
+    picture.height,
+    rectangle.height,
+    top - rectangle.y,
+    bottom - rectangle.y,
+  );
   const isUnscaled = picture.width === rectangle.width && picture.height === rectangle.height;
   const getPixelRow = (y: number): Int32Array => pixelWords.subarray(y * picture.width);
 
   yield* processRowsInSteps(layer, (start, end) => {
-    const bottom = Math.min(end / width, rectangle.y + rectangle.height);
-    for (let y = Math.max(start / width, rectangle.y); y < bottom; y++) {
+    for (let y = Math.max(start / width, top); y < Math.min(end / width, bottom); y++) {
       const target = layer.words.subarray(y * width + left, y * width + right);
-      const upperRow = getPixelRow(rows.first[y - rectangle.y]);
+      const upperRow = getPixelRow(rows.first[y - top]);
       if (isUnscaled) {
         target.set(upperRow.subarray(left - rectangle.x, right - rectangle.x));
       } else {
-        reduceRow(target, [upperRow, getPixelRow(rows.second[y - rectangle.y])], columns);
+        reduceRow(target, [upperRow, getPixelRow(rows.second[y - top])], columns);
       }
     }
   });
