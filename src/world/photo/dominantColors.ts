@@ -13,7 +13,6 @@ const MAXIMUM_SAMPLE_COUNT = 20_000;
 const SAMPLES_PER_STEP = 1000;
 /** The fractional parts of its multiples are spread evenly and follow no pattern of a picture. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
-/** In a picture up to this size, single pixels are deliberate and none counts as a fringe. */
 const MAXIMUM_PIXEL_ART_SIDE = 64;
 
 /** Squared RGB distances. */
@@ -46,6 +45,11 @@ interface Histograms {
   readonly edgeBins: Map<number, Bin>;
 }
 
+/** In a picture this small, single pixels are deliberate and none counts as a fringe. */
+export function isPixelArt({ width, height }: RgbaImage): boolean {
+ return Math.max(width, height) <= MAXIMUM_PIXEL_ART_SIDE;
+}
+
 function addSample(bins: Map<number, Bin>, word: number): void {
   const { r, g, b } = unpackColor(word);
   const bin = bins.get(word & 0xf0f0f0) ?? { r: 0, g: 0, b: 0, count: 0 };
@@ -71,7 +75,6 @@ function isInFlatArea(words: Int32Array, width: number, pixel: number): boolean 
 
 function* computeHistograms(picture: RgbaImage): Task<Histograms> {
   const words = getPixelWords(picture);
-  const isPixelArt = Math.max(picture.width, picture.height) <= MAXIMUM_PIXEL_ART_SIDE;
   const sampleCount = Math.min(words.length, MAXIMUM_SAMPLE_COUNT);
   const histograms: Histograms = { areaBins: new Map(), edgeBins: new Map() };
   for (let sample = 0; sample < sampleCount; sample++) {
@@ -80,7 +83,7 @@ function* computeHistograms(picture: RgbaImage): Task<Histograms> {
         ? sample
         : Math.floor(((sample * GOLDEN_RATIO) % 1) * words.length);
     if (words[pixel] < 0) {
-      const isArea = isPixelArt || isInFlatArea(words, picture.width, pixel);
+      const isArea = isPixelArt(picture) || isInFlatArea(words, picture.width, pixel);
       addSample(isArea ? histograms.areaBins : histograms.edgeBins, words[pixel]);
     }
     if (sample % SAMPLES_PER_STEP === 0) {

@@ -2,21 +2,24 @@ import type { Task } from '../task';
 import { processRowsInSteps, TRANSPARENT_INDEX, type ColorLayer } from './cellLayers';
 import { computeBlendDistance, computeSquaredDistance, unpackColor, type RgbColor } from './colors';
 
-/** A cell within this distance of its key colour is never a fringe. */
-const EXACT_MATCH_DISTANCE = 6;
+/** The squared RGB distance by which rounding can move a blend off its line. */
+const ROUNDING_TOLERANCE = 3;
 
 /**
  * A smoothed edge between two key colours can be nearest to a third, as grey is between black and
- * white. Returns a copy of `indexes` in which each such cell has the nearer colour of the two sides.
- * `pixelSize` is the number of cells that one pixel of the picture spans, at least 1.
+ * white. Returns the indexes with each such cell given the nearer colour of its two sides.
+ * `fringeWidth` is the number of cells that one pixel of such an edge spans.
  */
 export function* removeFringes(
   layer: ColorLayer,
   indexes: Uint8Array,
   palette: readonly RgbColor[],
-  pixelSize: number,
+  fringeWidth: number,
 ): Task<Uint8Array> {
   const { width, words } = layer;
+  if (fringeWidth === 0) {
+ return indexes;
+}
   const result = indexes.slice();
 
   /** Returns whether `cell` is a blend of the cells `offset` before and after it, and corrects it. */
@@ -33,7 +36,7 @@ export function* removeFringes(
     const color = unpackColor(words[cell]);
     const keyDistance = computeSquaredDistance(color, palette[index]);
     const blendDistance = computeBlendDistance(color, palette[before], palette[after]);
-    if (blendDistance + EXACT_MATCH_DISTANCE ** 2 >= keyDistance) {
+    if (blendDistance > keyDistance + ROUNDING_TOLERANCE) {
       return false;
     }
     const isNearerToBefore =
@@ -45,7 +48,7 @@ export function* removeFringes(
 
   function correctCell(cell: number): void {
     const x = cell % width;
-    for (let reach = pixelSize; reach <= 2 * pixelSize; reach += pixelSize) {
+    for (let reach = fringeWidth; reach <= 2 * fringeWidth; reach += fringeWidth) {
       const rowOffset = reach * width;
       if (
         (x >= reach && x + reach < width && correctBlend(cell, reach)) ||
@@ -56,7 +59,7 @@ export function* removeFringes(
     }
   }
 
-  const columnOffset = 2 * pixelSize;
+  const columnOffset = 2 * fringeWidth;
   const rowOffset = columnOffset * width;
   yield* processRowsInSteps(layer, (start, end) => {
     for (let cell = start; cell < end; cell++) {

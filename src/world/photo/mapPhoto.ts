@@ -9,6 +9,7 @@ import { TILES } from '../tiles/tileCatalog';
 import type { ColorLayer } from './cellLayers';
 import { findNearestTile, getTileColor } from './colors';
 import { composeNewWorld, composeOverlay, type TileLayer } from './composition';
+import { isPixelArt } from './dominantColors';
 import { removeFringes } from './fringeRemoval';
 import { mapLuminance } from './heightMap';
 import { removeIsolatedCells } from './isolatedCells';
@@ -18,11 +19,11 @@ import { listPhotoTiles } from './photoTiles';
 import { getNewWorldSize, getPictureRectangle } from './placement';
 import { resamplePicture } from './resampling';
 
-/** `pixelSize` is the number of cells that one pixel of the picture spans, at least 1. */
+/** `fringeWidth` is the number of cells that a smoothed pixel spans, and 0 for pixel art. */
 type ModeMapper = (
   layer: ColorLayer,
   settings: PhotoSettings,
-  pixelSize: number,
+  fringeWidth: number,
 ) => Task<Omit<TileLayer, 'width' | 'height'>>;
 
 const MAPPER_BY_MODE: Record<PhotoMode, ModeMapper> = {
@@ -38,7 +39,7 @@ const MAPPER_BY_MODE: Record<PhotoMode, ModeMapper> = {
     return { palette: TILES, paints: TILES.map(getTilePaint), indexes: tiles, heights };
   },
 
-  *'color-key'(layer, { colorKey, isDithered }, pixelSize) {
+  *'color-key'(layer, { colorKey, isDithered }, fringeWidth) {
     const colors = colorKey.map(({ color }) => color);
     const palette = colorKey.map(({ color, paint }) =>
       findNearestTile(color, getPaintTiles(paint)),
@@ -48,7 +49,7 @@ const MAPPER_BY_MODE: Record<PhotoMode, ModeMapper> = {
       return { palette, paints, indexes: yield* ditherColors(layer, colors) };
     }
     const nearestIndexes = yield* scaleProgress(matchColors(layer, colors), 0, 0.5);
-    const fringeRemoval = removeFringes(layer, nearestIndexes, colors, pixelSize);
+    const fringeRemoval = removeFringes(layer, nearestIndexes, colors, fringeWidth);
     return { palette, paints, indexes: yield* scaleProgress(fringeRemoval, 0.5, 1) };
   },
 };
@@ -66,8 +67,8 @@ export function* mapPhoto(
   const size = { width, height };
   const rectangle = getPictureRectangle(picture, size, settings.placement);
   const colorLayer = yield* scaleProgress(resamplePicture(picture, size, rectangle), 0, 0.3);
-  const pixelSize = Math.ceil(rectangle.width / picture.width);
-  const mapping = MAPPER_BY_MODE[settings.mode](colorLayer, settings, pixelSize);
+  const fringeWidth = isPixelArt(picture) ? 0 : Math.ceil(rectangle.width / picture.width);
+  const mapping = MAPPER_BY_MODE[settings.mode](colorLayer, settings, fringeWidth);
   const tileLayer = { ...size, ...(yield* scaleProgress(mapping, 0.3, 0.8)) };
   if (settings.isCleanedUp) {
     yield* scaleProgress(removeIsolatedCells(tileLayer.indexes, size), 0.8, 0.9);

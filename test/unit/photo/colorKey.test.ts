@@ -91,6 +91,12 @@ it('gives each colour its chosen tile', () => {
   expect(formatGrid(mapUnscaled(picture, { mode: 'color-key', colorKey }))).toEqual(['mmG']);
 });
 
+it('keeps a shading pixel of pixel art between two other colours', () => {
+  const picture = createPicture(3, 1, (x) => [100 * x, 100 * x, 100 * x]);
+  const grid = mapPicture(picture, { mode: 'color-key', colorKey: getColorKey(picture) });
+  expect(listTileKeys(grid)).toHaveLength(3);
+});
+
 it.each(['small', 'large'] as const)(
   'draws no outline of a third tile along a smoothed edge of a %s map',
   async (size) => {
