@@ -44,7 +44,11 @@ export function usePhotoPicker(
       }
       async function acceptPicture(picture: RgbaImage): Promise<void> {
         const colorKey = await runTask(suggestColorKey(picture));
-        return colorKey.length > 0 ? onPick(picture, colorKey) : refusePicture('transparent');
+        if (colorKey.length > 0) {
+          onPick(picture, colorKey);
+        } else {
+          refusePicture('transparent');
+        }
       }
       return pendingPicture
         .then((picture) => picture && acceptPicture(picture))

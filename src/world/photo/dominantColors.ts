@@ -47,7 +47,7 @@ interface Histograms {
 
 /** In a picture this small, single pixels are deliberate and none counts as a fringe. */
 export function isPixelArt({ width, height }: RgbaImage): boolean {
- return Math.max(width, height) <= MAXIMUM_PIXEL_ART_SIDE;
+  return Math.max(width, height) <= MAXIMUM_PIXEL_ART_SIDE;
 }
 
 function addSample(bins: Map<number, Bin>, word: number): void {

@@ -18,8 +18,8 @@ export function* removeFringes(
 ): Task<Uint8Array> {
   const { width, words } = layer;
   if (fringeWidth === 0) {
- return indexes;
-}
+    return indexes;
+  }
   const result = indexes.slice();
 
   /** Returns whether `cell` is a blend of the cells `offset` before and after it, and corrects it. */

@@ -1,3 +1,4 @@
+import { clamp } from '../generation/arithmetic';
 import { SIDE_LENGTH_BY_SIZE } from '../generation/genParams';
 import type { GridSize } from '../tileGrid';
 import {
@@ -47,14 +48,10 @@ function getPlacedSize(pictureSize: GridSize, mapSize: GridSize, placement: Plac
   return scaleSize(hasMapShape ? mapSize : framedSize, placement.scalePercentage / 100);
 }
 
-function clampNumber(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** Keeps a smaller picture inside the map, and a larger one over all of it. */
 function clampOffset(offset: number, pictureLength: number, mapLength: number): number {
   const limit = Math.abs(pictureLength - mapLength) / (2 * mapLength);
-  return limit > 0 ? clampNumber(offset, -limit, limit) : 0;
+  return limit > 0 ? clamp(offset, -limit, limit) : 0;
 }
 
 export function clampPlacement(
@@ -62,7 +59,7 @@ export function clampPlacement(
   mapSize: GridSize,
   placement: Placement,
 ): Placement {
-  const scalePercentage = clampNumber(
+  const scalePercentage = clamp(
     placement.scalePercentage,
     MINIMUM_SCALE_PERCENTAGE,
     MAXIMUM_SCALE_PERCENTAGE,

@@ -4,12 +4,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
 import { decodeImageOnNode } from '../../../scripts/decodeImageOnNode';
-import { decodeTerrain, parseTerrainDocument } from '../../../src/world/saveFormat/terrainDocument';
-import { convertToTileGrid } from '../../../src/world/saveFormat/tileMatching';
 import { loadIntoSharp } from '../../fakes/testImageFiles';
 import { createPicture, parsePicture } from '../../fakes/testPictures';
 import { formatGrid } from '../../fakes/testWorlds';
-import { readWorldZip } from '../saveFormat/worldZipFixtures';
+import { decodeSaveGrid, readWorldZip } from '../saveFormat/worldZipFixtures';
 import { mapPicture, mapUnscaled } from './photoMaps';
 
 const COMMAND_PATH = path.resolve(__dirname, '../../../scripts/world/main.ts');
@@ -69,7 +67,7 @@ describe('world photo', () => {
     expect(runPhotoCommand(await loadIntoSharp(picture).png().toBuffer()).status).toBe(0);
 
     const { saveBytes } = await readWorldZip(readFileSync(path.join(directory, 'world.zip')), 1);
-    const { tiles } = convertToTileGrid(decodeTerrain(parseTerrainDocument(saveBytes)));
+    const { tiles } = decodeSaveGrid(saveBytes);
     expect(Buffer.compare(tiles, mapPicture(picture, { mode: 'height-map' }).tiles)).toBe(0);
   });
 
