@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { PhotoPreview } from '../../hooks/usePhotoPreview';
+import { colors } from '../../theme/tokens';
 import type { Placement } from '../../world/photo/photoSettings';
 import { getPictureRectangle } from '../../world/photo/placement';
 import type { RgbaImage } from '../../world/rgbaImage';
@@ -86,7 +87,7 @@ export function PlacementView({
         aria-label="Picture on the map"
         accessibilityActions={MOVE_ACTIONS.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={handleAccessibilityAction}
-        style={[styles.map, viewSize]}
+        style={[viewSize, { backgroundColor: isPlaced ? colors.surface : DEEP_OCEAN.color }]}
       >
         <View style={[StyleSheet.absoluteFill, { opacity: isPlaced || world ? 1 : 0 }]}>
           {grid && <MapPreview label="World preview" grid={grid} />}
@@ -98,5 +99,3 @@ export function PlacementView({
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({ map: { backgroundColor: DEEP_OCEAN.color } });
