@@ -1,112 +1,82 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Banner } from '../components/common/Banner';
-import { Button } from '../components/common/Button';
 import { Section } from '../components/common/Section';
 import { StackScreen } from '../components/common/StackScreen';
+import { BackupsButton } from '../components/install/BackupsButton';
+import { CopySteps } from '../components/install/CopySteps';
+import { GameSlotNotices } from '../components/install/GameSlotNotices';
+import { GrantSheet } from '../components/install/GrantSheet';
+import { InstallButtons } from '../components/install/InstallButtons';
+import { InstallChecklist } from '../components/install/InstallChecklist';
+import { InstallNotice } from '../components/install/InstallNotice';
 import { InstallSummaryCard } from '../components/install/InstallSummaryCard';
-import { PcInstallSheet } from '../components/install/PcInstallSheet';
-import { PcSaveDirectories } from '../components/install/PcSaveDirectories';
 import { SlotPicker } from '../components/install/SlotPicker';
-import { StepList } from '../components/install/StepList';
-import { ZipFailureBanner } from '../components/install/ZipFailureBanner';
+import { useInstallCheck } from '../components/install/useInstallCheck';
+import { useInstallLifecycle } from '../components/install/useInstallLifecycle';
 import { useInstallStore, useProjectsStore, useServices } from '../hooks/useAppContext';
 import type { RootScreenProps } from '../navigation/routes';
 import { findSummary } from '../store/projectsStore';
 import { sizes, spacing } from '../theme/tokens';
-import { playHaptic } from '../utils/haptics';
-import { getInstallSteps } from '../world/saveFormat/installSteps';
-import { formatZipFileName } from '../world/saveFormat/slots';
 
 const INTRODUCTIONS = {
   android: 'Install saves a zip to Downloads, then shows you how to copy it into the game.',
   ios: 'Send the zip to a computer that has WorldBox. The steps appear here afterwards.',
+  direct: 'Install puts the world straight into the game. Close the game first.',
 };
 
 export function InstallScreen({ route }: RootScreenProps<'Install'>): ReactElement {
   const { projectId } = route.params;
   const { os } = useServices().platformInfo;
   const summary = useProjectsStore((state) => findSummary(state, projectId));
-  const { slot, progress, delivery, failure, selectSlot, deliverZip, resetInstall } =
-    useInstallStore((state) => state);
-  const [isPcSheetVisible, setIsPcSheetVisible] = useState(false);
+  const { slot, gameSlots, delivery, selectSlot, deliverZip } = useInstallStore((state) => state);
+  const check = useInstallCheck(projectId);
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
+  useInstallLifecycle();
 
-  useEffect(() => resetInstall, [resetInstall]);
-
-  useEffect(() => {
-    if (failure ?? delivery) {
-      playHaptic(failure ? 'refusal' : 'success');
-    }
-  }, [delivery, failure]);
-
-  const shareZip = (): void => void deliverZip(projectId, 'share-sheet');
-  const saveZip = (): void => void deliverZip(projectId, 'downloads');
-  const isSaveNext = os === 'android' && delivery?.destination !== 'downloads';
+  function scrollToSteps({ nativeEvent }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y, animated: !isMotionReduced });
+  }
 
   const footer = (
     <>
-      {failure && <ZipFailureBanner failure={failure} onShare={shareZip} />}
-      <View style={styles.buttons}>
-        <Button
-          label="On a PC"
-          variant="secondary"
-          icon="monitor"
-          onPress={() => setIsPcSheetVisible(true)}
-          style={styles.button}
-        />
-        <Button
-          label={isSaveNext ? 'Install' : 'Share'}
-          icon={isSaveNext ? 'tray-arrow-down' : 'share-variant-outline'}
-          isBusy={progress !== undefined}
-          onPress={isSaveNext ? saveZip : shareZip}
-          style={styles.button}
-        />
-      </View>
+      <InstallNotice projectId={projectId} />
+      <InstallButtons
+        projectId={projectId}
+        worldName={summary?.name ?? ''}
+        isCheckPassed={check.isPassed}
+      />
     </>
   );
 
   return (
-    <StackScreen title="Install" footer={footer}>
+    <StackScreen title="Install" headerAccessory={<BackupsButton />} footer={footer}>
+      {/* The card holds the confirmation, so it does not scroll. */}
+      <View style={styles.summary}>
+        {summary && <InstallSummaryCard summary={summary} check={check} />}
+      </View>
       <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-        {summary && <InstallSummaryCard summary={summary} slot={slot} progress={progress} />}
+        <InstallChecklist check={check} />
+        <GameSlotNotices />
         <Section title="Save slot">
-          <SlotPicker selectedSlot={slot} onSelect={selectSlot} />
+          <SlotPicker selectedSlot={slot} gameSlots={gameSlots} onSelect={selectSlot} />
         </Section>
-        {delivery && !isSaveNext ? (
-          <Section
-            title="Copy it into the game"
-            onLayout={({ nativeEvent }) =>
-              scrollViewRef.current?.scrollTo({
-                y: nativeEvent.layout.y,
-                animated: !isMotionReduced,
-              })
-            }
-          >
-            {delivery.destination === 'downloads' && (
-              <Banner tone="success" text={`${delivery.fileName} is in Downloads`} />
-            )}
-            <StepList steps={getInstallSteps(os, slot, delivery.fileName)} />
-          </Section>
+        {delivery && (os === 'ios' || delivery.destination === 'downloads') ? (
+          <CopySteps slot={slot} zipFileName={delivery.fileName} onLayout={scrollToSteps} />
         ) : (
-          <Banner tone="info" text={INTRODUCTIONS[os]} />
+          <Banner tone="info" text={INTRODUCTIONS[gameSlots ? 'direct' : os]} />
         )}
-        {delivery && os === 'ios' && <PcSaveDirectories />}
       </ScrollView>
-      <PcInstallSheet
-        slot={slot}
-        zipFileName={delivery?.fileName ?? formatZipFileName(summary?.name ?? '', slot)}
-        isVisible={isPcSheetVisible}
-        onClose={() => setIsPcSheetVisible(false)}
+      <GrantSheet
+        onSaveZip={check.isPassed ? () => void deliverZip(projectId, 'downloads') : undefined}
       />
     </StackScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  summary: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
   content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
 });

@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import type { AppServices } from '../../src/services/appServices';
 import { PermissionDeniedError } from '../../src/services/serviceErrors';
-import { addPathBreakPoints } from '../../src/utils/formatting';
 import { createTestProject } from '../fakes/testWorlds';
 import { pressControl, renderApp } from './renderApp';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(() => Promise.resolve(true)) }));
 
 async function openInstall(services: Partial<AppServices> = {}) {
   const app = await renderApp({
@@ -61,10 +63,17 @@ it('reports a failed share as such', async () => {
   expect(await screen.findByText('The zip was not shared')).toBeOnTheScreen();
 });
 
-it('shows the save directories of the PC game', async () => {
+it('copies the save directory of the PC game without its line break hints', async () => {
   await openInstall();
   await pressControl('button', 'On a PC');
-  expect(
-    screen.getByText(addPathBreakPoints('~/.config/unity3d/mkarpenko/WorldBox/saves')),
-  ).toBeOnTheScreen();
+  await pressControl('button', /^Copy the Linux path/);
+  expect(setStringAsync).toHaveBeenCalledWith('~/.config/unity3d/mkarpenko/WorldBox/saves');
+  expect(screen.getByText('Linux · Copied')).toBeOnTheScreen();
+});
+
+it('offers the USB route without promising that it works', async () => {
+  await openInstall();
+  await pressControl('button', 'Install');
+  await pressControl('button', /Try USB$/);
+  expect(screen.getByText(/We have not confirmed that it works/)).toBeOnTheScreen();
 });

@@ -1,35 +1,41 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
-import { formatGridSize } from '../../utils/formatting';
+import { formatCount, formatGridSize } from '../../utils/formatting';
 import type { ProjectSummary } from '../../world/project/worldProject';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { ProgressBar } from '../common/ProgressBar';
 import { WorldThumbnail } from '../map/WorldThumbnail';
+import { InstallStatus } from './InstallStatus';
+import type { InstallCheck } from './useInstallCheck';
 
 interface InstallSummaryCardProps {
   summary: ProjectSummary;
-  slot: number;
-  progress?: number;
+  check: InstallCheck;
 }
 
-export function InstallSummaryCard({
-  summary,
-  slot,
-  progress,
-}: InstallSummaryCardProps): ReactElement {
+function formatDetails(summary: ProjectSummary): string {
+  const kingdomCount = summary.kingdoms.length + (summary.playedWorld?.kingdoms.length ?? 0);
+  const modCount = summary.modIds.length;
+  return [
+    formatGridSize(summary),
+    ...(kingdomCount > 0 ? [formatCount(kingdomCount, 'kingdom')] : []),
+    ...(modCount > 0 ? [formatCount(modCount, 'mod')] : []),
+  ].join(' · ');
+}
+
+export function InstallSummaryCard({ summary, check }: InstallSummaryCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <WorldThumbnail summary={summary} style={styles.thumbnail} />
       <View style={styles.text}>
-        <AppText variant="itemTitle" numberOfLines={2}>
+        <AppText variant="itemTitle" numberOfLines={1}>
           {summary.name}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {formatGridSize(summary)} · Slot {slot}
+          {formatDetails(summary)}
         </AppText>
-        {progress !== undefined && <ProgressBar label="Building the zip" progress={progress} />}
+        <InstallStatus check={check} />
       </View>
     </Card>
   );
@@ -38,5 +44,5 @@ export function InstallSummaryCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
   thumbnail: { width: 88, minHeight: 88 },
-  text: { flex: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.md },
+  text: { flex: 1, justifyContent: 'center', gap: 2, padding: spacing.md },
 });

@@ -1,21 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme/tokens';
-import { addPathBreakPoints } from '../../utils/formatting';
+import type { InstallStep } from '../../world/saveFormat/installSteps';
 import { AppText } from '../common/AppText';
 import { RowList } from '../common/RowList';
+import { CopyablePath } from './CopyablePath';
+import { StepIllustration } from './StepIllustration';
 
-export function StepList({ steps }: { steps: readonly string[] }): ReactElement {
+export function StepList({ steps }: { steps: readonly InstallStep[] }): ReactElement {
   return (
     <RowList>
-      {steps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
-          <View style={styles.number}>
-            <AppText variant="code" color="accent">
-              {index + 1}
-            </AppText>
+      {steps.map(({ text, illustrationId, paths }, index) => (
+        <View key={text} style={styles.step}>
+          <View accessible style={styles.instruction}>
+            <View style={styles.number}>
+              <AppText variant="code" color="accent">
+                {index + 1}
+              </AppText>
+            </View>
+            <AppText style={styles.text}>{text}</AppText>
+            <StepIllustration id={illustrationId} />
           </View>
-          <AppText style={styles.text}>{addPathBreakPoints(step)}</AppText>
+          {paths?.map((systemPath) => (
+            <CopyablePath key={systemPath.system} {...systemPath} />
+          ))}
         </View>
       ))}
     </RowList>
@@ -23,7 +31,13 @@ export function StepList({ steps }: { steps: readonly string[] }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  step: { gap: spacing.sm },
+  instruction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginVertical: -spacing.xs,
+  },
   number: {
     minWidth: 28,
     minHeight: 28,

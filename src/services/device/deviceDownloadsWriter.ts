@@ -2,10 +2,9 @@ import { format } from 'date-fns/format';
 import { PermissionsAndroid, Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import type { DownloadsWriter, ExportedFile } from '../appServices';
+import { ANDROID_10_API_LEVEL } from '../install/worldDelivery';
 import { PermissionDeniedError } from '../serviceErrors';
 import { writeOutgoingFile } from './writeDeviceFile';
-
-const ANDROID_10_API_LEVEL = 29;
 
 const { fs, MediaCollection } = ReactNativeBlobUtil;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const SLOT_COUNT = 30;
+export const SLOTS: readonly number[] = Array.from({ length: SLOT_COUNT }, (_, index) => index + 1);
 
 const SLOT_MESSAGE = `Choose a slot from 1 to ${SLOT_COUNT}`;
 export const slotSchema = z.int(SLOT_MESSAGE).min(1, SLOT_MESSAGE).max(SLOT_COUNT, SLOT_MESSAGE);

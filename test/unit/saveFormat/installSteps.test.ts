@@ -1,6 +1,7 @@
 import { getInstallSteps } from '../../../src/world/saveFormat/installSteps';
+import { formatReadme } from '../../../src/world/saveFormat/readme';
 
-describe.each(['android', 'ios', 'pc'] as const)('the install steps for %s', (target) => {
+describe.each(['android', 'usb', 'ios', 'pc'] as const)('the install steps for %s', (target) => {
   const steps = getInstallSteps(target, 12, 'Gaia-save12.zip');
   const findStepIndex = (pattern: RegExp) => steps.findIndex((step) => pattern.test(step));
 
@@ -22,12 +23,16 @@ describe.each(['android', 'ios', 'pc'] as const)('the install steps for %s', (ta
   });
 });
 
-it('names the game’s directory on Android', () => {
-  expect(getInstallSteps('android', 1, 'Gaia-save1.zip')).toContainEqual(
+it.each(['android', 'usb'] as const)('names the game’s Android directory for %s', (target) => {
+  expect(getInstallSteps(target, 1, 'Gaia-save1.zip')).toContainEqual(
     expect.stringContaining('Android/data/com.mkarpenko.worldbox/files/saves'),
   );
 });
 
 it('sends the zip to a computer on iOS', () => {
   expect(getInstallSteps('ios', 1, 'Gaia-save1.zip')[0]).toContain('to a computer');
+});
+
+it('marks the USB route as unconfirmed in the README', () => {
+  expect(formatReadme('Gaia', 1)).toMatch(/OVER USB\r\n.*not confirmed/);
 });

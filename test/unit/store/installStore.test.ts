@@ -49,3 +49,16 @@ it('writes no zip when the slot changes during the export', async () => {
   await pendingDelivery;
   expect([app.device.downloads, app.getInstallState().failure]).toEqual([[], undefined]);
 });
+
+it('writes no zip after a cancellation', async () => {
+  const pendingDelivery = saveToDownloads();
+  app.getInstallState().cancelExport();
+  await pendingDelivery;
+  expect(app.device.downloads).toEqual([]);
+  expect(app.getInstallState()).toMatchObject({ progress: undefined, failure: undefined });
+});
+
+it('saves one zip for a double tap', async () => {
+  await Promise.all([saveToDownloads(), saveToDownloads()]);
+  expect(app.device.downloads).toHaveLength(1);
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useInstallStore } from '../../hooks/useAppContext';
+import { Button, type ButtonProps } from '../common/Button';
+
+interface ShareButtonProps extends Pick<ButtonProps, 'isBusy' | 'disabled' | 'style'> {
+  projectId: string;
+}
+
+export function ShareButton({ projectId, ...buttonProps }: ShareButtonProps): ReactElement {
+  const deliverZip = useInstallStore((state) => state.deliverZip);
+  return (
+    <Button
+      {...buttonProps}
+      label="Share"
+      icon="share-variant-outline"
+      onPress={() => void deliverZip(projectId, 'share-sheet')}
+    />
+  );
+}
