@@ -11,7 +11,7 @@ import { ProjectRepository } from '../../src/services/projects/projectRepository
 import { ANDROID_GAME_DIRECTORY } from '../../src/world/saveFormat/installSteps';
 import { readSlotFiles } from '../fakes/fakeGameDirectoryAccess';
 import { createTestProject } from '../fakes/testWorlds';
-import { pressControl, renderApp } from '../render/renderApp';
+import { pressControl, renderApp, waitForPendingWork } from '../render/renderApp';
 import { mockDocumentProvider } from './mockDocumentProvider';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -51,6 +51,12 @@ async function grantDirectory() {
   await screen.findByRole('radio', { name: 'Slot 3, taken by Avalon' });
 }
 
+/** Also lets the slots reload, as they do after every result. */
+async function waitForText(text: string | RegExp) {
+  await screen.findByText(text);
+  await waitForPendingWork();
+}
+
 async function listZipEntries(uri: string) {
   return Object.keys((await JSZip.loadAsync(await new File(uri).bytes())).files);
 }
@@ -79,11 +85,11 @@ describe('on Android 10', () => {
   it('replaces a slot with one tap and restores it byte for byte', async () => {
     await grantDirectory();
     await pressControl('button', 'Install');
-    await screen.findByText('Installed in slot 3');
+    await waitForText('Installed in slot 3');
     expect([...readSlotFiles(storage, 3).keys()]).toEqual(SLOT_FILE_NAMES);
 
     await pressControl('button', 'Restore');
-    await screen.findByText('Backup restored to slot 3');
+    await waitForText('Backup restored to slot 3');
     expect(readSlotFiles(storage, 3)).toEqual(avalonFiles);
   });
 
@@ -100,7 +106,7 @@ describe('on Android 10', () => {
     ] as const) {
       storage.pickedPath = path;
       await pressControl('button', 'Choose folder');
-      await screen.findByText(expectedText);
+      await waitForText(expectedText);
     }
     expect([...readSlotFiles(storage, 3).keys()]).toEqual(SLOT_FILE_NAMES);
   });
@@ -109,9 +115,9 @@ describe('on Android 10', () => {
     await grantDirectory();
     storage.isGrantRevoked = true;
     await pressControl('button', 'Install');
-    await screen.findByText(/no longer has access/);
+    await waitForText(/no longer has access/);
     await pressControl('button', 'Save a zip instead');
-    await screen.findByText(/is in Downloads$/);
+    await waitForText(/is in Downloads$/);
     expect(readSlotFiles(storage, 3)).toEqual(avalonFiles);
   });
 
@@ -119,7 +125,7 @@ describe('on Android 10', () => {
     await grantDirectory();
     jest.spyOn(storage, 'writeFile').mockImplementationOnce(throwWriteError);
     await pressControl('button', 'Install');
-    await screen.findByText('Could not write save; saved a zip instead');
+    await waitForText('Could not write save; saved a zip instead');
     expect(readSlotFiles(storage, 3)).toEqual(avalonFiles);
     expect(await listDownloadedEntries()).toContain('save3/map.wbox');
   });
@@ -128,7 +134,7 @@ describe('on Android 10', () => {
     await grantDirectory();
     jest.spyOn(Directory.prototype, 'create').mockImplementation(throwWriteError);
     await pressControl('button', 'Install');
-    await screen.findByText('Could not back up the slot');
+    await waitForText('Could not back up the slot');
     expect(readSlotFiles(storage, 3)).toEqual(avalonFiles);
   });
 
@@ -136,7 +142,7 @@ describe('on Android 10', () => {
     await grantDirectory();
     const writeFile = jest.spyOn(storage, 'writeFile').mockImplementation(throwWriteError);
     await pressControl('button', 'Install');
-    await screen.findByText(/^Check the slot in the game/);
+    await waitForText(/^Check the slot in the game/);
     await screen.findByRole('radio', { name: 'Slot 3, taken by Unnamed world' });
     screen.unmount();
     writeFile.mockRestore();
@@ -146,14 +152,23 @@ describe('on Android 10', () => {
     expect(readSlotFiles(storage, 3)).toEqual(avalonFiles);
   });
 
+  it('stays on the screen while the slot is being written', async () => {
+    await grantDirectory();
+    jest.spyOn(File.prototype, 'move').mockReturnValue(new Promise(() => undefined));
+    await pressControl('button', 'Install');
+    await waitForText('Writing the files…');
+    await pressControl('button', 'Back');
+    expect(screen.getByText('Writing the files…')).toBeOnTheScreen();
+  });
+
   it('deletes a backup after a confirmation', async () => {
     await grantDirectory();
     await pressControl('button', 'Install');
-    await screen.findByText('Installed in slot 3');
+    await waitForText('Installed in slot 3');
     await pressControl('button', 'Backups');
     await pressControl('button', 'Delete the backup of Avalon');
     await pressControl('button', 'Delete');
-    await screen.findByText(/^No backups left/);
+    await waitForText(/^No backups left/);
     expect(new Directory(Paths.document, 'install/backups').list()).toEqual([]);
   });
 });
@@ -167,7 +182,7 @@ it('saves a zip through MediaStore on Android 11, and leaves the game’s direct
   );
   await openInstall(30);
   await pressControl('button', 'Install');
-  await screen.findByText('Gaia-save3.zip is in Downloads');
+  await waitForText('Gaia-save3.zip is in Downloads');
   expect(await listDownloadedEntries()).toContain('save3/map.wbox');
   expect(readSlotFiles(storage, 3)).toEqual(avalonFiles);
 });
@@ -175,7 +190,7 @@ it('saves a zip through MediaStore on Android 11, and leaves the game’s direct
 it('passes the zip to the share sheet on iOS', async () => {
   await openInstall('ios');
   await pressControl('button', 'Share');
-  await screen.findByText(/^Send Gaia-save3.zip to a computer/);
+  await waitForText(/^Send Gaia-save3.zip to a computer/);
   expect(await listZipEntries(jest.mocked(shareAsync).mock.calls[0][0])).toContain(
     'save3/map.wbox',
   );
