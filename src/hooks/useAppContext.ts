@@ -8,6 +8,7 @@ import type { InstallState } from '../store/installStore';
 import type { ModsState } from '../store/modsStore';
 import type { ProjectsState } from '../store/projectsStore';
 import type { ToastState } from '../store/toastStore';
+import type { ToolState } from '../store/toolStore';
 
 export interface AppContextValue extends AppStores {
   readonly services: AppServices;
@@ -33,6 +34,10 @@ export function useToastStore<Value>(selector: (state: ToastState) => Value): Va
 
 export function useProjectsStore<Value>(selector: (state: ProjectsState) => Value): Value {
   return useStore(useAppContext().projectsStore, selector);
+}
+
+export function useToolStore<Value>(selector: (state: ToolState) => Value): Value {
+  return useStore(useAppContext().toolStore, selector);
 }
 
 export function useEditorStore<Value>(selector: (state: EditorState) => Value): Value {

@@ -12,7 +12,7 @@ import { radii, sizes } from '../theme/tokens';
 export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): ReactElement {
   const { projectId } = route.params;
   const mapEditor = useEditorStore((state) => state.session?.mapEditor);
-  const projectName = useEditorStore((state) => state.session?.project.name ?? '');
+  const previewGrid = useEditorStore((state) => state.session?.mapEditor.previewGrid);
   const openProblem = useEditorStore((state) => state.openProblem);
   const openProject = useEditorStore((state) => state.openProject);
   const closeProject = useEditorStore((state) => state.closeProject);
@@ -28,14 +28,9 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
     navigation.navigate('Install', { projectId });
   }
 
-  if (mapEditor) {
+  if (mapEditor && previewGrid) {
     return (
-      <EditorWorkspace
-        mapEditor={mapEditor}
-        projectName={projectName}
-        onBack={() => navigation.goBack()}
-        onInstall={handleInstall}
-      />
+      <EditorWorkspace mapEditor={mapEditor} previewGrid={previewGrid} onInstall={handleInstall} />
     );
   }
   if (openProblem !== undefined) {

@@ -6,10 +6,12 @@ import { createInstallStore, type InstallState } from './installStore';
 import { createModsStore, type ModsState } from './modsStore';
 import { createProjectsStore, type ProjectsState } from './projectsStore';
 import { createToastStore, type ToastState } from './toastStore';
+import { createToolStore, type ToolState } from './toolStore';
 
 export interface AppStores {
   readonly toastStore: StoreApi<ToastState>;
   readonly projectsStore: StoreApi<ProjectsState>;
+  readonly toolStore: StoreApi<ToolState>;
   readonly editorStore: StoreApi<EditorState>;
   readonly modsStore: StoreApi<ModsState>;
   readonly importStore: StoreApi<ImportState>;
@@ -20,11 +22,13 @@ export function createAppStores(services: AppServices): AppStores {
   const toastStore = createToastStore();
   const projectsStore = createProjectsStore(services, toastStore);
   const { library } = projectsStore.getState();
-  const editorStore = createEditorStore(library, services.clock);
+  const toolStore = createToolStore(services.keyValueStorage);
+  const editorStore = createEditorStore({ library, clock: services.clock, toolStore });
   const modsStore = createModsStore({ services, projectsStore, editorStore });
   return {
     toastStore,
     projectsStore,
+    toolStore,
     editorStore,
     modsStore,
     importStore: createImportStore({ services, projectsStore, modsStore }),

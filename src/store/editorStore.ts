@@ -3,30 +3,30 @@ import type { Clock } from '../services/appServices';
 import type { ProjectLibrary } from '../services/projects/projectLibrary';
 import { getProjectProblem, type ProjectProblem } from '../services/projects/projectRepository';
 import { MapEditor } from '../world/editing/mapEditor';
-import type { Paint } from '../world/editing/paint';
-import { listPaintsInGroup } from '../world/editing/palette';
-import type { MapPoint, ToolId, ToolSettings } from '../world/editing/tools/toolTypes';
+import { moveCapitals } from '../world/editing/resize';
+import type { Shape } from '../world/editing/shapes/shape';
+import type { UndoStep } from '../world/editing/undoStep';
 import {
   markProjectUpdated,
   type ProjectDetails,
   type WorldProject,
 } from '../world/project/worldProject';
-import type { TileGrid } from '../world/tileGrid';
-
-/** The editing tools, and `move`, which pans with one finger and writes nothing. */
-export type EditorToolId = ToolId | 'move';
+import { createEditActions, type EditActions } from './editActions';
+import type { ToolState } from './toolStore';
 
 export interface EditorSession {
+  /** A new object after every change. Its cells are the editor's committed grid. */
   readonly project: WorldProject;
   readonly mapEditor: MapEditor;
 }
 
-export interface EditorState extends Omit<ToolSettings, 'tool'> {
+export interface EditorState extends EditActions {
   session?: EditorSession;
   openProblem?: ProjectProblem;
-  tool: EditorToolId;
   canUndo: boolean;
   canRedo: boolean;
+  /** The polygon, text or paste that waits to be applied, as of the last finished gesture. */
+  floatingShape?: Shape;
   openProject: (projectId: string) => Promise<void>;
   closeProject: () => Promise<void>;
   /** Commits a gesture in progress and saves without the autosave delay. */
@@ -36,58 +36,79 @@ export interface EditorState extends Omit<ToolSettings, 'tool'> {
     projectId: string,
     getChanges: (project: WorldProject) => Partial<ProjectDetails>,
   ) => Promise<void>;
-  /** Gives the open map the cells of `grid`, which has the same size, as one undo step. */
-  replaceCells: (grid: TileGrid) => void;
-  selectTool: (tool: EditorToolId) => void;
-  selectPaint: (paint: Paint) => void;
-  setBrushSize: (brushSize: number) => void;
-  beginGesture: (point: MapPoint) => void;
-  moveGesture: (point: MapPoint) => void;
-  endGesture: () => void;
-  cancelGesture: () => void;
-  undo: () => void;
-  redo: () => void;
 }
 
-const DEFAULT_BRUSH_SIZE = 10;
+interface EditorDependencies {
+  library: ProjectLibrary;
+  clock: Clock;
+  toolStore: StoreApi<ToolState>;
+}
+
 const CLOSED_STATE = {
   session: undefined,
   openProblem: undefined,
   canUndo: false,
   canRedo: false,
+  floatingShape: undefined,
 };
 
-export function createEditorStore(library: ProjectLibrary, clock: Clock): StoreApi<EditorState> {
+function getProjectAfterStep(project: WorldProject, step: UndoStep): WorldProject {
+  return step.kind === 'resize'
+    ? {
+        ...project,
+        ...step.newGrid,
+        kingdoms: moveCapitals(project.kingdoms, step.offset, step.newGrid),
+      }
+    : project;
+}
+
+export function createEditorStore({
+  library,
+  clock,
+  toolStore,
+}: EditorDependencies): StoreApi<EditorState> {
   let requestedProjectId: string | undefined;
 
   return createStore((set, get) => {
-    /** Runs an operation that ends any gesture, and schedules a save when it changed the map. */
-    function applyEdit(edit: (mapEditor: MapEditor) => boolean): void {
+    function updateOpenProject(update: (project: WorldProject) => WorldProject): void {
       const { session } = get();
-      if (session && edit(session.mapEditor)) {
-        const { mapEditor } = session;
-        const project = markProjectUpdated(session.project, clock.getCurrentTime());
-        set({
-          session: { project, mapEditor },
-          canUndo: mapEditor.canUndo,
-          canRedo: mapEditor.canRedo,
-        });
+      if (session) {
+        const project = markProjectUpdated(update(session.project), clock.getCurrentTime());
+        set({ session: { ...session, project } });
         library.scheduleSave(project);
       }
-      library.setAutosavePaused(false);
+    }
+
+    function createSession(project: WorldProject): EditorSession {
+      const mapEditor = new MapEditor(project, (step) =>
+        updateOpenProject((openProject) => getProjectAfterStep(openProject, step)),
+      );
+      return { project, mapEditor };
+    }
+
+    function handleEditorChanged({ activeTool, canUndo, canRedo, shape }: MapEditor): void {
+      // Encoding a save during a gesture would make the stroke stutter.
+      library.setAutosavePaused(activeTool !== undefined);
+      if (activeTool === undefined) {
+        set({ canUndo, canRedo, floatingShape: shape });
+      }
     }
 
     return {
       ...CLOSED_STATE,
-      tool: 'brush',
-      paint: listPaintsInGroup('biome')[0],
-      brushSize: DEFAULT_BRUSH_SIZE,
+      ...createEditActions({
+        toolStore,
+        getMapEditor: () => get().session?.mapEditor,
+        onEditorChanged: handleEditorChanged,
+      }),
 
       async openProject(projectId) {
         requestedProjectId = projectId;
+        get().finishEdit();
         set(CLOSED_STATE);
+        toolStore.getState().resetForNewSession();
         const result = await library.openProject(projectId).then(
-          (project) => ({ session: { project, mapEditor: new MapEditor(project) } }),
+          (project) => ({ session: createSession(project) }),
           (error: unknown) => ({ openProblem: getProjectProblem(error) }),
         );
         if (requestedProjectId === projectId) {
@@ -103,46 +124,23 @@ export function createEditorStore(library: ProjectLibrary, clock: Clock): StoreA
       },
 
       saveNow() {
-        get().endGesture();
+        get().finishEdit();
         return library.flushSaves();
       },
 
       async updateProjectDetails(projectId, getChanges) {
-        const applyChanges = (project: WorldProject): WorldProject =>
-          markProjectUpdated({ ...project, ...getChanges(project) }, clock.getCurrentTime());
-        const { session } = get();
-        if (session?.project.id !== projectId) {
-          return library.updateProject(projectId, applyChanges);
-        }
-        const project = applyChanges(session.project);
-        set({ session: { ...session, project } });
-        library.scheduleSave(project);
-      },
-
-      replaceCells: (grid) => applyEdit((mapEditor) => mapEditor.replaceCells(grid)),
-      selectTool: (tool) => set({ tool }),
-      selectPaint: (paint) => set({ paint, tool: get().tool === 'fill' ? 'fill' : 'brush' }),
-      setBrushSize: (brushSize) => set({ brushSize }),
-
-      beginGesture(point) {
-        const { session, tool, paint, brushSize } = get();
-        if (session && tool !== 'move') {
-          // A save during the gesture would interrupt drawing and could store a cancelled stroke.
-          library.setAutosavePaused(true);
-          session.mapEditor.beginGesture({ tool, paint, brushSize }, point);
+        const applyChanges = (project: WorldProject): WorldProject => ({
+          ...project,
+          ...getChanges(project),
+        });
+        if (get().session?.project.id === projectId) {
+          updateOpenProject(applyChanges);
+        } else {
+          await library.updateProject(projectId, (project) =>
+            markProjectUpdated(applyChanges(project), clock.getCurrentTime()),
+          );
         }
       },
-
-      moveGesture: (point) => get().session?.mapEditor.moveGesture(point),
-      endGesture: () => applyEdit((mapEditor) => mapEditor.endGesture()),
-
-      cancelGesture() {
-        get().session?.mapEditor.cancelGesture();
-        library.setAutosavePaused(false);
-      },
-
-      undo: () => applyEdit((mapEditor) => mapEditor.undo()),
-      redo: () => applyEdit((mapEditor) => mapEditor.redo()),
     };
   });
 }

@@ -34,3 +34,8 @@ export function formatEditTime(editTime: Date, currentTime: Date): string {
 export function addPathBreakPoints(text: string): string {
   return text.replace(/[/\\]/g, '$&\u200B');
 }
+
+/** Formats a fraction as a percentage with one decimal. A share that is not 0 never shows as 0. */
+export function formatShare(share: number): string {
+  return share > 0 && share < 0.001 ? '<0.1%' : `${Number((share * 100).toFixed(1))}%`;
+}

@@ -64,7 +64,27 @@ export class AppDriver {
     await this.waitForEditor();
   }
 
+  /** Goes from a Home tab to the editor of a new Blank Ocean. */
+  async createOcean(width: number, height: number) {
+    await this.selectTab('Create');
+    await this.tapButton(/^Template,/);
+    await this.tapButton(/^Blank Ocean,/);
+    await this.page.getByRole('textbox', { name: 'Width' }).fill(String(width));
+    await this.page.getByRole('textbox', { name: 'Height' }).fill(String(height));
+    await this.tapButton('Create');
+    await this.waitForEditor();
+  }
+
+  async toggleSwitch(name: string) {
+    await this.page.getByRole('switch', { name, exact: true }).tap();
+  }
+
+  async selectSmallestBrush() {
+    await this.page.getByRole('slider', { name: 'Brush size' }).tap({ position: { x: 2, y: 22 } });
+  }
+
   async selectEditorAction(name: string) {
+    await this.tapButton('More');
     await this.tapButton(name);
   }
 
@@ -75,24 +95,40 @@ export class AppDriver {
     await this.page.getByRole('menuitem', { name: actionName }).tap();
   }
 
-  /** Each frame lists the position of every finger on the screen. The fingers lift afterwards. */
-  async performTouches(frames: Point[][]) {
-    let fingerCount = 0;
-    for (const frame of frames) {
-      const type = frame.length > fingerCount ? 'touchStart' : 'touchMove';
-      fingerCount = frame.length;
-      await this.devTools.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: frame.map((point, id) => ({ ...point, id })),
-      });
-    }
-    // Lifting a moving finger starts a fling, and Chromium drops the tap that follows a fling.
-    await this.page.waitForTimeout(FINGER_REST_MILLISECONDS);
+  /**
+   * Each frame lists the position of every finger on the screen. The frames are sent without waiting
+   * for each other, so that a slow machine does not turn a stroke into a long press.
+   */
+  async holdTouches(frames: Point[][]) {
+    await Promise.all(
+      frames.map((frame, index) =>
+        this.devTools.send('Input.dispatchTouchEvent', {
+          type: index === 0 || frame.length > frames[index - 1].length ? 'touchStart' : 'touchMove',
+          touchPoints: frame.map((point, id) => ({ ...point, id })),
+        }),
+      ),
+    );
+  }
+
+  async liftFingers() {
     await this.devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 
+  async performTouches(frames: Point[][]) {
+    await this.holdTouches(frames);
+    // Lifting a moving finger starts a fling, and Chromium drops the tap that follows a fling.
+    await this.page.waitForTimeout(FINGER_REST_MILLISECONDS);
+    await this.liftFingers();
+  }
+
+  async tapWithFingers(...points: Point[]) {
+    await Promise.all([this.holdTouches([points]), this.liftFingers()]);
+  }
+
   async dragFinger(...points: Point[]) {
-    await this.performTouches(points.map((point) => [point]));
+    await (points.length === 1
+      ? this.tapWithFingers(...points)
+      : this.performTouches(points.map((point) => [point])));
   }
 
   async readScreenColor({ x, y }: Point) {

@@ -17,11 +17,12 @@ async function installAndFindLava(app: AppDriver) {
 }
 
 /** The natural theme has no lava, so every lava cell in a save was painted. */
-test.beforeEach(async ({ app, page }) => {
+test.beforeEach(async ({ app }) => {
   await app.createWorld('river42');
+  await app.tapButton('Got it');
   await app.selectTab('Ground');
   await app.selectOption('Red Lava');
-  await page.getByRole('slider', { name: 'Brush size' }).tap({ position: { x: 2, y: 22 } });
+  await app.selectSmallestBrush();
 });
 
 test('painted cells survive a reload and reach the zip at their position', async ({
@@ -39,12 +40,12 @@ test('painted cells survive a reload and reach the zip at their position', async
   expect(await installAndFindLava(app)).toEqual([...strokeCells, { x: 240, y: 200 }]);
 });
 
-test('the canvas shows a stroke and its undo', async ({ app }) => {
+test('the canvas shows a stroke and its undo by a two-finger tap', async ({ app }) => {
   const point = getScreenPoint(240, 200);
   const originalColor = await app.readScreenColor(point);
   await app.dragFinger(point);
   await expect.poll(async () => (await app.readScreenColor(point)).red).toBeGreaterThan(200);
-  await app.tapButton('Undo');
+  await app.tapWithFingers({ x: 100, y: 300 }, { x: 160, y: 300 });
   await expect.poll(() => app.readScreenColor(point)).toEqual(originalColor);
 });
 
@@ -66,7 +67,7 @@ test('after a pinch, a tap paints the cell under the finger and nothing else', a
 });
 
 test('the Move tool pans with one finger', async ({ app }) => {
-  await app.selectOption('Move');
+  await app.selectEditorAction('Move');
   await app.dragFinger(getScreenPoint(150, 100), getScreenPoint(200, 120));
   await app.selectOption('Brush');
   await app.dragFinger(getScreenPoint(200, 120));

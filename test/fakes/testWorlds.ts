@@ -13,6 +13,8 @@ import { FIXED_TIME } from './fakeServices';
 
 const TILE_BY_SYMBOL: Record<string, Tile> = {
   '.': getTile('deep_ocean'),
+  '-': getTile('close_ocean'),
+  '~': getTile('shallow_waters'),
   s: getTile('sand'),
   l: getTile('soil_low'),
   h: getTile('soil_high'),

@@ -1,4 +1,4 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
 import { MapRenderer } from '../../src/components/map/mapRenderer';
 import { MapEditor } from '../../src/world/editing/mapEditor';
 import { renderGridImage } from '../../src/world/rgbaImage';
@@ -23,12 +23,11 @@ function drawGrid(grid: TileGrid, scale = 1) {
   return drawPixels(new MapRenderer(grid), grid, scale);
 }
 
-function createConnectedEditor() {
+function createConnectedEditor(isReliefShown = false) {
   const editor = new MapEditor(createTileGrid(260, 140));
-  const renderer = new MapRenderer(editor.grid);
-  editor.subscribe((chunkIndexes) => renderer.invalidateChunks(chunkIndexes));
-  renderer.recordPicture();
-  return { editor, renderer };
+  const renderer = new MapRenderer(editor.previewGrid, isReliefShown);
+  const drawFrame = () => renderer.updateChunks(editor.updatePreview());
+  return { editor, renderer, drawFrame };
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -60,18 +59,50 @@ it('darkens a cell where the ground drops, also across a chunk border', () => {
   );
 });
 
-it('shows an edit at a chunk corner exactly as a full redraw does', () => {
-  const { editor, renderer } = createConnectedEditor();
-  performGesture(editor, { ...SAND_BRUSH, brushSize: 9 }, getCellCenter(128, 128));
-  renderer.recordPicture();
-  performGesture(editor, { ...SAND_BRUSH, tool: 'eraser' }, getCellCenter(128, 128));
-  expect(drawPixels(renderer, editor.grid).equals(drawGrid(editor.grid))).toBe(true);
+it('lights a slope that faces the top left in the terrain view', () => {
+  const ridge = parseGrid(['gggggg']);
+  ridge.heights.set([114, 114, 140, 140, 114, 114]);
+  const pixels = drawPixels(new MapRenderer(ridge, true), ridge);
+  expect(pixels[2 * 4]).toBeGreaterThan(pixels[3 * 4] * 1.3);
 });
 
-it('creates a texture only for the chunk that an edit touched', () => {
-  const { editor, renderer } = createConnectedEditor();
-  const makeImage = jest.spyOn(Skia.Image, 'MakeImage');
-  performGesture(editor, SAND_BRUSH, getCellCenter(200, 50));
-  renderer.recordPicture();
-  expect(makeImage).toHaveBeenCalledTimes(1);
+it.each([
+  { isReliefShown: false, cell: 128 },
+  { isReliefShown: true, cell: 128 },
+  { isReliefShown: true, cell: 127 },
+])(
+  'shows an edit at a chunk corner exactly as a full redraw does: %o',
+  ({ isReliefShown, cell }) => {
+    const { editor, renderer, drawFrame } = createConnectedEditor(isReliefShown);
+    performGesture(editor, { ...SAND_BRUSH, brushSize: 9 }, getCellCenter(cell, cell));
+    drawFrame();
+    performGesture(editor, { ...SAND_BRUSH, tool: 'eraser' }, getCellCenter(cell, cell));
+    drawFrame();
+    const expectedPixels = drawPixels(new MapRenderer(editor.grid, isReliefShown), editor.grid);
+    expect(drawPixels(renderer, editor.grid).equals(expectedPixels)).toBe(true);
+  },
+);
+
+describe('an edit inside one chunk', () => {
+  function listCreatedImages() {
+    const { editor, drawFrame } = createConnectedEditor();
+    const makeImage = Skia.Image.MakeImage.bind(Skia.Image);
+    const disposeSpies: jest.SpyInstance[] = [];
+    jest.spyOn(Skia.Image, 'MakeImage').mockImplementation((...parameters) => {
+      const image = makeImage(...parameters) as SkImage;
+      disposeSpies.push(jest.spyOn(image, 'dispose'));
+      return image;
+    });
+    performGesture(editor, SAND_BRUSH, getCellCenter(200, 50));
+    drawFrame();
+    return disposeSpies;
+  }
+
+  it('creates one texture', () => {
+    expect(listCreatedImages()).toHaveLength(1);
+  });
+
+  it('disposes the image of that texture', () => {
+    expect(listCreatedImages()[0]).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,4 +1,5 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { App } from '../../App';
 import type { AppServices } from '../../src/services/appServices';
 import { ProjectRepository } from '../../src/services/projects/projectRepository';
@@ -25,10 +26,15 @@ export async function renderApp({
   for (const project of projects) {
     await repository.saveProject(project);
   }
-  render(<App services={{ ...services, ...overrideServices?.(services) }} />);
+  let renderCount = 0;
+  render(
+    <Profiler id="app" onRender={() => renderCount++}>
+      <App services={{ ...services, ...overrideServices?.(services) }} />
+    </Profiler>,
+  );
   await screen.findByRole('heading', { name: 'My Worlds' });
   await waitForPendingWork();
-  return { device, repository };
+  return { device, repository, getRenderCount: () => renderCount };
 }
 
 /** Lets storage calls and the renders that follow them finish. */
@@ -37,7 +43,7 @@ export async function waitForPendingWork() {
 }
 
 export async function pressControl(
-  role: 'button' | 'radio' | 'tab' | 'menuitem',
+  role: 'button' | 'radio' | 'tab' | 'menuitem' | 'switch' | 'checkbox',
   name: string | RegExp,
 ) {
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -45,6 +51,7 @@ export async function pressControl(
 }
 
 export async function selectEditorAction(name: string) {
+  await pressControl('button', 'More');
   await pressControl('button', name);
 }
 

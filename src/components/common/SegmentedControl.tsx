@@ -30,7 +30,11 @@ export function SegmentedControl<Value extends string>({
             onSelect={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <AppText variant="bodyStrong" color={isSelected ? 'accent' : 'textSecondary'}>
+            <AppText
+              variant="bodyStrong"
+              color={isSelected ? 'accent' : 'textSecondary'}
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </Option>
@@ -51,5 +55,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.card - INSET,
   },
+  label: { textAlign: 'center' },
   selectedSegment: { backgroundColor: colors.surfaceRaised },
 });

@@ -1,32 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
-interface SheetProps {
-  title: string;
+interface SheetProps extends SheetPanelProps {
   isVisible: boolean;
-  onClose: () => void;
-  /** Keeps the height constant while the content is filtered. */
-  isFullHeight?: boolean;
-  /** Stays above the scrolling content. */
-  header?: ReactNode;
-  children: ReactNode;
 }
 
 /** A modal panel at the bottom. The backdrop and Android's back button close it. */
-export function Sheet({
-  title,
-  isVisible,
-  onClose,
-  isFullHeight,
-  header,
-  children,
-}: SheetProps): ReactElement {
-  const insets = useSafeAreaInsets();
+export function Sheet({ isVisible, ...panelProps }: SheetProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
@@ -35,56 +17,9 @@ export function Sheet({
       navigationBarTranslucent
       visible={isVisible}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
+      onRequestClose={panelProps.onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.panel, isFullHeight && styles.fullHeightPanel]}>
-          <View style={styles.titleRow}>
-            <AppText role="heading" variant="stackTitle" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton label="Close" icon="close" color="textSecondary" onPress={onClose} />
-          </View>
-          {header && <View style={styles.header}>{header}</View>}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-          >
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+      <SheetPanel {...panelProps} />
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    backgroundColor: colors.scrim,
-  },
-  panel: {
-    width: '100%',
-    maxWidth: sizes.maximumContentWidth,
-    maxHeight: '86%',
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background,
-  },
-  fullHeightPanel: { flex: 1 },
-  header: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: spacing.sm,
-    paddingLeft: sizes.screenMargin,
-  },
-  title: { flex: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin },
-});

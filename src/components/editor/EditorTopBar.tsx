@@ -1,44 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEditorStore } from '../../hooks/useAppContext';
-import type { RootScreenProps } from '../../navigation/routes';
+import type { RootNavigation } from '../../navigation/routes';
 import { colors, spacing } from '../../theme/tokens';
-import { playHaptic } from '../../utils/haptics';
-import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { SaveFailureBanners } from '../worlds/SaveFailureBanners';
+import { CellReadout } from './CellReadout';
 import { ControlGroup } from './ControlGroup';
+import { ModeBadges } from './ModeBadges';
+import { ModeToggles } from './ModeToggles';
+import { ToolButton } from './ToolButton';
 
 /** Height of the button row and its margins, below the status bar. */
 export const TOP_BAR_HEIGHT = 66;
 
 interface EditorTopBarProps {
-  projectName: string;
-  onBack: () => void;
+  readoutText: SharedValue<string>;
   onInstall: () => void;
   onShowWholeMap: () => void;
 }
 
 export function EditorTopBar({
-  projectName,
-  onBack,
+  readoutText,
   onInstall,
   onShowWholeMap,
 }: EditorTopBarProps): ReactElement {
-  const navigation = useNavigation<RootScreenProps<'Editor'>['navigation']>();
+  const navigation = useNavigation<RootNavigation>();
   const insets = useSafeAreaInsets();
   const canUndo = useEditorStore((state) => state.canUndo);
   const canRedo = useEditorStore((state) => state.canRedo);
   const undo = useEditorStore((state) => state.undo);
   const redo = useEditorStore((state) => state.redo);
-
-  function stepHistory(step: () => void): void {
-    playHaptic('selection');
-    step();
-  }
 
   return (
     <View style={styles.container}>
@@ -46,23 +42,22 @@ export function EditorTopBar({
       <View style={[styles.content, { marginLeft: insets.left, marginRight: insets.right }]}>
         <View style={styles.row}>
           <ControlGroup>
-            <IconButton label="Back" icon="chevron-left" onPress={onBack} />
-          </ControlGroup>
-          <ControlGroup>
-            <IconButton
+            <IconButton label="Back" icon="chevron-left" onPress={() => navigation.goBack()} />
+            <ToolButton
               label="Undo"
+              caption={null}
               icon="undo"
               disabled={!canUndo}
-              onPress={() => stepHistory(undo)}
+              onPress={undo}
             />
-            <IconButton
+            <ToolButton
               label="Redo"
+              caption={null}
               icon="redo"
               disabled={!canRedo}
-              onPress={() => stepHistory(redo)}
+              onPress={redo}
             />
           </ControlGroup>
-          <View style={styles.spacer} />
           <ControlGroup>
             <IconButton
               label="Mods"
@@ -74,30 +69,25 @@ export function EditorTopBar({
               icon="crown-outline"
               onPress={() => navigation.navigate('Kingdoms')}
             />
-            <Button label="Install" isCompact onPress={onInstall} />
+            <Button label="Install" isCompact onPress={onInstall} style={styles.installButton} />
           </ControlGroup>
         </View>
         <SaveFailureBanners />
         <View style={styles.row}>
-          <Badge text={projectName} style={styles.nameBadge} />
-          <View style={styles.spacer} />
-          <ControlGroup>
-            <IconButton
-              label="Naturalise"
-              icon="auto-fix"
-              onPress={() => navigation.navigate('Naturalise')}
-            />
-            <IconButton
-              label="Add a photo"
-              icon="image-plus"
-              onPress={() => navigation.navigate('PhotoOverlay')}
-            />
-            <IconButton
-              label="Show whole map"
-              icon="fit-to-screen-outline"
-              onPress={onShowWholeMap}
-            />
-          </ControlGroup>
+          <View style={styles.status}>
+            <CellReadout text={readoutText} />
+            <ModeBadges />
+          </View>
+          <View style={styles.sideControls}>
+            <ModeToggles />
+            <ControlGroup>
+              <IconButton
+                label="Show whole map"
+                icon="fit-to-screen-outline"
+                onPress={onShowWholeMap}
+              />
+            </ControlGroup>
+          </View>
         </View>
       </View>
     </View>
@@ -105,15 +95,17 @@ export function EditorTopBar({
 }
 
 const styles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
+  container: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   statusBarBackdrop: { backgroundColor: colors.scrim },
   content: { gap: spacing.sm, padding: spacing.sm, pointerEvents: 'box-none' },
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    gap: spacing.sm,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
     pointerEvents: 'box-none',
   },
-  spacer: { flexGrow: 1, pointerEvents: 'none' },
-  nameBadge: { flexShrink: 1 },
+  installButton: { flexShrink: 1, paddingHorizontal: spacing.sm + 2 },
+  status: { flex: 1, gap: spacing.xs, pointerEvents: 'box-none' },
+  sideControls: { gap: spacing.sm, pointerEvents: 'box-none' },
 });

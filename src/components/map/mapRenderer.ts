@@ -4,13 +4,20 @@ import {
   MipmapMode,
   Skia,
   TileMode,
+  type SkCanvas,
   type SkImage,
   type SkPaint,
   type SkPicture,
   type SkShader,
 } from '@shopify/react-native-skia';
 import { createSkiaImage } from '../../services/skiaImages';
-import { listChunkRectangles, type CellRectangle } from '../../world/editing/chunks';
+import {
+  countChunks,
+  getTextureRectangle,
+  listChunkRectangles,
+  type CellRectangle,
+} from '../../world/editing/chunks';
+import { cropValues } from '../../world/editing/gridTransforms';
 import type { TileGrid } from '../../world/tileGrid';
 import { getMapEffect, TILE_TABLE_IMAGE } from './mapShader';
 
@@ -28,19 +35,10 @@ function convertToShader(image: SkImage, x: number, y: number): SkShader {
   return shader;
 }
 
-/** The texture includes the next column and row, which the shader reads for a cell's edge. */
-function createChunkTexture(grid: TileGrid, chunk: CellRectangle): SkImage {
-  const width = Math.min(chunk.width + 1, grid.width - chunk.x);
-  const height = Math.min(chunk.height + 1, grid.height - chunk.y);
-  const pixels = new Uint8Array(width * height);
-  for (let row = 0; row < height; row++) {
-    const sourceOffset = (chunk.y + row) * grid.width + chunk.x;
-    pixels.set(grid.tiles.subarray(sourceOffset, sourceOffset + width), row * width);
-  }
-  return createSkiaImage({ width, height }, ColorType.Gray_8, pixels);
-}
-
-/** Draws a grid from one texture per chunk, so that an edit uploads only the chunks it touched. */
+/**
+ * Draws a grid from one texture per chunk and one picture per row of chunks, so that the cost of an
+ * edit follows the chunks that it touched.
+ */
 export class MapRenderer {
   private readonly tileTableShader = convertToShader(
     createSkiaImage(TILE_TABLE_IMAGE, ColorType.RGBA_8888, TILE_TABLE_IMAGE.pixels),
@@ -48,57 +46,89 @@ export class MapRenderer {
     0,
   );
   private readonly chunks: { rectangle: CellRectangle; paint: SkPaint }[];
-  private readonly staleChunkIndexes: Set<number>;
+  private readonly columnCount: number;
+  private readonly rowPictures = new Map<number, SkPicture>();
 
-  constructor(private readonly grid: TileGrid) {
+  constructor(
+    private readonly grid: TileGrid,
+    private readonly isReliefShown = false,
+  ) {
+    this.columnCount = countChunks(grid.width);
     this.chunks = listChunkRectangles(grid).map((rectangle) => {
       const paint = Skia.Paint();
       // Anti-aliased edges would show as seams between chunks.
       paint.setAntiAlias(false);
       return { rectangle, paint };
     });
-    this.staleChunkIndexes = new Set(this.chunks.keys());
+    this.updateChunks(new Set(this.chunks.keys()));
   }
 
-  invalidateChunks(chunkIndexes: ReadonlySet<number>): void {
-    chunkIndexes.forEach((chunkIndex) => this.staleChunkIndexes.add(chunkIndex));
+  updateChunks(chunkIndexes: ReadonlySet<number>): void {
+    const staleRows = new Set<number>();
+    chunkIndexes.forEach((chunkIndex) => {
+      this.updateChunk(chunkIndex);
+      staleRows.add(Math.floor(chunkIndex / this.columnCount));
+    });
+    staleRows.forEach((row) => this.updateRow(row));
   }
 
   /** Returns the map in cell coordinates. The picture stays valid after `dispose`. */
   recordPicture(): SkPicture {
-    this.staleChunkIndexes.forEach((chunkIndex) => this.updateChunk(chunkIndex));
-    this.staleChunkIndexes.clear();
+    return this.recordDrawing((canvas) =>
+      this.rowPictures.forEach((picture) => canvas.drawPicture(picture)),
+    );
+  }
 
+  dispose(): void {
+    this.chunks.forEach(({ paint }) => paint.dispose());
+    this.rowPictures.forEach((picture) => picture.dispose());
+    this.tileTableShader.dispose();
+  }
+
+  private recordDrawing(draw: (canvas: SkCanvas) => void): SkPicture {
+    const { width, height } = this.grid;
     const recorder = Skia.PictureRecorder();
-    const canvas = recorder.beginRecording({
-      x: 0,
-      y: 0,
-      width: this.grid.width,
-      height: this.grid.height,
-    });
-    for (const { rectangle, paint } of this.chunks) {
-      canvas.drawRect(rectangle, paint);
-    }
+    draw(recorder.beginRecording({ x: 0, y: 0, width, height }));
     const picture = recorder.finishRecordingAsPicture();
     recorder.dispose();
     return picture;
   }
 
-  dispose(): void {
-    this.chunks.forEach(({ paint }) => paint.dispose());
-    this.tileTableShader.dispose();
+  private updateRow(row: number): void {
+    const rowChunks = this.chunks.slice(row * this.columnCount, (row + 1) * this.columnCount);
+    this.rowPictures.get(row)?.dispose();
+    this.rowPictures.set(
+      row,
+      this.recordDrawing((canvas) =>
+        rowChunks.forEach(({ rectangle, paint }) => canvas.drawRect(rectangle, paint)),
+      ),
+    );
+  }
+
+  private createTextureShader(values: Uint8Array, chunk: CellRectangle): SkShader {
+    const rectangle = getTextureRectangle(chunk, this.grid);
+    const pixels = cropValues(values, this.grid.width, rectangle);
+    return convertToShader(
+      createSkiaImage(rectangle, ColorType.Gray_8, pixels),
+      rectangle.x,
+      rectangle.y,
+    );
   }
 
   private updateChunk(chunkIndex: number): void {
     const { rectangle, paint } = this.chunks[chunkIndex];
-    const indexShader = convertToShader(
-      createChunkTexture(this.grid, rectangle),
-      rectangle.x,
-      rectangle.y,
+    const tileShader = this.createTextureShader(this.grid.tiles, rectangle);
+    const heightShader = this.isReliefShown
+      ? this.createTextureShader(this.grid.heights, rectangle)
+      : undefined;
+    // The effect needs all its children, but reads heights only for the relief.
+    const shader = getMapEffect().makeShaderWithChildren(
+      [Number(this.isReliefShown)],
+      [tileShader, heightShader ?? tileShader, this.tileTableShader],
     );
-    const shader = getMapEffect().makeShaderWithChildren([], [indexShader, this.tileTableShader]);
     paint.setShader(shader);
     shader.dispose();
-    indexShader.dispose();
+    heightShader?.dispose();
+    tileShader.dispose();
   }
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { getPaintName, type Paint } from '../../world/editing/paint';
@@ -13,6 +13,8 @@ interface PaintGridProps {
   paints: readonly Paint[];
   selectedPaint?: Paint;
   onSelect: (paint: Paint) => void;
+  /** Controls between the title and the paints. */
+  children?: ReactNode;
 }
 
 /** A titled group of paints. It renders nothing when `paints` is empty. */
@@ -21,6 +23,7 @@ export function PaintGrid({
   paints,
   selectedPaint,
   onSelect,
+  children,
 }: PaintGridProps): ReactElement | null {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.floor(
@@ -31,6 +34,7 @@ export function PaintGrid({
   }
   return (
     <Section title={title}>
+      {children}
       <ColumnGrid role="radiogroup" aria-label={title} columnCount={columnCount} gap={spacing.xs}>
         {paints.map((paint) => (
           <PaintOption

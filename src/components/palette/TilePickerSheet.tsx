@@ -3,9 +3,9 @@ import type { Paint } from '../../world/editing/paint';
 import { getPaintAtLevel, getPaintGroup, searchPaints } from '../../world/editing/palette';
 import { TILE_GROUPS, type TileLevel } from '../../world/tiles/tileTypes';
 import { AppText } from '../common/AppText';
+import { SearchField } from '../common/SearchField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Sheet } from '../common/Sheet';
-import { TextField } from '../common/TextField';
 import { PaintGrid } from './PaintGrid';
 import { TILE_GROUP_NAMES } from './tileGroupNames';
 
@@ -19,7 +19,8 @@ interface TilePickerSheetProps {
   title: string;
   isVisible: boolean;
   selectedPaint?: Paint;
-  recentPaints?: readonly Paint[];
+  /** A group above the palette, such as the recent paints. */
+  suggestions?: { title: string; paints: readonly Paint[] };
   /** The sheet calls `onClose` after it. */
   onSelect: (paint: Paint) => void;
   onClose: () => void;
@@ -30,7 +31,7 @@ export function TilePickerSheet({
   title,
   isVisible,
   selectedPaint,
-  recentPaints = [],
+  suggestions,
   onSelect,
   onClose,
 }: TilePickerSheetProps): ReactElement {
@@ -39,8 +40,6 @@ export function TilePickerSheet({
   const paints = searchPaints(query).map((paint) =>
     level === 'both' ? paint : getPaintAtLevel(paint, level),
   );
-  const listPaints = (group: string): Paint[] =>
-    paints.filter((paint) => getPaintGroup(paint) === group);
 
   function handleClose(): void {
     setQuery('');
@@ -58,28 +57,29 @@ export function TilePickerSheet({
       title={title}
       isVisible={isVisible}
       isFullHeight
-      header={<TextField label="Search" value={query} onChangeText={setQuery} />}
+      header={<SearchField placeholder="Lava, snow, wall…" value={query} onChangeText={setQuery} />}
       onClose={handleClose}
     >
-      {query === '' && <PaintGrid title="Recent" paints={recentPaints} {...gridProps} />}
+      {suggestions && query === '' && <PaintGrid {...suggestions} {...gridProps} />}
       {TILE_GROUPS.map((group) => (
         <PaintGrid
           key={group}
           title={TILE_GROUP_NAMES[group]}
-          paints={listPaints(group)}
+          paints={paints.filter((paint) => getPaintGroup(paint) === group)}
           {...gridProps}
-        />
+        >
+          {group === 'biome' && (
+            <SegmentedControl
+              label="Biome level"
+              options={LEVEL_OPTIONS}
+              value={level}
+              onChange={setLevel}
+            />
+          )}
+        </PaintGrid>
       ))}
-      {listPaints('biome').length > 0 && (
-        <SegmentedControl
-          label="Biome level"
-          options={LEVEL_OPTIONS}
-          value={level}
-          onChange={setLevel}
-        />
-      )}
       {paints.length === 0 && (
-        <AppText color="textSecondary">No tile matches. Try “lava”, “snow” or “wall”.</AppText>
+        <AppText color="textSecondary">No tile has that name. Try a shorter word.</AppText>
       )}
     </Sheet>
   );

@@ -1,119 +1,153 @@
 import type { TileGrid } from '../tileGrid';
-import { getDefaultHeight } from '../tiles/elevation';
+import { ELEVATION, getDefaultHeight } from '../tiles/elevation';
 import { TILES } from '../tiles/tileCatalog';
-import { addSpanChunks } from './chunks';
-import { getPaintedTile, type Paint } from './paint';
-import { allocateCellChanges, resizeCellChanges, type UndoStep } from './undoStep';
-
-const INITIAL_CAPACITY = 1024;
-const KEEP_HEIGHT = -1;
+import type { Tile } from '../tiles/tileTypes';
+import type { CellRule } from './cellRules';
+import { clipRectangle } from './chunks';
+import { addCoast, type Span } from './coast';
+import type { MapDraft } from './mapDraft';
+import type { MapPoint } from './mapPoint';
+import { getMirrorAxes, isWritable, type WriteOptions } from './writeOptions';
 
 /**
- * The only write path of the tools, for the duration of one gesture. It clips to the map, keeps
- * heights in agreement with tiles, records the undo step and reports the changed chunks.
+ * The only write path of the tools. It clips, mirrors, applies the replace and land locks, and keeps
+ * heights in agreement with tiles. A cell's new value depends on its committed value alone, so
+ * writing it twice in one edit has the effect of writing it once.
  */
 export class CellWriter {
-  /** Both tables are indexed by a cell's current tile. */
-  private readonly paintedTiles = new Uint8Array(TILES.length);
-  private readonly paintedHeights = new Int16Array(TILES.length);
-  private changes = allocateCellChanges(INITIAL_CAPACITY);
-  private changeCount = 0;
-  private readonly changedChunks = new Set<number>();
-  private unreportedChunks = new Set<number>();
+  private readonly isWritableByTile: Uint8Array;
+  private readonly axes: ReturnType<typeof getMirrorAxes>;
+  private newLandSpans: Span[] = [];
 
   constructor(
-    private readonly grid: TileGrid,
-    paint: Paint,
+    private readonly draft: MapDraft,
+    private readonly rule: CellRule,
+    private readonly options: WriteOptions,
   ) {
-    for (const tile of TILES) {
-      const { index, elevation } = getPaintedTile(paint, tile);
-      this.paintedTiles[tile.index] = index;
-      this.paintedHeights[tile.index] =
-        elevation === tile.elevation ? KEEP_HEIGHT : getDefaultHeight(elevation);
-    }
+    this.isWritableByTile = Uint8Array.from(TILES, (tile) => Number(isWritable(tile, options)));
+    this.axes = getMirrorAxes(options.mirror);
   }
 
-  /** Paints the cells `firstX` to `lastX` of row `y`. Cells outside the map are ignored. */
+  /** Applies the rule to the cells `firstX` to `lastX` of row `y`. */
   writeSpan(y: number, firstX: number, lastX: number): void {
-    const { width, height } = this.grid;
-    const clippedFirstX = Math.max(firstX, 0);
-    const clippedLastX = Math.min(lastX, width - 1);
-    if (y < 0 || y >= height || clippedFirstX > clippedLastX) {
+    const { width, height } = this.draft.committed;
+    const start = Math.max(firstX, 0);
+    const end = Math.min(lastX + 1, width);
+    if (y < 0 || y >= height || start >= end) {
       return;
     }
-    const previousChangeCount = this.changeCount;
-    this.reserveCapacity(previousChangeCount + clippedLastX - clippedFirstX + 1);
-    this.writeCells(y * width + clippedFirstX, y * width + clippedLastX);
-    if (this.changeCount > previousChangeCount) {
-      addSpanChunks(this.unreportedChunks, width, y, clippedFirstX, clippedLastX);
+    const { isLeftRight, isTopBottom } = this.axes;
+    this.writeRow(y, start, end);
+    if (isLeftRight) {
+      this.writeRow(y, width - end, width - start);
+    }
+    if (isTopBottom) {
+      this.writeRow(height - 1 - y, start, end);
+    }
+    if (isLeftRight && isTopBottom) {
+      this.writeRow(height - 1 - y, width - end, width - start);
     }
   }
 
-  /** Returns the chunks that changed since the previous call. */
-  takeChangedChunks(): ReadonlySet<number> {
-    const chunkIndexes = this.unreportedChunks;
-    chunkIndexes.forEach((chunkIndex) => this.changedChunks.add(chunkIndex));
-    this.unreportedChunks = new Set();
-    return chunkIndexes;
-  }
-
-  /** Returns everything written so far, or `undefined` when no cell changed. */
-  createUndoStep(): UndoStep | undefined {
-    if (this.changeCount === 0) {
-      return undefined;
-    }
-    return {
-      ...resizeCellChanges(this.changes, this.changeCount),
-      chunkIndexes: new Set([...this.changedChunks, ...this.unreportedChunks]),
-    };
-  }
-
-  private reserveCapacity(capacity: number): void {
-    if (capacity > this.changes.cellIndexes.length) {
-      this.changes = resizeCellChanges(this.changes, capacity * 2);
+  /** Copies `stamp` with its top left cell at `origin`, without its water if `isWaterSkipped`. */
+  writeStamp(stamp: TileGrid, origin: MapPoint, isWaterSkipped: boolean): void {
+    const { committed } = this.draft;
+    const area = clipRectangle({ ...origin, width: stamp.width, height: stamp.height }, committed);
+    const isCopiedByTile = Uint8Array.from(TILES, ({ group }) =>
+      Number(!isWaterSkipped || group !== 'water'),
+    );
+    for (let y = area.y; y < area.y + area.height && area.width > 0; y++) {
+      const sourceStart = (y - origin.y) * stamp.width + area.x - origin.x;
+      const source = {
+        tiles: stamp.tiles.subarray(sourceStart, sourceStart + area.width),
+        heights: stamp.heights.subarray(sourceStart, sourceStart + area.width),
+      };
+      this.copyRow(source, y, area.x, isCopiedByTile);
+      if (this.axes.isTopBottom) {
+        this.copyRow(source, committed.height - 1 - y, area.x, isCopiedByTile);
+      }
     }
   }
 
-  /**
-   * Works in runs of equal tiles, because native array fills are much faster on Hermes than a loop.
-   * A paint maps each tile that it writes to itself, so no cell is recorded twice.
-   */
-  private writeCells(firstCellIndex: number, lastCellIndex: number): void {
-    const { tiles } = this.grid;
-    let runEnd = firstCellIndex;
-    while (runEnd <= lastCellIndex) {
+  /** Adds the coast of the land that was painted since the previous call. */
+  writeCoast(): void {
+    addCoast(this.draft, this.newLandSpans, this.isWritableByTile);
+    this.newLandSpans = [];
+  }
+
+  /** Works in runs of equal tiles, because a native fill is much faster on Hermes than a loop. */
+  private writeRow(y: number, startX: number, endX: number): void {
+    const { width, tiles } = this.draft.committed;
+    const end = y * width + endX;
+    let runEnd = y * width + startX;
+    while (runEnd < end) {
       const runStart = runEnd;
       const oldTile = tiles[runStart];
-      while (runEnd <= lastCellIndex && tiles[runEnd] === oldTile) {
+      while (runEnd < end && tiles[runEnd] === oldTile) {
         runEnd++;
       }
-      if (this.paintedTiles[oldTile] !== oldTile) {
-        this.writeRun(runStart, runEnd, oldTile);
+      if (this.isWritableByTile[oldTile]) {
+        this.writeRun(y, runStart, runEnd, TILES[oldTile]);
+      }
+    }
+    this.draft.markSpan(y, startX, endX - 1);
+  }
+
+  /** Writes the cell indexes from `start` to `end`, exclusive, which all hold `oldTile`. */
+  private writeRun(y: number, start: number, end: number, oldTile: Tile): void {
+    const { committed, preview } = this.draft;
+    const { tileByOldTile, heightByOldHeight } = this.rule;
+    const newTile = tileByOldTile[oldTile.index];
+    preview.tiles.fill(newTile.index, start, end);
+    if (heightByOldHeight) {
+      for (let cellIndex = start; cellIndex < end; cellIndex++) {
+        preview.heights[cellIndex] = heightByOldHeight[committed.heights[cellIndex]];
+      }
+    } else if (newTile.elevation !== oldTile.elevation) {
+      preview.heights.fill(getDefaultHeight(newTile.elevation), start, end);
+      if (
+        this.options.isCoastEnabled &&
+        oldTile.group === 'water' &&
+        newTile.elevation >= ELEVATION.sand
+      ) {
+        const rowStart = y * preview.width;
+        this.newLandSpans.push({ y, firstX: start - rowStart, lastX: end - 1 - rowStart });
       }
     }
   }
 
-  /** Paints and records the cells from `start` to `end`, exclusive, which all hold `oldTile`. */
-  private writeRun(start: number, end: number, oldTile: number): void {
-    const { tiles, heights } = this.grid;
-    const { cellIndexes, oldTiles, newTiles, oldHeights, newHeights } = this.changes;
-    const newTile = this.paintedTiles[oldTile];
-    const newHeight = this.paintedHeights[oldTile];
-    const runHeights = heights.subarray(start, end);
-    const changeStart = this.changeCount;
-    const changeEnd = changeStart + end - start;
-
-    for (let cellIndex = start, changeIndex = changeStart; cellIndex < end; cellIndex++) {
-      cellIndexes[changeIndex++] = cellIndex;
+  /** Writes each cell together with its reflection, so a row that crosses the axis is symmetric. */
+  private copyRow(
+    source: Pick<TileGrid, 'tiles' | 'heights'>,
+    y: number,
+    firstX: number,
+    isCopiedByTile: Uint8Array,
+  ): void {
+    const { width, tiles, heights } = this.draft.preview;
+    const oldTiles = this.draft.committed.tiles;
+    const { tiles: sourceTiles, heights: sourceHeights } = source;
+    const { isWritableByTile } = this;
+    const { isLeftRight } = this.axes;
+    const cellCount = sourceTiles.length;
+    for (let offset = 0; offset < cellCount; offset++) {
+      const tile = sourceTiles[offset];
+      if (!isCopiedByTile[tile]) {
+        continue;
+      }
+      const cellIndex = y * width + firstX + offset;
+      if (isWritableByTile[oldTiles[cellIndex]]) {
+        tiles[cellIndex] = tile;
+        heights[cellIndex] = sourceHeights[offset];
+      }
+      const reflectedIndex = y * width + width - 1 - firstX - offset;
+      if (isLeftRight && isWritableByTile[oldTiles[reflectedIndex]]) {
+        tiles[reflectedIndex] = tile;
+        heights[reflectedIndex] = sourceHeights[offset];
+      }
     }
-    oldTiles.fill(oldTile, changeStart, changeEnd);
-    oldHeights.set(runHeights, changeStart);
-    tiles.fill(newTile, start, end);
-    if (newHeight !== KEEP_HEIGHT) {
-      runHeights.fill(newHeight);
+    this.draft.markSpan(y, firstX, firstX + cellCount - 1);
+    if (isLeftRight) {
+      this.draft.markSpan(y, width - firstX - cellCount, width - 1 - firstX);
     }
-    newTiles.fill(newTile, changeStart, changeEnd);
-    newHeights.set(runHeights, changeStart);
-    this.changeCount = changeEnd;
   }
 }

@@ -1,14 +1,14 @@
 import type { GridSize } from '../tileGrid';
 
-/** Side length, in cells, of the squares in which edits are tracked and the map is drawn. */
-const DRAW_CHUNK_SIZE = 128;
+/** Side length, in cells, of the squares in which the map is drawn. */
+export const DRAW_CHUNK_SIZE = 128;
 
 export interface CellRectangle extends GridSize {
   readonly x: number;
   readonly y: number;
 }
 
-function countChunks(cellCount: number): number {
+export function countChunks(cellCount: number): number {
   return Math.ceil(cellCount / DRAW_CHUNK_SIZE);
 }
 
@@ -28,25 +28,20 @@ export function listChunkRectangles({ width, height }: GridSize): CellRectangle[
   return rectangles;
 }
 
-/**
- * Adds the chunks whose appearance depends on the cells `firstX` to `lastX` of row `y`. A cell's
- * shading depends on its right and lower neighbours, so the span is extended left and up by one.
- */
-export function addSpanChunks(
-  chunkIndexes: Set<number>,
-  gridWidth: number,
-  y: number,
-  firstX: number,
-  lastX: number,
-): void {
-  const columnCount = countChunks(gridWidth);
-  const firstColumn = Math.floor(Math.max(firstX - 1, 0) / DRAW_CHUNK_SIZE);
-  const lastColumn = Math.floor(lastX / DRAW_CHUNK_SIZE);
-  const firstRow = Math.floor(Math.max(y - 1, 0) / DRAW_CHUNK_SIZE);
-  const lastRow = Math.floor(y / DRAW_CHUNK_SIZE);
-  for (let row = firstRow; row <= lastRow; row++) {
-    for (let column = firstColumn; column <= lastColumn; column++) {
-      chunkIndexes.add(row * columnCount + column);
-    }
-  }
+/** Returns the part of `rectangle` that lies on a map of `size`. It can be empty. */
+export function clipRectangle(rectangle: CellRectangle, size: GridSize): CellRectangle {
+  const x = Math.max(rectangle.x, 0);
+  const y = Math.max(rectangle.y, 0);
+  return {
+    x,
+    y,
+    width: Math.max(Math.min(rectangle.x + rectangle.width, size.width) - x, 0),
+    height: Math.max(Math.min(rectangle.y + rectangle.height, size.height) - y, 0),
+  };
+}
+
+/** A cell's shading depends on its neighbours, so a chunk's texture has a margin of one cell. */
+export function getTextureRectangle(chunk: CellRectangle, size: GridSize): CellRectangle {
+  const { x, y, width, height } = chunk;
+  return clipRectangle({ x: x - 1, y: y - 1, width: width + 2, height: height + 2 }, size);
 }

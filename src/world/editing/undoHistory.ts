@@ -1,6 +1,8 @@
-import type { UndoStep } from './undoStep';
+import { getStepByteCount, type UndoStep } from './undoStep';
 
 const MAXIMUM_UNDO_STEP_COUNT = 100;
+/** Enough for 100 steps that each change every cell of the game's largest standard map. */
+const MAXIMUM_BYTE_COUNT = 270_000_000;
 
 export class UndoHistory {
   private readonly undoSteps: UndoStep[] = [];
@@ -17,7 +19,10 @@ export class UndoHistory {
   recordStep(step: UndoStep): void {
     this.undoSteps.push(step);
     this.redoSteps = [];
-    if (this.undoSteps.length > MAXIMUM_UNDO_STEP_COUNT) {
+    while (
+      this.undoSteps.length > MAXIMUM_UNDO_STEP_COUNT ||
+      this.countBytes() > MAXIMUM_BYTE_COUNT
+    ) {
       this.undoSteps.shift();
     }
   }
@@ -28,6 +33,10 @@ export class UndoHistory {
 
   takeRedoStep(): UndoStep | undefined {
     return moveLastStep(this.redoSteps, this.undoSteps);
+  }
+
+  private countBytes(): number {
+    return this.undoSteps.reduce((byteCount, step) => byteCount + getStepByteCount(step), 0);
   }
 }
 

@@ -1,58 +1,44 @@
 import type { TileGrid } from '../tileGrid';
+import type { CellChanges } from './cellChanges';
+import type { MapPoint } from './mapPoint';
 
-/** Changed cells as columns: entry `i` of every array describes the same cell. */
-export interface CellChanges {
-  readonly cellIndexes: Uint32Array;
-  readonly oldTiles: Uint8Array;
-  readonly newTiles: Uint8Array;
-  readonly oldHeights: Uint8Array;
-  readonly newHeights: Uint8Array;
+/** The result of one edit. It lists each cell at most once. */
+export interface CellStep extends CellChanges {
+  readonly kind: 'cells';
+  /** The row segments of `MapDraft` that contain the cells. */
+  readonly segmentIndexes: Uint32Array;
 }
 
-/** The result of one gesture. It lists each cell at most once. */
-export interface UndoStep extends CellChanges {
-  readonly chunkIndexes: ReadonlySet<number>;
+export interface ResizeStep {
+  readonly kind: 'resize';
+  readonly oldGrid: TileGrid;
+  readonly newGrid: TileGrid;
+  /** The position of the old top left corner in the new grid. */
+  readonly offset: MapPoint;
 }
 
-export function allocateCellChanges(capacity: number): CellChanges {
+export type UndoStep = CellStep | ResizeStep;
+
+const BYTES_PER_CHANGE = 8;
+const BYTES_PER_CELL = 2;
+
+/** Returns the step that undoes `step`. It shares the arrays of `step`. */
+export function invertStep(step: UndoStep): UndoStep {
+  if (step.kind === 'resize') {
+    const { oldGrid, newGrid, offset } = step;
+    return { ...step, oldGrid: newGrid, newGrid: oldGrid, offset: { x: -offset.x, y: -offset.y } };
+  }
   return {
-    cellIndexes: new Uint32Array(capacity),
-    oldTiles: new Uint8Array(capacity),
-    newTiles: new Uint8Array(capacity),
-    oldHeights: new Uint8Array(capacity),
-    newHeights: new Uint8Array(capacity),
+    ...step,
+    oldTiles: step.newTiles,
+    newTiles: step.oldTiles,
+    oldHeights: step.newHeights,
+    newHeights: step.oldHeights,
   };
 }
 
-/** Returns a copy of `changes` that is truncated or zero-padded to `capacity` entries. */
-export function resizeCellChanges(changes: CellChanges, capacity: number): CellChanges {
-  const resized = allocateCellChanges(capacity);
-  resized.cellIndexes.set(changes.cellIndexes.subarray(0, capacity));
-  resized.oldTiles.set(changes.oldTiles.subarray(0, capacity));
-  resized.newTiles.set(changes.newTiles.subarray(0, capacity));
-  resized.oldHeights.set(changes.oldHeights.subarray(0, capacity));
-  resized.newHeights.set(changes.newHeights.subarray(0, capacity));
-  return resized;
-}
-
-function writeCells(
-  { tiles, heights }: TileGrid,
-  cellIndexes: Uint32Array,
-  sourceTiles: Uint8Array,
-  sourceHeights: Uint8Array,
-): void {
-  const changeCount = cellIndexes.length;
-  for (let changeIndex = 0; changeIndex < changeCount; changeIndex++) {
-    const cellIndex = cellIndexes[changeIndex];
-    tiles[cellIndex] = sourceTiles[changeIndex];
-    heights[cellIndex] = sourceHeights[changeIndex];
-  }
-}
-
-export function revertStep(grid: TileGrid, step: UndoStep): void {
-  writeCells(grid, step.cellIndexes, step.oldTiles, step.oldHeights);
-}
-
-export function applyStep(grid: TileGrid, step: UndoStep): void {
-  writeCells(grid, step.cellIndexes, step.newTiles, step.newHeights);
+export function getStepByteCount(step: UndoStep): number {
+  return step.kind === 'resize'
+    ? step.oldGrid.tiles.length * BYTES_PER_CELL
+    : step.cellIndexes.length * BYTES_PER_CHANGE;
 }

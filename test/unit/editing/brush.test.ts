@@ -1,10 +1,15 @@
 import { MapEditor } from '../../../src/world/editing/mapEditor';
 import { createTileGrid } from '../../../src/world/tileGrid';
-import { getBiome } from '../../../src/world/tiles/tileCatalog';
-import { formatGrid } from '../../fakes/testWorlds';
-import { createEditor, getCellCenter, performGesture, SAND_BRUSH } from './editorGestures';
+import { formatGrid, parseGrid } from '../../fakes/testWorlds';
+import {
+  createEditor,
+  getCellCenter,
+  GRASS_PAINT,
+  performGesture,
+  SAND_BRUSH,
+} from './editorGestures';
 
-const GRASS_BRUSH = { ...SAND_BRUSH, paint: { kind: 'biome', biome: getBiome('grass') } } as const;
+const GRASS_BRUSH = { ...SAND_BRUSH, paint: GRASS_PAINT };
 
 it('paints only the cell under the pointer at size 1', () => {
   const editor = createEditor(['...', '...']);
@@ -52,8 +57,7 @@ it('keeps the low or high level of each cell when it paints a biome', () => {
 });
 
 it('keeps the height of a cell whose elevation does not change', () => {
-  const editor = createEditor(['l']);
-  editor.grid.heights[0] = 117;
+  const editor = new MapEditor({ ...parseGrid(['l']), heights: Uint8Array.of(117) });
   performGesture(editor, GRASS_BRUSH, getCellCenter(0, 0));
   expect(editor.grid.heights[0]).toBe(117);
 });

@@ -1,24 +1,63 @@
 import { MapEditor } from '../../../src/world/editing/mapEditor';
-import type { MapPoint, ToolSettings } from '../../../src/world/editing/tools/toolTypes';
-import { parseGrid, SAND_PAINT } from '../../fakes/testWorlds';
+import type { MapPoint } from '../../../src/world/editing/mapPoint';
+import type { Paint } from '../../../src/world/editing/paint';
+import type { Shape } from '../../../src/world/editing/shapes/shape';
+import type { ToolSettings } from '../../../src/world/editing/tools/toolTypes';
+import { DEFAULT_WRITE_OPTIONS } from '../../../src/world/editing/writeOptions';
+import { runTaskSync } from '../../../src/world/task';
+import { createTileGrid } from '../../../src/world/tileGrid';
+import { getBiome } from '../../../src/world/tiles/tileCatalog';
+import { formatGrid, parseGrid, SAND_PAINT } from '../../fakes/testWorlds';
 
-export const SAND_BRUSH: ToolSettings = { tool: 'brush', paint: SAND_PAINT, brushSize: 1 };
+export const GRASS_PAINT: Paint = { kind: 'biome', biome: getBiome('grass') };
+export const SAND_BRUSH: ToolSettings = {
+  ...DEFAULT_WRITE_OPTIONS,
+  tool: 'brush',
+  paint: SAND_PAINT,
+  brushSize: 1,
+  isShapeFilled: false,
+};
 export const SAND_FILL: ToolSettings = { ...SAND_BRUSH, tool: 'fill' };
 
 export function createEditor(rows: string[]) {
   return new MapEditor(parseGrid(rows));
 }
 
+export function createOceanEditor(width: number, height: number) {
+  return new MapEditor(createTileGrid(width, height));
+}
+
 export function getCellCenter(x: number, y: number): MapPoint {
   return { x: x + 0.5, y: y + 0.5 };
 }
 
+/** Returns whether the editor has anything to undo afterwards. */
 export function performGesture(
   editor: MapEditor,
   settings: ToolSettings,
   ...[start, ...moves]: MapPoint[]
 ) {
-  editor.beginGesture(settings, start);
+  editor.beginGesture(settings, start, 0.25);
   moves.forEach((point) => editor.moveGesture(point));
-  return editor.endGesture();
+  runTaskSync(editor.endGesture());
+  return editor.canUndo;
+}
+
+export function applyShape(editor: MapEditor, settings: ToolSettings, shape: Shape) {
+  editor.showShape(settings, shape);
+  runTaskSync(editor.commitEdit());
+}
+
+export function formatPreview(editor: MapEditor) {
+  editor.updatePreview();
+  return formatGrid(editor.previewGrid);
+}
+
+/** Returns the number of undone steps. */
+export function undoAll(editor: MapEditor) {
+  let stepCount = 0;
+  for (; editor.canUndo; stepCount++) {
+    editor.undo();
+  }
+  return stepCount;
 }

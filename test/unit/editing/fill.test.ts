@@ -1,9 +1,16 @@
 import * as fc from 'fast-check';
 import { MapEditor } from '../../../src/world/editing/mapEditor';
-import type { TileGrid } from '../../../src/world/tileGrid';
+import { createTileGrid, type TileGrid } from '../../../src/world/tileGrid';
 import { DEEP_OCEAN, getTile } from '../../../src/world/tiles/tileCatalog';
 import { copyGrid, createGridArbitrary, formatGrid } from '../../fakes/testWorlds';
-import { createEditor, getCellCenter, performGesture, SAND_FILL } from './editorGestures';
+import {
+  createEditor,
+  formatPreview,
+  getCellCenter,
+  GRASS_PAINT,
+  performGesture,
+  SAND_FILL,
+} from './editorGestures';
 
 /** The textbook recursive fill, as an independent oracle. */
 function fillRecursively(grid: TileGrid, x: number, y: number, oldTile: number) {
@@ -30,7 +37,7 @@ it('does not cross a diagonal', () => {
 it('writes nothing before the pointer is released', () => {
   const editor = createEditor(['..']);
   editor.beginGesture(SAND_FILL, getCellCenter(0, 0));
-  expect(formatGrid(editor.grid)).toEqual(['..']);
+  expect(formatPreview(editor)).toEqual(['..']);
 });
 
 it('starts where the pointer is released', () => {
@@ -65,4 +72,24 @@ it('fills the same cells as a recursive 4-connected fill', () => {
     }),
     { numRuns: 300 },
   );
+});
+
+it('changes nothing in a region that already has the biome, even with a mirror', () => {
+  const settings = { ...SAND_FILL, paint: GRASS_PAINT, mirror: 'left-right' } as const;
+  expect(performGesture(createEditor(['G.']), settings, getCellCenter(0, 0))).toBe(false);
+});
+
+it('fills a maze of 2,048 tiles a side whose one corridor passes every row', () => {
+  const sideLength = 2048;
+  const maze = createTileGrid(sideLength, sideLength);
+  for (let y = 1; y < sideLength; y += 2) {
+    const firstX = y % 4 === 1 ? 0 : 1;
+    maze.tiles.fill(
+      getTile('pit_deep_ocean').index,
+      y * sideLength + firstX,
+      (y + 1) * sideLength + firstX - 1,
+    );
+  }
+  performGesture(new MapEditor(maze), SAND_FILL, getCellCenter(0, 0));
+  expect(maze.tiles.includes(DEEP_OCEAN.index)).toBe(false);
 });

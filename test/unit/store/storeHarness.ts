@@ -6,15 +6,17 @@ import { createDraft, formatGrid, parseGrid, SAND_PAINT } from '../../fakes/test
 /** Creates the stores with two worlds of three ocean cells, and a sand brush of size 1. */
 export async function createStoreHarness() {
   const { services, device } = createFakeServices();
-  const { projectsStore, editorStore, installStore, toastStore } = createAppStores(services);
+  const { projectsStore, toolStore, editorStore, installStore, toastStore } =
+    createAppStores(services);
   const getProjectsState = () => projectsStore.getState();
+  const getToolState = () => toolStore.getState();
   const getEditorState = () => editorStore.getState();
 
   await getProjectsState().loadEntries();
   const firstId = await getProjectsState().addProject(createDraft('First', parseGrid(['...'])));
   const secondId = await getProjectsState().addProject(createDraft('Second', parseGrid(['...'])));
-  getEditorState().selectPaint(SAND_PAINT);
-  getEditorState().setBrushSize(1);
+  getToolState().selectPaint(SAND_PAINT);
+  getToolState().setOptions({ brushSize: 1 });
 
   async function loadStoredProject(projectId: string) {
     return (await new ProjectRepository(services.fileStorage).loadProject(projectId)).project;
@@ -26,6 +28,7 @@ export async function createStoreHarness() {
     firstId,
     secondId,
     getProjectsState,
+    getToolState,
     getEditorState,
     loadStoredProject,
     getInstallState: () => installStore.getState(),
@@ -35,7 +38,7 @@ export async function createStoreHarness() {
       getProjectsState().entries.map((entry) => 'summary' in entry && entry.summary.name),
     paintCell: (x: number) => {
       getEditorState().beginGesture({ x, y: 0 });
-      getEditorState().endGesture();
+      getEditorState().finishEdit();
     },
   };
 }

@@ -1,0 +1,1 @@
+export type OverlayId = 'menu' | 'tiles' | 'text' | 'resize' | 'statistics';

@@ -1,0 +1,168 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { CellRectangle } from '../world/editing/chunks';
+import type { MapEditor } from '../world/editing/mapEditor';
+import type { MapPoint } from '../world/editing/mapPoint';
+import { getPalettePaint } from '../world/editing/palette';
+import type { PasteShape, TextShape } from '../world/editing/shapes/shape';
+import { TOOLS } from '../world/editing/tools/tools';
+import type { ToolId } from '../world/editing/tools/toolTypes';
+import { runTask, runTaskSync, type Task } from '../world/task';
+import type { TileGrid } from '../world/tileGrid';
+import type { ToolState } from './toolStore';
+
+export interface EditActions {
+  /** `touchRadius` is the distance in cells that a finger can move within a tap. */
+  beginGesture: (point: MapPoint, touchRadius?: number) => void;
+  moveGesture: (point: MapPoint) => void;
+  endGesture: () => void;
+  cancelGesture: () => void;
+  /** Ends a gesture in progress and returns only when its edit is committed. */
+  finishEdit: () => void;
+  /** Turns the gesture in progress into a pick. Returns false when its tool does not allow that. */
+  switchToPicker: () => boolean;
+  /** Floats a text or a paste, or replaces the floating one. */
+  showShape: (shape: TextShape | PasteShape) => void;
+  /** Commits the floating shape. A paste goes on floating, so that it can be stamped again. */
+  applyShape: () => void;
+  discardShape: () => void;
+  /** Gives the open map the cells of `grid`, which has the same size, as one undo step. */
+  replaceCells: (grid: TileGrid) => void;
+  resizeMap: (rectangle: CellRectangle) => void;
+  undo: () => void;
+  redo: () => void;
+}
+
+interface EditDependencies {
+  toolStore: StoreApi<ToolState>;
+  getMapEditor: () => MapEditor | undefined;
+  /** Called when the history, the floating shape or the presence of a gesture may have changed. */
+  onEditorChanged: (mapEditor: MapEditor) => void;
+}
+
+/** With these a finger often rests on the map, or a pick would end the tool's work. */
+const TOOLS_WITHOUT_LONG_PRESS: readonly ToolId[] = ['polygon', 'text', 'copy', 'paste', 'picker'];
+
+/** Connects the open `MapEditor` with the tool settings. */
+export function createEditActions({
+  toolStore,
+  getMapEditor,
+  onEditorChanged,
+}: EditDependencies): EditActions {
+  const getTools = (): ToolState => toolStore.getState();
+  let pendingTask: Task<void> | undefined;
+
+  /** A long fill runs in time slices. The next edit finishes it first, so edits keep their order. */
+  function getIdleEditor(): MapEditor | undefined {
+    if (pendingTask) {
+      runTaskSync(pendingTask);
+    }
+    return getMapEditor();
+  }
+
+  function runEdit(edit: (mapEditor: MapEditor) => void): void {
+    const mapEditor = getIdleEditor();
+    if (mapEditor) {
+      edit(mapEditor);
+      const { tool, drawingTool, selectTool } = getTools();
+      if (!mapEditor.shape && (tool === 'text' || tool === 'paste')) {
+        selectTool(drawingTool);
+      }
+      onEditorChanged(mapEditor);
+    }
+  }
+
+  function runCommit(commit: Task<void>, onCommitted: () => void): void {
+    function* commitAndFinish(): Task<void> {
+      yield* commit;
+      pendingTask = undefined;
+      runEdit(onCommitted);
+    }
+    pendingTask = commitAndFinish();
+    void runTask(pendingTask);
+  }
+
+  function readGestureResult(mapEditor: MapEditor, tool: ToolId): void {
+    const { paint, addRecentPaint, selectPaint, selectTool, setOptions } = getTools();
+    const pointedCell = mapEditor.findPointedCell();
+    if (tool === 'picker' && pointedCell) {
+      selectPaint(getPalettePaint(pointedCell.tile));
+    } else if (tool === 'copy' && mapEditor.shape?.kind === 'paste') {
+      const { stamp } = mapEditor.shape;
+      selectTool('paste');
+      setOptions({ clipboard: stamp });
+    } else if (TOOLS[tool].usesPaint) {
+      addRecentPaint(paint);
+    }
+  }
+
+  function endGesture(): void {
+    const mapEditor = getIdleEditor();
+    const tool = mapEditor?.activeTool;
+    if (tool) {
+      runCommit(mapEditor.endGesture(), () => readGestureResult(mapEditor, tool));
+    }
+  }
+
+  // A floating shape follows the settings, and ends when another tool is selected.
+  toolStore.subscribe((settings) => {
+    const mapEditor = pendingTask ? undefined : getMapEditor();
+    if (mapEditor?.shape && !mapEditor.activeTool) {
+      if (mapEditor.shape.kind === settings.tool) {
+        mapEditor.showShape(settings, mapEditor.shape);
+      } else {
+        mapEditor.discardEdit();
+      }
+      onEditorChanged(mapEditor);
+    }
+  });
+
+  return {
+    beginGesture: (point, touchRadius) =>
+      runEdit((mapEditor) => mapEditor.beginGesture(getTools(), point, touchRadius)),
+    moveGesture: (point) => getMapEditor()?.moveGesture(point),
+
+    endGesture,
+
+    finishEdit() {
+      endGesture();
+      getIdleEditor();
+    },
+
+    cancelGesture: () => runEdit((mapEditor) => mapEditor.cancelGesture()),
+
+    switchToPicker() {
+      const mapEditor = getMapEditor();
+      const canPick =
+        mapEditor?.activeTool !== undefined &&
+        !TOOLS_WITHOUT_LONG_PRESS.includes(mapEditor.activeTool);
+      if (canPick) {
+        mapEditor.switchToPicker();
+      }
+      return canPick;
+    },
+
+    showShape: (shape) =>
+      runEdit((mapEditor) => {
+        getTools().selectTool(shape.kind);
+        mapEditor.showShape(getTools(), shape);
+      }),
+
+    applyShape() {
+      const mapEditor = getIdleEditor();
+      const shape = mapEditor?.shape;
+      if (shape) {
+        runCommit(mapEditor.commitEdit(), () => {
+          if (shape.kind === 'paste' && getTools().tool === 'paste') {
+            mapEditor.showShape(getTools(), shape);
+          }
+        });
+      }
+    },
+
+    discardShape: () => runEdit((mapEditor) => mapEditor.discardEdit()),
+    replaceCells: (grid) => runEdit((mapEditor) => mapEditor.replaceCells(grid)),
+    resizeMap: (rectangle) => runEdit((mapEditor) => mapEditor.resize(rectangle)),
+    undo: () => runEdit((mapEditor) => mapEditor.undo()),
+    redo: () => runEdit((mapEditor) => mapEditor.redo()),
+  };
+}

@@ -1,0 +1,44 @@
+import type { GridSize } from '../tileGrid';
+import type { CellRectangle } from './chunks';
+
+/** A position in cell units: (2.5, 0.5) is the centre of the third cell of the top row. */
+export interface MapPoint {
+  readonly x: number;
+  readonly y: number;
+}
+
+export function getDistance(first: MapPoint, second: MapPoint): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function getCellCenter({ x, y }: MapPoint): MapPoint {
+  return { x: Math.floor(x) + 0.5, y: Math.floor(y) + 0.5 };
+}
+
+/** Returns the index of the cell that contains `point`, or `undefined` outside the map. */
+export function findCellIndex({ width, height }: GridSize, { x, y }: MapPoint): number | undefined {
+  const isOnMap = x >= 0 && x < width && y >= 0 && y < height;
+  return isOnMap ? Math.floor(y) * width + Math.floor(x) : undefined;
+}
+
+/** Returns the rectangle of whole cells that has `size` and whose centre is nearest to `center`. */
+export function centerRectangle({ width, height }: GridSize, center: MapPoint): CellRectangle {
+  return {
+    x: Math.round(center.x - width / 2),
+    y: Math.round(center.y - height / 2),
+    width,
+    height,
+  };
+}
+
+/** Returns the rectangle whose opposite corner cells contain the two points. */
+export function getRectangleBetween(first: MapPoint, second: MapPoint): CellRectangle {
+  const x = Math.floor(Math.min(first.x, second.x));
+  const y = Math.floor(Math.min(first.y, second.y));
+  return {
+    x,
+    y,
+    width: Math.floor(Math.max(first.x, second.x)) - x + 1,
+    height: Math.floor(Math.max(first.y, second.y)) - y + 1,
+  };
+}

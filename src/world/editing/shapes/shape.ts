@@ -1,0 +1,97 @@
+import type { TileGrid } from '../../tileGrid';
+import type { CellWriter } from '../cellWriter';
+import type { CellRectangle } from '../chunks';
+import { centerRectangle, getRectangleBetween, type MapPoint } from '../mapPoint';
+import { drawText, measureText } from '../text/pixelText';
+import { drawBox, drawEllipse } from './boxAndEllipse';
+import { drawFilledPolygon, drawPolygonOutline } from './polygon';
+import { drawStroke } from './stroke';
+
+export interface DraggedShape {
+  readonly kind: 'line' | 'box' | 'ellipse' | 'selection';
+  readonly start: MapPoint;
+  readonly end: MapPoint;
+}
+
+export interface PolygonShape {
+  readonly kind: 'polygon';
+  readonly points: readonly MapPoint[];
+}
+
+export interface TextShape {
+  readonly kind: 'text';
+  readonly text: string;
+  /** The side length of a font pixel, in cells. */
+  readonly scale: number;
+  readonly center: MapPoint;
+}
+
+export interface PasteShape {
+  readonly kind: 'paste';
+  readonly stamp: TileGrid;
+  readonly isWaterSkipped: boolean;
+  readonly center: MapPoint;
+}
+
+/** An edit that is shown on the map, and drawn anew after each change, until it is committed. */
+export type Shape = DraggedShape | PolygonShape | TextShape | PasteShape;
+
+export interface ShapeStyle {
+  readonly brushSize: number;
+  readonly isShapeFilled: boolean;
+}
+
+function getShapeBounds(shape: Exclude<Shape, PolygonShape>): CellRectangle {
+  switch (shape.kind) {
+    case 'text':
+      return centerRectangle(measureText(shape.text, shape.scale), shape.center);
+    case 'paste':
+      return centerRectangle(shape.stamp, shape.center);
+    default:
+      return getRectangleBetween(shape.start, shape.end);
+  }
+}
+
+/** Gives both the preview and the result of `shape`. */
+export function drawShape(
+  writer: CellWriter,
+  shape: Shape,
+  { brushSize, isShapeFilled }: ShapeStyle,
+): void {
+  const thickness = isShapeFilled ? Infinity : brushSize;
+  switch (shape.kind) {
+    case 'line':
+      return drawStroke(writer, shape.start, shape.end, brushSize);
+    case 'box':
+      return drawBox(writer, getShapeBounds(shape), thickness);
+    case 'ellipse':
+      return drawEllipse(writer, getShapeBounds(shape), thickness);
+    case 'polygon':
+      return isShapeFilled
+        ? drawFilledPolygon(writer, shape.points)
+        : drawPolygonOutline(writer, shape.points, brushSize);
+    case 'text':
+      return drawText(writer, shape.text, shape.scale, getShapeBounds(shape));
+    case 'paste':
+      return writer.writeStamp(shape.stamp, getShapeBounds(shape), shape.isWaterSkipped);
+    case 'selection':
+      return;
+  }
+}
+
+/** Returns the corners of the guide line that marks `shape`. Shapes that end with the drag have none. */
+export function listGuidePoints(shape: Shape): readonly MapPoint[] {
+  if (shape.kind === 'polygon') {
+    return shape.points;
+  }
+  if (shape.kind !== 'selection' && shape.kind !== 'text' && shape.kind !== 'paste') {
+    return [];
+  }
+  const { x, y, width, height } = getShapeBounds(shape);
+  return [
+    { x, y },
+    { x: x + width, y },
+    { x: x + width, y: y + height },
+    { x, y: y + height },
+  ];
+}
