@@ -14,19 +14,23 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
 }
 
 /** Returns the quoted SQL identifier of the database that `databaseUrl` names. */
-export function getDatabaseIdentifier(databaseUrl: string): string {
+function getDatabaseIdentifier(databaseUrl: string): string {
   return escapeIdentifier(new Client(databaseUrl).database ?? '');
 }
 
 /** Runs `sql` on a connection of its own and returns the rows. */
-export async function executeSql(databaseUrl: string, sql: string): Promise<unknown[]> {
+export async function executeSql(
+  databaseUrl: string,
+  sql: string,
+  values?: unknown[],
+): Promise<unknown[]> {
   const client = new Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
   await client.connect();
   try {
-    const result = await client.query<Record<string, unknown>>(sql);
+    const result = await client.query<Record<string, unknown>>(sql, values);
     return result.rows;
   } finally {
     await client.end();
@@ -34,7 +38,7 @@ export async function executeSql(databaseUrl: string, sql: string): Promise<unkn
 }
 
 /** Runs `sql` in the `postgres` maintenance database of the server that `databaseUrl` names. */
-export async function executeMaintenanceSql(databaseUrl: string, sql: string): Promise<void> {
+async function executeMaintenanceSql(databaseUrl: string, sql: string): Promise<void> {
   await executeSql(replaceDatabaseName(databaseUrl, 'postgres'), sql);
 }
 
@@ -50,6 +54,13 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
       `CREATE DATABASE ${getDatabaseIdentifier(databaseUrl)}`,
     );
   }
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await executeMaintenanceSql(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${getDatabaseIdentifier(databaseUrl)} WITH (FORCE)`,
+  );
 }
 
 /** Applies every pending migration (`up`) or reverts every applied one (`down`). */

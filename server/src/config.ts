@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { RateLimitName } from './http/operation.js';
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
 
@@ -7,7 +8,13 @@ export interface Config {
   host: string;
   port: number;
   logLevel: (typeof LOG_LEVELS)[number];
+  /** The origin at which clients reach the server. */
+  publicUrl: string;
+  tokenSecret: string;
+  filesDirectory: string;
   corsOrigins: string[];
+  trustedProxies: string[];
+  hourlyRateLimits: Record<RateLimitName, number>;
   shutdownTimeoutMs: number;
 }
 
@@ -31,6 +38,24 @@ function isOrigin(value: string): boolean {
   return URL.canParse(value) && new URL(value).origin === value;
 }
 
+/** Refuses a short or repetitive placeholder. */
+function isPlausibleSecret(value: string): boolean {
+  return value.length >= 32 && new Set(value).size >= 10;
+}
+
+const PUBLIC_URL_ERROR = 'must be an origin without a path, such as https://example.com';
+const TOKEN_SECRET_ERROR =
+  'must be 32 or more random characters, such as the output of `openssl rand -base64 32`';
+
+const proxySchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const rateLimitSchema = createIntegerSchema(1, 1_000_000);
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -39,6 +64,9 @@ const environmentSchema = z.object({
   HOST: z.string().min(1, 'must not be empty').default('127.0.0.1'),
   PORT: createIntegerSchema(0, 65_535).default(4000),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
+  PUBLIC_URL: z.string(PUBLIC_URL_ERROR).refine(isOrigin, PUBLIC_URL_ERROR),
+  TOKEN_SECRET: z.string(TOKEN_SECRET_ERROR).refine(isPlausibleSecret, TOKEN_SECRET_ERROR),
+  FILES_DIRECTORY: z.string('must be the path of a directory').min(1, 'must not be empty'),
   CORS_ORIGINS: z
     .string()
     .transform(splitList)
@@ -47,6 +75,18 @@ const environmentSchema = z.object({
       'must be a comma-separated list of origins without a path, such as https://example.com',
     )
     .default([]),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform(splitList)
+    .refine(
+      (proxies) => proxies.every((proxy) => proxySchema.safeParse(proxy).success),
+      'must be a comma-separated list of IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
+    )
+    .default([]),
+  REGISTRATIONS_PER_HOUR: rateLimitSchema.default(30),
+  UPLOADS_PER_HOUR: rateLimitSchema.default(40),
+  REPORTS_PER_HOUR: rateLimitSchema.default(20),
+  CODE_LOOKUPS_PER_HOUR: rateLimitSchema.default(120),
   SHUTDOWN_TIMEOUT_MS: createIntegerSchema(1, 600_000).default(10_000),
 });
 
@@ -62,7 +102,17 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     host: data.HOST,
     port: data.PORT,
     logLevel: data.LOG_LEVEL,
+    publicUrl: data.PUBLIC_URL,
+    tokenSecret: data.TOKEN_SECRET,
+    filesDirectory: data.FILES_DIRECTORY,
     corsOrigins: data.CORS_ORIGINS,
+    trustedProxies: data.TRUSTED_PROXIES,
+    hourlyRateLimits: {
+      registration: data.REGISTRATIONS_PER_HOUR,
+      upload: data.UPLOADS_PER_HOUR,
+      report: data.REPORTS_PER_HOUR,
+      codeLookup: data.CODE_LOOKUPS_PER_HOUR,
+    },
     shutdownTimeoutMs: data.SHUTDOWN_TIMEOUT_MS,
   };
 }

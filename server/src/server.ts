@@ -4,24 +4,17 @@ import type { Logger } from 'pino';
 import { createApp } from './app.js';
 import type { Config } from './config.js';
 import { formatDatabaseAddress } from './database/address.js';
-import { createPool } from './database/pool.js';
-import { createPostgresHealthRepository } from './health/repository.js';
+import { openDependencies } from './openDependencies.js';
 import { registerGracefulShutdown } from './shutdown.js';
 
 /** Resolves once the server is listening. The database does not have to be reachable. */
 export async function startServer(config: Config, logger: Logger): Promise<void> {
-  const pool = createPool(config.databaseUrl, logger);
-  const app = createApp({
-    logger,
-    corsOrigins: config.corsOrigins,
-    healthRepository: createPostgresHealthRepository(pool),
-  });
-
-  const server = createServer(app);
+  const dependencies = openDependencies(config, logger);
+  const server = createServer(createApp(dependencies));
   registerGracefulShutdown(server, {
     logger,
     timeoutMs: config.shutdownTimeoutMs,
-    releaseResources: () => pool.end(),
+    releaseResources: dependencies.close,
   });
   await once(server.listen(config.port, config.host), 'listening');
 

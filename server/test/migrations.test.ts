@@ -22,6 +22,7 @@ describe('migrations', () => {
         device_id_hash: 'hash',
         display_name: null,
         is_moderator: false,
+        is_banned: false,
         created_at: expect.any(Date) as unknown,
       },
     ]);

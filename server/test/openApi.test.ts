@@ -13,12 +13,12 @@ describe('openapi.json', () => {
   it('describes the 200 response of GET /health', async () => {
     const { client } = await startApp({ databaseUrl: await createTestDatabase() });
 
-    expectDocumentedResponse('get', '/health', await client.get('/health').expect(200));
+    expectDocumentedResponse('GET', '/health', await client.get('/health').expect(200));
   });
 
   it('describes the 503 response of GET /health', async () => {
     const { client } = await startApp();
 
-    expectDocumentedResponse('get', '/health', await client.get('/health').expect(503));
+    expectDocumentedResponse('GET', '/health', await client.get('/health').expect(503));
   });
 });

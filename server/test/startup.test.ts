@@ -21,6 +21,16 @@ describe('startup', () => {
     expect(server.getOutput()).not.toContain('secret-password');
   });
 
+  it('fails without a token secret', async () => {
+    const server = spawnEntryPoint('src/main.ts', {
+      DATABASE_URL: reserveDatabaseUrl(),
+      TOKEN_SECRET: undefined,
+    });
+
+    expect(await server.waitForExitCode()).toBe(1);
+    expect(server.getOutput()).toMatch(/^Invalid configuration: TOKEN_SECRET .+\n$/);
+  });
+
   it('fails with the address when the port is in use', async () => {
     const port = await listenOnLoopback(createServer());
 

@@ -107,6 +107,8 @@ const submissionResultSchema = z
   .meta({ id: 'ChallengeResult' });
 
 export type Streak = z.infer<typeof streakSchema>;
+export type Challenge = z.infer<typeof challengeSchema>;
+export type ChallengeResult = z.infer<typeof submissionResultSchema>;
 export type ChallengeRule = z.infer<typeof ruleSchema>;
 export type Terrain = z.infer<typeof terrainSchema>;
 export type Scoring = z.infer<typeof scoringSchema>;
@@ -146,12 +148,9 @@ export const submitChallengeOperation = {
   isUpload: true,
   input: z.object({
     body: uploadSchema.extend({
-      date: z.iso
-        .date()
-        .optional()
-        .meta({
-          description: 'The challenge that the app shows. A past one gives challenge_ended.',
-        }),
+      date: z.iso.date().optional().meta({
+        description: 'The challenge that the app shows. A past one gives challenge_ended.',
+      }),
     }),
   }),
   response: { status: 200, schema: submissionResultSchema },

@@ -1,13 +1,10 @@
-import { Router } from 'express';
+import type { AppDependencies } from '../dependencies.js';
 import { ApiError } from '../http/ApiError.js';
-import type { HealthRepository } from './repository.js';
+import type { ApiRouter } from '../http/apiRouter.js';
 import { getHealthOperation } from './schemas.js';
 
-export function createHealthRouter(healthRepository: HealthRepository): Router {
-  const router = Router();
-
-  router.get(getHealthOperation.path, async (_request, response) => {
-    response.set('Cache-Control', 'no-store');
+export function addHealthRoutes(router: ApiRouter, { healthRepository }: AppDependencies): void {
+  router.addRoute(getHealthOperation, async () => {
     try {
       await healthRepository.checkConnection();
     } catch (cause) {
@@ -17,8 +14,6 @@ export function createHealthRouter(healthRepository: HealthRepository): Router {
         { cause },
       );
     }
-    response.json({ status: 'ok' });
+    return { status: 'ok' as const };
   });
-
-  return router;
 }

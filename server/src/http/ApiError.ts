@@ -1,5 +1,9 @@
 import { STATUS_BY_ERROR_CODE, type ErrorCode } from './schemas.js';
 
+export const NOT_FOUND_MESSAGE = 'We could not find what you asked for.';
+export const INVALID_REQUEST_MESSAGE =
+  'We could not understand that request. Update the app and try again.';
+
 interface ApiErrorOptions extends ErrorOptions {
   /** The input that the message is about. */
   field?: string;

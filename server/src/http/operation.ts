@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Creator } from '../creators/repository.js';
 import type { ErrorCode } from './schemas.js';
 
 /**
@@ -10,6 +11,11 @@ import type { ErrorCode } from './schemas.js';
  * - `staff`: a member with the moderator flag.
  */
 export type Access = 'public' | 'viewer' | 'account' | 'member' | 'staff';
+
+/** What authorization leaves in `response.locals`. */
+export interface CallerLocals {
+  caller?: Creator;
+}
 
 export type RateLimitName = 'registration' | 'upload' | 'report' | 'codeLookup';
 

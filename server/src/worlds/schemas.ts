@@ -9,8 +9,6 @@ const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(50).default(20),
 });
 
-export type PageQuery = z.infer<typeof pageQuerySchema>;
-
 const codeParamsSchema = z.object({
   code: z.string().meta({ description: 'In any case, with spaces, or inside a pasted link.' }),
 });

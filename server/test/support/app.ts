@@ -3,9 +3,9 @@ import type { Express } from 'express';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 import { createApp } from '../../src/app.js';
-import { createPool } from '../../src/database/pool.js';
-import { createPostgresHealthRepository } from '../../src/health/repository.js';
 import { createLogger } from '../../src/logger.js';
+import { openDependencies } from '../../src/openDependencies.js';
+import { createTestConfig } from './config.js';
 import { reserveDatabaseUrl } from './database.js';
 import { listenOnLoopback } from './listen.js';
 
@@ -26,9 +26,8 @@ export async function startApp({
   corsOrigins = [],
 }: { databaseUrl?: string; corsOrigins?: string[] } = {}) {
   const { logger, getLog } = createMemoryLogger();
-  const pool = createPool(databaseUrl, logger);
-  onTestFinished(() => pool.end());
-  const healthRepository = createPostgresHealthRepository(pool);
-  const client = await createHttpClient(createApp({ logger, corsOrigins, healthRepository }));
+  const dependencies = openDependencies(createTestConfig({ databaseUrl, corsOrigins }), logger);
+  onTestFinished(dependencies.close);
+  const client = await createHttpClient(createApp(dependencies));
   return { client, getLog };
 }

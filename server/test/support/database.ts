@@ -2,22 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import {
   createDatabaseIfMissing,
-  executeMaintenanceSql,
-  getDatabaseIdentifier,
+  dropDatabase,
   replaceDatabaseName,
 } from '../../scripts/databaseAdministration.js';
 import { loadDevelopmentConfig } from '../../scripts/developmentConfig.js';
 
+export function generateDatabaseUrl(): string {
+  const databaseName = `terraquill_test_${randomUUID()}`;
+  return replaceDatabaseName(loadDevelopmentConfig().databaseUrl, databaseName);
+}
+
 /** Returns the URL of a database that does not exist yet and is dropped after the current test. */
 export function reserveDatabaseUrl(): string {
-  const databaseName = `terraquill_test_${randomUUID()}`;
-  const databaseUrl = replaceDatabaseName(loadDevelopmentConfig().databaseUrl, databaseName);
-  onTestFinished(() =>
-    executeMaintenanceSql(
-      databaseUrl,
-      `DROP DATABASE IF EXISTS ${getDatabaseIdentifier(databaseUrl)} WITH (FORCE)`,
-    ),
-  );
+  const databaseUrl = generateDatabaseUrl();
+  onTestFinished(() => dropDatabase(databaseUrl));
   return databaseUrl;
 }
 

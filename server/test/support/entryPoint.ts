@@ -2,13 +2,29 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import supertest from 'supertest';
 import { expect, onTestFinished, vi } from 'vitest';
+import { REQUIRED_ENVIRONMENT } from './config.js';
 
 /** Runs the file at `entryPath`, relative to the server directory, in a child process. */
-export function spawnEntryPoint(entryPath: string, environment: NodeJS.ProcessEnv) {
-  const childProcess = spawn(process.execPath, ['--import', 'tsx', entryPath], {
-    cwd: new URL('../..', import.meta.url),
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...environment },
-  });
+export function spawnEntryPoint(
+  entryPath: string,
+  environment: NodeJS.ProcessEnv,
+  commandArguments: string[] = [],
+) {
+  const childProcess = spawn(
+    process.execPath,
+    ['--import', 'tsx', entryPath, ...commandArguments],
+    {
+      cwd: new URL('../..', import.meta.url),
+      env: {
+        ...process.env,
+        ...REQUIRED_ENVIRONMENT,
+        HOST: '127.0.0.1',
+        PORT: '0',
+        LOG_LEVEL: 'info',
+        ...environment,
+      },
+    },
+  );
   onTestFinished(() => {
     childProcess.kill('SIGKILL');
   });

@@ -1,0 +1,91 @@
+import type { Pool, PoolClient } from 'pg';
+import { runCreatorTransaction } from '../database/transaction.js';
+import { insertWorldRow } from '../worlds/postgresQueries.js';
+import type { ChallengeRepository, NewEntry, RankedEntry, SaveEntryResult } from './repository.js';
+
+/**
+ * The entries of the date $1 that have a rank. Hidden worlds and banned creators are few and have
+ * partial indexes, so excluding them is much faster than joining the others.
+ */
+const RANKED_ENTRIES = `challenge_entries WHERE date = $1 AND world_id IS NOT NULL
+  AND NOT EXISTS (SELECT FROM worlds WHERE id = world_id AND status <> 'visible')
+  AND NOT EXISTS (SELECT FROM creators WHERE id = creator_id AND is_banned)`;
+
+const ENTRY_COLUMNS = `score, creator_id AS "creatorId", world_id AS "worldId",
+  (SELECT display_name FROM creators WHERE id = creator_id) AS "creatorDisplayName"`;
+
+async function replaceEntry(
+  client: PoolClient,
+  { date, score, world }: NewEntry,
+): Promise<SaveEntryResult> {
+  const { rows } = await client.query<{ score: number; worldId: string }>(
+    `SELECT score, world_id AS "worldId" FROM challenge_entries
+     WHERE creator_id = $1 AND date = $2 AND world_id IS NOT NULL`,
+    [world.creatorId, date],
+  );
+  const [previousEntry] = rows;
+  if (previousEntry && previousEntry.score >= score) {
+    return { outcome: 'redundant' };
+  }
+  if (!(await insertWorldRow(client, world))) {
+    return { outcome: 'codeTaken' };
+  }
+  await client.query(
+    `INSERT INTO challenge_entries (creator_id, date, score, world_id) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (creator_id, date) DO UPDATE
+     SET score = $3, world_id = $4, sequence_number = excluded.sequence_number`,
+    [world.creatorId, date, score, world.id],
+  );
+  const deletion = await client.query<{ id: string }>(
+    "DELETE FROM worlds WHERE id = $1 AND status = 'visible' RETURNING id",
+    [previousEntry?.worldId],
+  );
+  return { outcome: 'inserted', deletedWorldId: deletion.rows[0]?.id };
+}
+
+export function createPostgresChallengeRepository(pool: Pool): ChallengeRepository {
+  return {
+    saveEntry(entry): Promise<SaveEntryResult> {
+      return runCreatorTransaction(pool, entry.world.creatorId, (client) =>
+        replaceEntry(client, entry),
+      );
+    },
+
+    async listEntryDates(creatorId): Promise<string[]> {
+      // pg would convert a date column to midnight in the local time zone.
+      const { rows } = await pool.query<{ text: string }>(
+        `SELECT to_char(date, 'YYYY-MM-DD') AS text FROM challenge_entries
+         WHERE creator_id = $1 ORDER BY date DESC`,
+        [creatorId],
+      );
+      return rows.map(({ text }) => text);
+    },
+
+    async listTopEntries(date, limit, viewerId): Promise<RankedEntry[]> {
+      // Each blocked creator takes at most one of the top rows.
+      const { rows } = await pool.query<RankedEntry>(
+        `WITH blocked AS (SELECT blocked_id FROM blocks WHERE creator_id = $3)
+         SELECT rank::integer, ${ENTRY_COLUMNS} FROM (
+           SELECT *, row_number() OVER (ORDER BY score DESC, sequence_number) AS rank
+           FROM ${RANKED_ENTRIES}
+           ORDER BY score DESC, sequence_number LIMIT $2 + (SELECT count(*) FROM blocked)
+         ) AS top_entries
+         WHERE creator_id NOT IN (SELECT blocked_id FROM blocked) ORDER BY rank LIMIT $2`,
+        [date, limit, viewerId],
+      );
+      return rows;
+    },
+
+    async findRankedEntry(date, creatorId): Promise<RankedEntry | undefined> {
+      const { rows } = await pool.query<RankedEntry>(
+        `SELECT ${ENTRY_COLUMNS}, (
+           SELECT count(*)::integer + 1 FROM ${RANKED_ENTRIES} AND score >= own_entry.score
+             AND (score > own_entry.score OR sequence_number < own_entry.sequence_number)
+         ) AS rank
+         FROM (SELECT * FROM ${RANKED_ENTRIES} AND creator_id = $2) AS own_entry`,
+        [date, creatorId],
+      );
+      return rows[0];
+    },
+  };
+}
