@@ -1,32 +1,39 @@
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { generateWorld } from '../world/generation/generateWorld';
-import type { GenParams } from '../world/generation/genParams';
-import { runTask, TaskCancelledError } from '../world/task';
+import { runTask, TaskCancelledError, type Task } from '../world/task';
 import type { TileGrid } from '../world/tileGrid';
 
 const PREVIEW_DELAY_MILLISECONDS = 300;
+/** Progress is rounded to this many steps, since each change renders the screen. */
+const PROGRESS_STEP_COUNT = 8;
+
+type GridTaskFactory = () => Task<TileGrid>;
 
 export interface GeneratorPreview {
   /** The last finished world. It stays on screen while the next one is generated. */
   readonly grid?: TileGrid;
-  /** Whether `grid` is the world of the current seed and parameters. */
-  readonly isCurrent: boolean;
+  /** `grid`, when it is the result of the current task. */
+  readonly currentGrid?: TileGrid;
+  /** From 0 to 1, while a newer world is pending. */
+  readonly progress?: number;
 }
 
-/** Generates the world shortly after the last change. A newer change cancels a running one. */
-export function useGeneratorPreview(seed: string | undefined, params: GenParams): GeneratorPreview {
-  const [result, setResult] = useState<{ seed: string; params: GenParams; grid: TileGrid }>();
+/** Runs the task shortly after the last change of `createTask`, and cancels a running one. */
+export function useGeneratorPreview(createTask: GridTaskFactory | undefined): GeneratorPreview {
+  const [result, setResult] = useState<{ createTask: GridTaskFactory; grid: TileGrid }>();
+  const [progress, setProgress] = useState(0);
   const { showBoundary } = useErrorBoundary();
 
   useEffect(() => {
-    if (seed === undefined) {
+    if (!createTask) {
       return;
     }
     const abortController = new AbortController();
+    const onProgress = (fraction: number): void =>
+      setProgress(Math.ceil(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT);
     const timer = setTimeout(() => {
-      runTask(generateWorld(seed, params), { signal: abortController.signal }).then(
-        (grid) => setResult({ seed, params, grid }),
+      runTask(createTask(), { signal: abortController.signal, onProgress }).then(
+        (grid) => setResult({ createTask, grid }),
         (error: unknown) => {
           if (!(error instanceof TaskCancelledError)) {
             showBoundary(error);
@@ -37,8 +44,11 @@ export function useGeneratorPreview(seed: string | undefined, params: GenParams)
     return () => {
       clearTimeout(timer);
       abortController.abort();
+      setProgress(0);
     };
-  }, [seed, params, showBoundary]);
+  }, [createTask, showBoundary]);
 
-  return { grid: result?.grid, isCurrent: result?.params === params && result.seed === seed };
+  const currentGrid = result?.createTask === createTask ? result?.grid : undefined;
+  const isPending = createTask !== undefined && !currentGrid;
+  return { grid: result?.grid, currentGrid, progress: isPending ? progress : undefined };
 }

@@ -1,55 +1,44 @@
-import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
-import { IconButton } from '../components/common/IconButton';
 import { StackScreen } from '../components/common/StackScreen';
-import { TextField } from '../components/common/TextField';
 import { GeneratorPreviewCard } from '../components/generator/GeneratorPreviewCard';
 import { GeneratorSettings } from '../components/generator/GeneratorSettings';
-import { useProjectsStore } from '../hooks/useAppContext';
+import { SeedField } from '../components/generator/SeedField';
+import { SeedLinkBanner } from '../components/generator/SeedLinkBanner';
+import { SettingsScrollView } from '../components/generator/SettingsScrollView';
+import { ShareSeedButton } from '../components/generator/ShareSeedButton';
+import { useGeneratorInput } from '../components/generator/useGeneratorInput';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useGeneratorPreview } from '../hooks/useGeneratorPreview';
+import { useStartProject } from '../hooks/useStartProject';
 import type { RootScreenProps } from '../navigation/routes';
-import { sizes, spacing } from '../theme/tokens';
-import { playHaptic } from '../utils/haptics';
 import { createGeneratedDraft } from '../world/generation/generatedDraft';
 import { generateWorld } from '../world/generation/generateWorld';
-import { DEFAULT_GEN_PARAMS, seedSchema } from '../world/generation/genParams';
-import { createRandomSeed } from '../world/generation/worldNames';
+import { seedSchema } from '../world/generation/genParams';
 import { runTask } from '../world/task';
 
-export function GeneratorScreen({ navigation, route }: RootScreenProps<'Generator'>): ReactElement {
-  const addProject = useProjectsStore((state) => state.addProject);
-  const { seed: initialSeed, ...initialParams } = route.params ?? { seed: undefined };
-  const [seedText, setSeedText] = useState(() => initialSeed ?? createRandomSeed(Math.random));
-  const [params, setParams] = useState({ ...DEFAULT_GEN_PARAMS, ...initialParams });
-  const { data: seed, error: seedError } = seedSchema.safeParse(seedText);
-  const preview = useGeneratorPreview(seed, params);
+export function GeneratorScreen({ route }: RootScreenProps<'Generator'>): ReactElement {
+  const input = useGeneratorInput(route.params);
+  const { params, linkProblem } = input;
+  const { data: seed, error: seedError } = seedSchema.safeParse(input.seedText);
+  const preview = useGeneratorPreview(
+    useMemo(
+      () => (seed === undefined ? undefined : () => generateWorld(seed, params)),
+      [seed, params],
+    ),
+  );
+  const startProject = useStartProject();
   const { isBusy, errorMessage, runAction } = useAsyncAction();
 
   async function createWorld(validSeed: string): Promise<void> {
-    const grid =
-      preview.isCurrent && preview.grid
-        ? preview.grid
-        : await runTask(generateWorld(validSeed, params));
-    const projectId = await addProject(createGeneratedDraft(validSeed, params, grid));
-    playHaptic('success');
-    if (navigation.isFocused()) {
-      navigation.reset({
-        index: 1,
-        routes: [{ name: 'Home' }, { name: 'Editor', params: { projectId } }],
-      });
-    }
-  }
-
-  function handleRollSeed(): void {
-    playHaptic('selection');
-    setSeedText(createRandomSeed(Math.random));
+    const grid = preview.currentGrid ?? (await runTask(generateWorld(validSeed, params)));
+    await startProject(createGeneratedDraft(validSeed, params, grid));
   }
 
   const footer = (
     <>
+      {linkProblem && <SeedLinkBanner problem={linkProblem} onDismiss={input.dismissLinkProblem} />}
       {errorMessage !== undefined && (
         <Banner tone="danger" title="The world was not created" text={errorMessage} />
       )}
@@ -63,48 +52,21 @@ export function GeneratorScreen({ navigation, route }: RootScreenProps<'Generato
   );
 
   return (
-    <StackScreen title="Generate" footer={footer}>
-      <GeneratorPreviewCard
-        grid={preview.grid}
-        isUpdating={seed !== undefined && !preview.isCurrent}
-      />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.controls}
-        contentContainerStyle={styles.controlsContent}
-      >
-        <TextField
-          label="Seed"
-          variant="number"
-          value={seedText}
-          onChangeText={setSeedText}
+    <StackScreen
+      title="Generate"
+      headerAccessory={<ShareSeedButton seed={seed} params={params} />}
+      footer={footer}
+    >
+      <GeneratorPreviewCard grid={preview.grid} progress={preview.progress} />
+      {/* A link remounts the controls, which scrolls its seed, layout and theme into view. */}
+      <SettingsScrollView key={input.appliedLinkCount}>
+        <SeedField
+          value={input.seedText}
           errorMessage={seedError?.issues[0].message}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="done"
-          trailingControl={
-            <IconButton
-              label="Random seed"
-              icon="dice-5-outline"
-              color="accent"
-              onPress={handleRollSeed}
-            />
-          }
+          onChange={input.setSeedText}
         />
-        <GeneratorSettings
-          params={params}
-          onChange={(changedParams) => setParams((current) => ({ ...current, ...changedParams }))}
-        />
-      </ScrollView>
+        <GeneratorSettings params={params} onChange={input.changeParams} />
+      </SettingsScrollView>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { flex: 1.15, marginTop: spacing.md },
-  controlsContent: {
-    gap: spacing.sm,
-    paddingHorizontal: sizes.screenMargin,
-    paddingBottom: spacing.sm,
-  },
-});

@@ -1,15 +1,31 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { generateWorld } from '../../src/world/generation/generateWorld';
 import { DEFAULT_GEN_PARAMS } from '../../src/world/generation/genParams';
+import { formatSeedLink } from '../../src/world/generation/seedLink';
 import { runTaskSync } from '../../src/world/task';
-import { pressControl, renderApp, reportLayouts } from './renderApp';
+import { pressControl, renderApp, reportLayouts, waitForPendingWork } from './renderApp';
 
-async function openGenerator() {
-  const app = await renderApp();
+const LINK_PARAMS = {
+  ...DEFAULT_GEN_PARAMS,
+  layout: 'ring-atoll',
+  size: 'small',
+  rain: 7,
+} as const;
+const LINK = formatSeedLink('oak7', LINK_PARAMS);
+
+async function openGenerator(options?: Parameters<typeof renderApp>[0]) {
+  const app = await renderApp(options);
   fireEvent.press(screen.getAllByRole('button', { name: 'Create' })[0]);
-  await pressControl('button', /^Ring atoll,/);
+  await pressControl('button', /^Generate,/);
   await pressControl('radio', 'Small');
   return app;
+}
+
+async function receiveLink(url: string) {
+  const [, listener] = jest.mocked(Linking).addEventListener.mock.lastCall ?? [];
+  act(() => void listener?.({ url }));
+  await waitForPendingWork();
 }
 
 async function waitForPreview() {
@@ -18,11 +34,6 @@ async function waitForPreview() {
   );
   await reportLayouts();
 }
-
-it('opens with the layout of the card that was pressed', async () => {
-  await openGenerator();
-  expect(screen.getByRole('radio', { name: 'Ring atoll' })).toBeChecked();
-});
 
 it('shows the land share and the size of the preview', async () => {
   await openGenerator();
@@ -43,8 +54,6 @@ it('creates the world of the latest settings when the preview is out of date', a
   const { project } = await repository.loadProject('project-1');
   const params = {
     ...DEFAULT_GEN_PARAMS,
-    layout: 'ring-atoll',
-    theme: 'candy',
     size: 'small',
     land: 55,
   } as const;
@@ -62,10 +71,11 @@ it('creates one world on a double tap', async () => {
   expect(await repository.listProjects()).toHaveLength(1);
 });
 
-it('disables Create without a seed', async () => {
+it('disables Create and Share seed without a seed', async () => {
   await openGenerator();
   fireEvent.changeText(screen.getByLabelText('Seed'), ' ');
   expect(screen.getByRole('button', { name: 'Create' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Share seed' })).toBeDisabled();
 });
 
 it('fills in a seed with the dice button', async () => {
@@ -80,4 +90,58 @@ it('stays open and names the cause when the storage is full', async () => {
   device.isStorageFull = true;
   await pressControl('button', 'Create');
   expect(await screen.findByText(/^Your storage is full/)).toBeOnTheScreen();
+});
+
+describe('a seed link', () => {
+  it('is shared with the current seed and settings', async () => {
+    const { device } = await openGenerator();
+    fireEvent.changeText(screen.getByLabelText('Seed'), ' oak7 ');
+    await pressControl('button', 'Share seed');
+    const expectedLink = formatSeedLink('oak7', { ...DEFAULT_GEN_PARAMS, size: 'small' });
+    expect(device.sharedTexts).toEqual([expect.stringContaining(expectedLink)]);
+  });
+
+  it('reports a share that failed', async () => {
+    const shareText = () => Promise.reject(new Error('Busy'));
+    await openGenerator({
+      overrideServices: ({ shareSheet }) => ({ shareSheet: { ...shareSheet, shareText } }),
+    });
+    await pressControl('button', 'Share seed');
+    expect(screen.getByText(/^The seed was not shared/)).toBeOnTheScreen();
+  });
+
+  it('opens the Generator, which then creates the shared world', async () => {
+    const { repository } = await renderApp();
+    await receiveLink(formatSeedLink('a & 100% + 世界', LINK_PARAMS));
+    await pressControl('button', 'Create');
+    await screen.findByRole('button', { name: 'Install' });
+    const { seed, genParams } = (await repository.loadProject('project-1')).project;
+    expect([seed, genParams]).toEqual(['a & 100% + 世界', LINK_PARAMS]);
+  });
+
+  it('takes effect again after a change in the open Generator', async () => {
+    await renderApp();
+    await receiveLink(LINK);
+    await pressControl('radio', 'Pangaea');
+    await receiveLink(LINK);
+    expect(screen.getByRole('radio', { name: 'Ring atoll' })).toBeChecked();
+  });
+
+  it('takes effect when its message is pasted as the seed', async () => {
+    await openGenerator();
+    fireEvent.changeText(screen.getByLabelText('Seed'), `Try this: ${LINK}`);
+    await waitForPendingWork();
+    expect(screen.getByLabelText('Seed')).toHaveDisplayValue('oak7');
+  });
+
+  it.each([
+    ['Update Terraquill', LINK.replace('generatorVersion=1', 'generatorVersion=2')],
+    ['That link is damaged', LINK.slice(0, 60)],
+  ])('keeps the typed seed and shows "%s" for %s', async (expectedTitle, url) => {
+    await openGenerator();
+    fireEvent.changeText(screen.getByLabelText('Seed'), 'mine');
+    await receiveLink(url);
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Seed')).toHaveDisplayValue('mine');
+  });
 });

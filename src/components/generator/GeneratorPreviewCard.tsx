@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { formatGridSize } from '../../utils/formatting';
 import { computeLandShare } from '../../world/landShare';
@@ -8,33 +8,41 @@ import { DEEP_OCEAN } from '../../world/tiles/tileCatalog';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
+import { ProgressBar } from '../common/ProgressBar';
 import { Skeleton } from '../common/Skeleton';
 import { MapPreview } from '../map/MapPreview';
 
 interface GeneratorPreviewCardProps {
   grid?: TileGrid;
-  isUpdating: boolean;
+  /** From 0 to 1, while a newer world is pending. */
+  progress?: number;
+  label?: string;
 }
 
 export function GeneratorPreviewCard({
   grid,
-  isUpdating,
+  progress,
+  label = 'World preview',
 }: GeneratorPreviewCardProps): ReactElement {
   const maxHeight =
     Math.min(useWindowDimensions().width, sizes.maximumContentWidth) - 2 * sizes.screenMargin;
+  const isUpdating = progress !== undefined;
   const statistics = useMemo(
     () => grid && `${Math.round(computeLandShare(grid) * 100)}% land · ${formatGridSize(grid)}`,
     [grid],
   );
   return (
     <Card style={[styles.card, { maxHeight }, grid && styles.ocean]}>
-      {grid && <MapPreview label="World preview" grid={grid} />}
+      {grid && <MapPreview label={label} grid={grid} />}
       {!grid && isUpdating && <Skeleton style={StyleSheet.absoluteFill} />}
       {!grid && !isUpdating && <AppText color="textSecondary">Your world appears here</AppText>}
       {statistics !== undefined && <Badge text={statistics} style={styles.statistics} />}
       {isUpdating && (
-        <View accessible role="progressbar" aria-label="Generating preview" style={styles.spinner}>
-          <ActivityIndicator aria-hidden color={colors.accent} />
+        <View style={styles.progress}>
+          <AppText aria-hidden variant="caption">
+            Generating
+          </AppText>
+          <ProgressBar label="Generating preview" progress={progress} />
         </View>
       )}
     </Card>
@@ -50,7 +58,8 @@ const styles = StyleSheet.create({
   },
   ocean: { backgroundColor: DEEP_OCEAN.color },
   statistics: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
-  spinner: {
+  progress: {
+    gap: spacing.xs,
     position: 'absolute',
     top: spacing.sm,
     right: spacing.sm,

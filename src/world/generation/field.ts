@@ -93,8 +93,7 @@ export function createUpsampledLayer(source: Field, side: number): Layer {
   return { source, columns: samples, rows: samples };
 }
 
-/** Averages each cell with its four neighbours. Border cells keep their value. */
-export function blurField(field: Field): Field {
+function blurOnce(field: Field): Field {
   const side = getSide(field);
   const blurred = field.slice();
   for (let y = 1; y < side - 1; y++) {
@@ -105,4 +104,9 @@ export function blurField(field: Field): Field {
     }
   }
   return blurred;
+}
+
+/** Averages each cell with its four neighbours, `passCount` times. Border cells keep their value. */
+export function blurField(field: Field, passCount = 1): Field {
+  return passCount === 0 ? field : blurField(blurOnce(field), passCount - 1);
 }

@@ -75,6 +75,8 @@ export const DEFAULT_GEN_PARAMS: GenParams = {
 };
 
 export const MAXIMUM_SEED_LENGTH = 64;
+/** A link cannot encode half of a surrogate pair. */
+const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
 
 /** Seeds that look the same give the same world: outer spaces and Unicode composition are ignored. */
 export const seedSchema = z
@@ -82,4 +84,5 @@ export const seedSchema = z
   .trim()
   .normalize('NFC')
   .min(1, 'Type a seed or roll the dice')
-  .max(MAXIMUM_SEED_LENGTH, `A seed has at most ${MAXIMUM_SEED_LENGTH} characters`);
+  .max(MAXIMUM_SEED_LENGTH, `A seed has at most ${MAXIMUM_SEED_LENGTH} characters`)
+  .refine((seed) => !LONE_SURROGATE.test(seed), 'Remove the incomplete emoji from the seed');

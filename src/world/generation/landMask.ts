@@ -1,5 +1,6 @@
 import type { Task } from '../task';
-import { createDomainWarp, OBLIQUE_AXIS, warpField, type DomainWarp } from './domainWarp';
+import { createCoastNoise } from './coastNoise';
+import { createDomainWarp, warpField } from './domainWarp';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field, type LandMask } from './field';
 import { DEFAULT_GEN_PARAMS, type GenParams } from './genParams';
 import { satisfiesRule } from './layoutRules';
@@ -8,18 +9,9 @@ import { rasterizeOutline, type OutlineFields } from './outlineFields';
 import { findThresholds } from './quantiles';
 import { createRandom, type Random } from './random';
 import { mapSlider, type SliderRange } from './sliderRange';
-import { createNoiseField, type NoiseSpectrum } from './valueNoise';
 
-const BAY_OCTAVE_COUNT = 3;
-const BAY_PERSISTENCE = 0.65;
-const INLET_SPECTRUM: NoiseSpectrum = { frequency: 42, octaveCount: 2, persistence: 0.6 };
-const RUGGEDNESS_SPECTRUM: NoiseSpectrum = { frequency: 6, octaveCount: 1, persistence: 1 };
-/** Weight of the inlet noise against the bay noise. The ruggedness noise varies it by region. */
-const MEAN_INLET_WEIGHT = 0.42;
-const INLET_WEIGHT_VARIATION = 0.38;
 /** How quickly bays fade with depth in the outline. */
 const BAY_DAMPING = 2.5;
-const NOISE_WARP_AMPLITUDE = 0.05;
 
 // The margin of water at the map's edge, in map widths.
 const MINIMUM_EDGE_DISTANCE = 0.015;
@@ -37,26 +29,6 @@ const STRAIT_SLOPE_RATIO = 2.5;
 /** Land is lowered outside a rounded square, so that coasts rarely run along the map's edge. */
 const EDGE_SLOPE_START = 0.38;
 const EDGE_SLOPE_CURVATURE = 9;
-
-function addInlets(bayNoise: Field, inletNoise: Field, ruggedness: Field): void {
-  for (let index = 0, count = bayNoise.length; index < count; index++) {
-    const weight = MEAN_INLET_WEIGHT + ruggedness[index] * INLET_WEIGHT_VARIATION;
-    bayNoise[index] += inletNoise[index] * weight;
-  }
-}
-
-/** Returns broad bays everywhere, with inlets and islets on some stretches of coast. */
-function createCoastNoise(random: Random, layout: Layout, warp: DomainWarp): Field {
-  const noise = createNoiseField(random, {
-    frequency: layout.noiseFrequency,
-    octaveCount: BAY_OCTAVE_COUNT,
-    persistence: BAY_PERSISTENCE,
-  });
-  const inletNoise = createNoiseField(random, INLET_SPECTRUM);
-  const ruggedness = createNoiseField(random, RUGGEDNESS_SPECTRUM);
-  addInlets(noise, inletNoise, ruggedness);
-  return warpField(noise, warp, NOISE_WARP_AMPLITUDE, OBLIQUE_AXIS);
-}
 
 /** Returns the cells that may be land: those clear of straits, basins and the map's edge. */
 function findCandidateCells(
@@ -143,7 +115,7 @@ function* drawLandMask(random: Random, layout: Layout, land: number): Task<LandM
     clearance: warpField(clearance, warp, layout.warpAmplitude),
   };
   yield 0;
-  const noise = createCoastNoise(random, layout, warp);
+  const noise = createCoastNoise(random, layout.noiseFrequency, warp);
   yield 0;
   const potential = computePotential(warpedOutline, noise, layout);
   const selectLand = (slider: number): LandMask => {

@@ -2,7 +2,14 @@ import * as fc from 'fast-check';
 import type { GenParams } from '../../../src/world/generation/genParams';
 import type { TileGrid } from '../../../src/world/tileGrid';
 import { assertProperty, getWorld, seedArbitrary, settingsArbitrary } from './generatedWorlds';
-import { findRegions, isWater, listNeighbors, selectCells } from './worldMeasurements';
+import {
+  countCells,
+  findRegions,
+  isLand,
+  isWater,
+  listNeighbors,
+  selectCells,
+} from './worldMeasurements';
 
 /** Seas and lakes are the water that is left with the rivers slider at 0. */
 function selectStandingWater(seed: string, settings: Partial<GenParams>): Uint8Array {
@@ -43,6 +50,12 @@ describe('rivers', () => {
         },
       ),
     );
+  });
+
+  it('take over 4% of an archipelago with the slider at 100', () => {
+    const dryLand = countCells(getWorld('river42', { layout: 'archipelago', rivers: 0 }), isLand);
+    const wetLand = countCells(getWorld('river42', { layout: 'archipelago', rivers: 100 }), isLand);
+    expect(1 - wetLand / dryLand).toBeGreaterThan(0.04);
   });
 
   it('are wider in their lower half than in their upper half', () => {

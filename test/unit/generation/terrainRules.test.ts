@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { SIZE_IDS } from '../../../src/world/generation/genParams';
 import type { TileGrid } from '../../../src/world/tileGrid';
-import { ELEVATION_COUNT, getElevationOfHeight } from '../../../src/world/tiles/elevation';
+import { ELEVATION_COUNT } from '../../../src/world/tiles/elevation';
 import { DEEP_OCEAN, TILES } from '../../../src/world/tiles/tileCatalog';
 import { assertProperty, getWorld, seedArbitrary, settingsArbitrary } from './generatedWorlds';
-import { countCells, listNeighbors } from './worldMeasurements';
+import { countCells, hasWrongHeight, isSpeckle, listNeighbors } from './worldMeasurements';
 
 const sizeArbitrary = fc.constantFrom(...SIZE_IDS);
 
@@ -29,10 +29,7 @@ function isLandCell({ tiles }: TileGrid, cell: number): boolean {
 
 describe('a world with any seed and settings', () => {
   it('has each height in the elevation of its tile', () => {
-    assertNoCell(
-      ({ tiles, heights }, cell) =>
-        getElevationOfHeight(heights[cell]) !== TILES[tiles[cell]].elevation,
-    );
+    assertNoCell(hasWrongHeight);
   });
 
   it('has many heights within each elevation', () => {
@@ -56,11 +53,7 @@ describe('a world with any seed and settings', () => {
   });
 
   it('has no tile that differs from all its neighbours', () => {
-    assertNoCell(
-      (world, cell) =>
-        world.tiles[cell] !== world.tiles[cell + 1] &&
-        listNeighbors(world, cell).every((neighbor) => world.tiles[neighbor] !== world.tiles[cell]),
-    );
+    assertNoCell(isSpeckle);
   });
 
   it('has soil to settle on', () => {

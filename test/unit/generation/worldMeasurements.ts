@@ -1,4 +1,5 @@
 import type { TileGrid } from '../../../src/world/tileGrid';
+import { getElevationOfHeight } from '../../../src/world/tiles/elevation';
 import { TILES } from '../../../src/world/tiles/tileCatalog';
 import type { Tile } from '../../../src/world/tiles/tileTypes';
 
@@ -70,4 +71,17 @@ export function measureAgreement(
     return isSelected === secondCells[row * second.width + scale(cell % first.width)];
   });
   return agreeingCells.length / first.tiles.length;
+}
+
+/** Whether the height of `cell` lies outside the elevation of its tile. */
+export function hasWrongHeight({ tiles, heights }: TileGrid, cell: number): boolean {
+  return getElevationOfHeight(heights[cell]) !== TILES[tiles[cell]].elevation;
+}
+
+export function isSpeckle(grid: TileGrid, cell: number): boolean {
+  const { tiles } = grid;
+  return (
+    tiles[cell] !== tiles[cell + 1] &&
+    listNeighbors(grid, cell).every((neighbor) => tiles[neighbor] !== tiles[cell])
+  );
 }
