@@ -2,8 +2,7 @@ import { chromium } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
 import { colors } from '../../src/theme/tokens';
 import { generateWorld } from '../../src/world/generation/generateWorld';
-import { DEFAULT_GEN_PARAMS, LAYOUT_IDS } from '../../src/world/generation/genParams';
-import { LAYOUT_EXAMPLES } from '../../src/world/layoutExamples';
+import { DEFAULT_GEN_PARAMS } from '../../src/world/generation/genParams';
 import { renderGridImage } from '../../src/world/rgbaImage';
 import { runTaskSync } from '../../src/world/task';
 import { getChromiumLaunchOptions } from '../chromium';
@@ -20,9 +19,14 @@ const ICONS = [
   { fileName: 'splash-icon.png', svg: drawLogo(0.85, 'color') },
 ];
 
+const LAYOUT_EXAMPLES = [
+  { layout: 'continents', seed: 'oak7', theme: 'natural' },
+  { layout: 'ring-atoll', seed: 'sugar31', theme: 'candy' },
+  { layout: 'lake-land', seed: 'frost76', theme: 'frozen' },
+] as const;
+
 function writeLayoutImages(): void {
-  for (const layout of LAYOUT_IDS) {
-    const { seed, theme } = LAYOUT_EXAMPLES[layout];
+  for (const { layout, seed, theme } of LAYOUT_EXAMPLES) {
     const grid = runTaskSync(
       generateWorld(seed, { ...DEFAULT_GEN_PARAMS, layout, theme, size: 'large' }),
     );

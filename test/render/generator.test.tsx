@@ -24,7 +24,9 @@ async function openGenerator(options?: Parameters<typeof renderApp>[0]) {
 
 async function receiveLink(url: string) {
   const [, listener] = jest.mocked(Linking).addEventListener.mock.lastCall ?? [];
-  act(() => void listener?.({ url }));
+  act(() => {
+    listener?.({ url });
+  });
   await waitForPendingWork();
 }
 
