@@ -1,3 +1,8 @@
+import {
+  MAXIMUM_CUSTOM_MOD_COUNT,
+  ModLimitError,
+  NewerModsVersionError,
+} from '../services/customModStorage';
 import type { ProjectProblem } from '../services/projects/projectRepository';
 import { PermissionDeniedError, StorageFullError } from '../services/serviceErrors';
 import { ProjectFormatError } from '../world/project/projectFormatError';
@@ -18,6 +23,12 @@ export function describeError(error: unknown): string {
   }
   if (error instanceof ProjectFormatError) {
     return PROJECT_PROBLEM_MESSAGES[error.problem];
+  }
+  if (error instanceof ModLimitError) {
+    return `You have ${MAXIMUM_CUSTOM_MOD_COUNT} mods, the most that fit. Delete one, then try again.`;
+  }
+  if (error instanceof NewerModsVersionError) {
+    return 'Your mods were saved by a newer Terraquill. Update the app.';
   }
   return 'The phone did not respond. This is often temporary.';
 }

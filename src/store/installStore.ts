@@ -78,7 +78,11 @@ export function createInstallStore({
     async function loadWorldExport(projectId: string): Promise<WorldExport> {
       const { slot } = get();
       const project = await library.openProject(projectId);
-      return { slot, project, customMods: await modsStore.getState().loadMods() };
+      return {
+        slot,
+        project,
+        customMods: await modsStore.getState().loadModsForStack(project.modIds),
+      };
     }
 
     /** Runs one operation at a time, and stores its result unless it was cancelled. */

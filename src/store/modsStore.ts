@@ -21,6 +21,8 @@ export interface ModsState {
   customMods: RuleMod[];
   /** Resolves with the custom mods once they are read. A call after a failure reads again. */
   loadMods: () => Promise<RuleMod[]>;
+  /** The custom mods for an export. A stack of presets needs no read, which could fail. */
+  loadModsForStack: (modIds: string[]) => Promise<RuleMod[]>;
   /** Adds the custom mods of an imported world, and returns its `modIds` as local ids. */
   adoptMods: (modIds: string[], importedMods: RuleMod[]) => Promise<string[]>;
   /** Returns the new mod's id. */
@@ -81,6 +83,8 @@ export function createModsStore({
       status: 'loading',
       customMods: [],
       loadMods: () => runExclusively(readModsOnce),
+      loadModsForStack: async (modIds) =>
+        resolveMods(modIds, []).length === modIds.length ? [] : get().loadMods(),
 
       async adoptMods(modIds, importedMods) {
         const stack = resolveMods([...new Set(modIds)], importedMods);

@@ -5,8 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { colors, radii, spacing, textStyles } from '../../theme/tokens';
 
-/** The width of every Space Mono glyph, as a fraction of the font size. */
-const GLYPH_ADVANCE = 0.612;
+/** From the middle of a line of text down to its baseline, as a fraction of the font size. */
 const BASELINE_OFFSET = 0.35;
 
 /** The cell under the finger. Skia draws it, because a React text would render on every move. */
@@ -19,9 +18,8 @@ export const CellReadout = memo(function CellReadout({
   const fontSize = textStyles.label.fontSize * fontScale;
   const height = textStyles.label.lineHeight * fontScale + 2 * spacing.xs;
   const font = useFont(SpaceMono_400Regular, fontSize);
-  const width = useDerivedValue(
-    () => text.get().length * fontSize * GLYPH_ADVANCE + 2 * spacing.sm,
-  );
+  const glyphWidth = font?.getGlyphWidths(font.getGlyphIDs('0'))[0] ?? 0;
+  const width = useDerivedValue(() => text.get().length * glyphWidth + 2 * spacing.sm);
   return (
     <Canvas colorSpace="srgb" style={{ height, pointerEvents: 'none' }}>
       <RoundedRect

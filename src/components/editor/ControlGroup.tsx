@@ -16,11 +16,12 @@ const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
     flexShrink: 1,
+    gap: 2,
     padding: 2,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.controlGroup,
     backgroundColor: colors.surfaceOverlay,
   },
-  verticalGroup: { flexDirection: 'column', gap: 2 },
+  verticalGroup: { flexDirection: 'column' },
 });

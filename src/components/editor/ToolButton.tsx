@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
     borderRadius: radii.button,
   },
-  captioned: { paddingHorizontal: spacing.xs, paddingVertical: spacing.xs - 1 },
+  captioned: { paddingHorizontal: spacing.xs + 1, paddingVertical: spacing.xs - 1 },
   checked: { borderColor: colors.accent, backgroundColor: colors.accentFill },
   filled: { backgroundColor: colors.accent },
 });

@@ -4,7 +4,7 @@ import { colors, radii } from '../../theme/tokens';
 import { getPaintName, type Paint } from '../../world/editing/paint';
 import { AppText } from '../common/AppText';
 import { Option } from '../common/Touchable';
-import { PaintSwatch } from '../editor/PaintSwatch';
+import { PaintSwatch } from './PaintSwatch';
 
 interface PaintOptionProps extends Pick<ViewProps, 'onLayout'> {
   paint: Paint;
@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   option: { alignItems: 'center', paddingHorizontal: 2 },
   ring: { padding: 2, borderWidth: 2, borderColor: colors.transparent, borderRadius: radii.button },
   selectedRing: { borderColor: colors.accent },
-  name: { textAlign: 'center' },
+  name: { paddingHorizontal: 2, textAlign: 'center' },
 });

@@ -8,7 +8,7 @@ import { AppText } from '../common/AppText';
 import { TouchableCard } from '../common/Card';
 import { ColumnGrid } from '../common/ColumnGrid';
 import { Icon } from '../common/Icon';
-import { PaintSwatch } from '../editor/PaintSwatch';
+import { PaintSwatch } from '../palette/PaintSwatch';
 import { TilePickerSheet } from '../palette/TilePickerSheet';
 
 const SWATCH_SIZE = { width: 28, height: 28 };

@@ -5,8 +5,6 @@ import { ruleModSchema, type RuleMod } from './ruleMod';
 import { listSetSwitches } from './ruleSwitches';
 
 export const MAXIMUM_MOD_NAME_LENGTH = 30;
-/** Leaves room for a space and a number of three digits. */
-const MAXIMUM_NAME_STEM_LENGTH = MAXIMUM_MOD_NAME_LENGTH - 4;
 const MAXIMUM_MOD_ID_LENGTH = 64;
 
 export type ModDraft = Pick<RuleMod, 'name' | 'laws'>;
@@ -34,16 +32,7 @@ export function createModDraftSchema(otherMods: readonly RuleMod[]): z.ZodType<M
 
 /** Returns `name` when it is valid and free, and a shortened or numbered form of it otherwise. */
 export function createUniqueModName(name: string, otherMods: readonly RuleMod[]): string {
-  const usedNames = listUsedNames(otherMods);
-  const trimmedName = name.trim() || 'Mod';
-  if (trimmedName.length <= MAXIMUM_MOD_NAME_LENGTH && !usedNames.includes(trimmedName)) {
-    return trimmedName;
-  }
-  const characters = Array.from(trimmedName).slice(0, MAXIMUM_NAME_STEM_LENGTH);
-  while (characters.join('').length > MAXIMUM_NAME_STEM_LENGTH) {
-    characters.pop();
-  }
-  return createUniqueName(characters.join('').trimEnd(), usedNames);
+  return createUniqueName(name.trim() || 'Mod', listUsedNames(otherMods), MAXIMUM_MOD_NAME_LENGTH);
 }
 
 /** Drops unknown ids and orders the rest, so that equal laws have equal JSON. */

@@ -1,4 +1,4 @@
-import { Fill, Group, Picture, type SkPicture } from '@shopify/react-native-skia';
+import { Fill, Group, Picture } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { colors } from '../../../theme/tokens';
@@ -9,10 +9,12 @@ import {
   type Viewport,
 } from '../../map/viewport';
 import { BrushCursor } from './BrushCursor';
+import { GuideLine } from './GuideLine';
 import { getLoupeGeometry, LOUPE_RADIUS } from './loupeGeometry';
+import type { EditorScene } from './useEditorScene';
 
 interface LoupeProps {
-  picture: SharedValue<SkPicture>;
+  scene: EditorScene;
   viewport: SharedValue<Viewport>;
   drawingPoint: SharedValue<Point | null>;
   cursorSize: SharedValue<number>;
@@ -21,7 +23,7 @@ interface LoupeProps {
 
 /** Shows the cells that the finger covers, enlarged, beside it. */
 export function Loupe({
-  picture,
+  scene: { picture, shapeGuide },
   viewport,
   drawingPoint,
   cursorSize,
@@ -44,6 +46,7 @@ export function Loupe({
   });
   const loupeViewport = useDerivedValue(() => geometry.get()?.viewport ?? viewport.get());
   const transform = useDerivedValue(() => getViewportTransform(loupeViewport.get()));
+  const outline = useDerivedValue(() => shapeGuide.get().outline);
   const cursorRadius = useDerivedValue(
     () => (cursorSize.get() * loupeViewport.get().scale) / 2 + 1,
   );
@@ -54,6 +57,12 @@ export function Loupe({
         <Fill color={colors.background} />
         <Group transform={transform}>
           <Picture picture={picture} />
+          <GuideLine
+            path={outline}
+            viewport={loupeViewport}
+            color={colors.textPrimary}
+            width={1.5}
+          />
         </Group>
       </Group>
       <BrushCursor center={center} radius={cursorRadius} />

@@ -1,40 +1,15 @@
 import { Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import {
-  interpolate,
-  useDerivedValue,
-  type DerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { interpolate, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { colors } from '../../../theme/tokens';
 import type { MirrorMode } from '../../../world/editing/writeOptions';
 import type { GridSize } from '../../../world/tileGrid';
 import type { Viewport } from '../../map/viewport';
+import { GuideLine } from './GuideLine';
 import { formatGridLines, formatMirrorAxes, type ShapeGuide } from './guidePaths';
 
 const GAME_CHUNK_SIZE = 64;
 const GAME_ZONE_SIZE = 8;
-const CASING_WIDTH = 2;
-
-interface GuideLineProps {
-  path: string | DerivedValue<string>;
-  viewport: SharedValue<Viewport>;
-  color: string;
-  /** In dp, at any zoom. */
-  width: number;
-}
-
-/** A line with a dark casing, so that it shows on snow and on deep ocean alike. */
-function GuideLine({ path, viewport, color, width }: GuideLineProps): ReactElement {
-  const lineWidth = useDerivedValue(() => width / viewport.get().scale);
-  const casingWidth = useDerivedValue(() => (width + CASING_WIDTH) / viewport.get().scale);
-  return (
-    <Group style="stroke" strokeCap="round" strokeJoin="round">
-      <Path path={path} color={colors.scrim} strokeWidth={casingWidth} />
-      <Path path={path} color={color} strokeWidth={lineWidth} />
-    </Group>
-  );
-}
 
 interface MapGuidesProps {
   mapSize: GridSize;

@@ -25,7 +25,7 @@ interface MapSurfaceProps {
 
 /** The props are stable during a gesture, so the Skia scene is driven by shared values alone. */
 export const MapSurface = memo(function MapSurface({
-  scene: { picture, shapeGuide },
+  scene,
   bounds,
   viewport,
   drawingPoint,
@@ -39,18 +39,18 @@ export const MapSurface = memo(function MapSurface({
   return (
     <Canvas colorSpace="srgb" style={styles.canvas}>
       <Group transform={transform}>
-        <Picture picture={picture} />
+        <Picture picture={scene.picture} />
         <MapGuides
           mapSize={bounds.mapSize}
           viewport={viewport}
-          shapeGuide={shapeGuide}
+          shapeGuide={scene.shapeGuide}
           mirror={mirror}
           isGridShown={isGridShown}
         />
       </Group>
       <BrushCursor center={drawingPoint} radius={cursorRadius} />
       <Loupe
-        picture={picture}
+        scene={scene}
         viewport={viewport}
         drawingPoint={drawingPoint}
         cursorSize={cursorSize}

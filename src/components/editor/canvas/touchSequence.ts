@@ -27,13 +27,10 @@ export const NO_TOUCHES: TouchSequence = {
   hasMoved: false,
 };
 
-export function addTouches(
-  sequence: TouchSequence,
-  touches: readonly Touch[],
-  time: number,
-): TouchSequence {
+export function addTouches(sequence: TouchSequence, touches: readonly Touch[]): TouchSequence {
   'worklet';
-  const previous = sequence.pointers.length > 0 ? sequence : { ...NO_TOUCHES, startTime: time };
+  const previous =
+    sequence.pointers.length > 0 ? sequence : { ...NO_TOUCHES, startTime: Date.now() };
   const pointers = [
     ...previous.pointers,
     ...touches.map(({ id, x, y }) => ({ id, x, y, startPoint: { x, y } })),
@@ -67,9 +64,9 @@ export function removeTouches(sequence: TouchSequence, touches: readonly Touch[]
   };
 }
 
-/** Returns the number of fingers of a sequence that ended at `time` as a tap, and otherwise 0. */
-export function countTapFingers(sequence: TouchSequence, time: number): number {
+/** Returns the number of fingers of a sequence that has just ended as a tap, and otherwise 0. */
+export function countTapFingers(sequence: TouchSequence): number {
   'worklet';
-  const isTap = !sequence.hasMoved && time - sequence.startTime <= MAXIMUM_TAP_MILLISECONDS;
+  const isTap = !sequence.hasMoved && Date.now() - sequence.startTime <= MAXIMUM_TAP_MILLISECONDS;
   return isTap ? sequence.maximumPointerCount : 0;
 }

@@ -83,7 +83,7 @@ export function useMapGesture({
     const touchGesture = Gesture.Manual()
       .withTestId('map-gesture')
       .onTouchesDown(({ changedTouches }, stateManager) => {
-        const sequence = addTouches(touchSequence.get(), changedTouches, Date.now());
+        const sequence = addTouches(touchSequence.get(), changedTouches);
         touchSequence.set(sequence);
         stateManager.activate();
         if (sequence.maximumPointerCount === 1 && isDrawingEnabled) {
@@ -111,7 +111,7 @@ export function useMapGesture({
         }
         touchSequence.set(NO_TOUCHES);
         stateManager.end();
-        const fingerCount = countTapFingers(sequence, Date.now());
+        const fingerCount = countTapFingers(sequence);
         if (fingerCount === 2 || fingerCount === 3) {
           scheduleOnRN(handleTap, fingerCount);
         }

@@ -12,7 +12,7 @@ import { Card } from '../../common/Card';
 import { RowList } from '../../common/RowList';
 import { Section } from '../../common/Section';
 import { Sheet } from '../../common/Sheet';
-import { PaintSwatch } from '../PaintSwatch';
+import { PaintSwatch } from '../../palette/PaintSwatch';
 
 function CoverageList({
   title,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToolStore } from '../../../hooks/useAppContext';
 import { sizes, spacing } from '../../../theme/tokens';
-import { isBrushSizeUsed } from '../../../world/editing/tools/tools';
+import { isBrushSizeUsed, TOOLS } from '../../../world/editing/tools/tools';
 import { MAXIMUM_BRUSH_SIZE, MINIMUM_BRUSH_SIZE } from '../../../world/editing/tools/toolTypes';
 import { AppText } from '../../common/AppText';
 import { Slider } from '../../common/Slider';
@@ -10,6 +10,7 @@ import { ToolButton } from '../ToolButton';
 
 export function BrushOptionsRow(): ReactElement {
   const hasBrushSize = useToolStore(isBrushSizeUsed);
+  const usesPaint = useToolStore((state) => TOOLS[state.tool].usesPaint);
   const brushSize = useToolStore((state) => state.brushSize);
   const isCoastEnabled = useToolStore((state) => state.isCoastEnabled);
   const isLandOnly = useToolStore((state) => state.isLandOnly);
@@ -33,6 +34,8 @@ export function BrushOptionsRow(): ReactElement {
         label="Coast"
         icon="waves"
         isChecked={isCoastEnabled}
+        disabled={!usesPaint}
+        style={styles.coastSwitch}
         onPress={() => setOptions({ isCoastEnabled: !isCoastEnabled, isLandOnly: false })}
       />
       <ToolButton
@@ -54,4 +57,5 @@ const styles = StyleSheet.create({
     paddingLeft: sizes.screenMargin,
     paddingRight: spacing.sm,
   },
+  coastSwitch: { marginLeft: spacing.xs },
 });

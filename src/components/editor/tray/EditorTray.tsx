@@ -7,7 +7,7 @@ import { TOOLS } from '../../../world/editing/tools/tools';
 import { Icon } from '../../common/Icon';
 import { Touchable } from '../../common/Touchable';
 import { ControlGroup } from '../ControlGroup';
-import { PaintSwatch } from '../PaintSwatch';
+import { PaintSwatch } from '../../palette/PaintSwatch';
 import type { OverlayId } from '../sheets/overlayId';
 import { BrushOptionsRow } from './BrushOptionsRow';
 import { PaletteStrip } from './PaletteStrip';

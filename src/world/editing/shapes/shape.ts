@@ -52,30 +52,27 @@ function getShapeBounds(shape: Exclude<Shape, PolygonShape>): CellRectangle {
   }
 }
 
-/** Gives both the preview and the result of `shape`. */
+/** Gives both the preview and the result of `shape`. A selection writes nothing. */
 export function drawShape(
   writer: CellWriter,
   shape: Shape,
   { brushSize, isShapeFilled }: ShapeStyle,
 ): void {
   const thickness = isShapeFilled ? Infinity : brushSize;
-  switch (shape.kind) {
-    case 'line':
-      return drawStroke(writer, shape.start, shape.end, brushSize);
-    case 'box':
-      return drawBox(writer, getShapeBounds(shape), thickness);
-    case 'ellipse':
-      return drawEllipse(writer, getShapeBounds(shape), thickness);
-    case 'polygon':
-      return isShapeFilled
-        ? drawFilledPolygon(writer, shape.points)
-        : drawPolygonOutline(writer, shape.points, brushSize);
-    case 'text':
-      return drawText(writer, shape.text, shape.scale, getShapeBounds(shape));
-    case 'paste':
-      return writer.writeStamp(shape.stamp, getShapeBounds(shape), shape.isWaterSkipped);
-    case 'selection':
-      return;
+  if (shape.kind === 'line') {
+    drawStroke(writer, shape.start, shape.end, brushSize);
+  } else if (shape.kind === 'box') {
+    drawBox(writer, getShapeBounds(shape), thickness);
+  } else if (shape.kind === 'ellipse') {
+    drawEllipse(writer, getShapeBounds(shape), thickness);
+  } else if (shape.kind === 'polygon' && isShapeFilled) {
+    drawFilledPolygon(writer, shape.points);
+  } else if (shape.kind === 'polygon') {
+    drawPolygonOutline(writer, shape.points, brushSize);
+  } else if (shape.kind === 'text') {
+    drawText(writer, shape.text, shape.scale, getShapeBounds(shape));
+  } else if (shape.kind === 'paste') {
+    writer.writeStamp(shape.stamp, getShapeBounds(shape), shape.isWaterSkipped);
   }
 }
 
