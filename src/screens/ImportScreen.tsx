@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '../components/common/Button';
 import { ErrorState } from '../components/common/ErrorState';
@@ -11,7 +12,10 @@ import { useImportStore } from '../hooks/useAppContext';
 import type { RootScreenProps } from '../navigation/routes';
 import { playHaptic } from '../utils/haptics';
 
-export function ImportScreen({ route: { params } }: RootScreenProps<'Import'>): ReactElement {
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+export function ImportScreen({ navigation, route }: RootScreenProps<'Import'>): ReactElement {
+  const { params } = route;
   const { step, slots, pickFile, openFile, selectSlot, cancelStep, resetImport } = useImportStore(
     (state) => state,
   );
@@ -29,6 +33,11 @@ export function ImportScreen({ route: { params } }: RootScreenProps<'Import'>): 
       playHaptic('refusal');
     }
   }, [step]);
+
+  // Back leads from one save of a zip to the list of its saves.
+  usePreventRemove(slots.length > 0 && step.kind !== 'choosing', ({ data: { action } }) =>
+    BACK_ACTION_TYPES.includes(action.type) ? cancelStep() : navigation.dispatch(action),
+  );
 
   const pickAnotherFile = { label: 'Choose another file', onPress: () => void pickFile() };
 

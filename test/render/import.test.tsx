@@ -45,10 +45,12 @@ it('lets the user choose among the slots of a zip, past a damaged one', async ()
   );
 
   await pressControl('button', 'save1, File not recognised');
-  await pressControl('button', 'Other worlds');
+  await pressControl('button', 'Back');
   await pressControl('button', 'save2, Old Empire, 128×128');
 
   expect(await screen.findByText('Saved by an older WorldBox')).toBeOnTheScreen();
+  await pressControl('button', 'Import');
+  expect(screen.getByRole('button', { name: 'Install' })).toBeOnTheScreen();
 });
 
 it('keeps the world on the screen when the storage is full', async () => {

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useAppContext';
 import { sizes, spacing } from '../../theme/tokens';
 import { addPathBreakPoints } from '../../utils/formatting';
+import { ANDROID_SAVE_DIRECTORY } from '../../world/saveFormat/installSteps';
 import { AppText } from '../common/AppText';
 import { RowList } from '../common/RowList';
 import { Section } from '../common/Section';
@@ -20,7 +21,7 @@ const SOURCES: readonly (DetailRowProps & { os?: 'android' })[] = [
     os: 'android',
     icon: 'cellphone',
     title: 'The game on this phone',
-    text: `In Android’s own Files app, open Android/data/com.mkarpenko.worldbox/files/saves. Copy map.wbox from a save folder to Downloads.`,
+    text: `In Android’s own Files app, open ${ANDROID_SAVE_DIRECTORY}. Copy map.wbox from a save folder to Downloads.`,
   },
   {
     icon: 'monitor',

@@ -66,7 +66,7 @@ export function SlotChooser({ slots, onSelect }: SlotChooserProps): ReactElement
       renderItem={({ item }) => <SlotCard slot={item} onPress={() => handlePress(item)} />}
       ListHeaderComponent={
         <AppText color="textSecondary" style={styles.header}>
-          This zip holds {slots.length} worlds. Choose the one to import.
+          Choose one of the {slots.length} worlds in this zip.
         </AppText>
       }
       contentContainerStyle={styles.content}

@@ -21,13 +21,15 @@ export function* encodeHeights({ width, height, heights }: TileGrid): Task<Uint8
   const output = { byteCount: 0, bitBuffer: 0, bitCount: 0 };
 
   function appendRow(row: Uint8Array, rowAbove: Uint8Array): void {
+    const codeValues = CODE_VALUES;
+    const codeBitCounts = CODE_BIT_COUNTS;
     let { byteCount, bitBuffer, bitCount } = output;
-    for (let x = 0, leftDifference = 0; x < width; x++) {
+    for (let x = 0, leftDifference = 0, rowLength = width; x < rowLength; x++) {
       const difference = row[x] - rowAbove[x];
       const codeIndex = (difference - leftDifference) & 0xff;
-      const codeBitCount = CODE_BIT_COUNTS[codeIndex];
+      const codeBitCount = codeBitCounts[codeIndex];
       leftDifference = difference;
-      bitBuffer = (bitBuffer << codeBitCount) | CODE_VALUES[codeIndex];
+      bitBuffer = (bitBuffer << codeBitCount) | codeValues[codeIndex];
       bitCount += codeBitCount;
       while (bitCount >= 8) {
         bitCount -= 8;

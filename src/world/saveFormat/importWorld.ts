@@ -11,13 +11,15 @@ import { applyManifest } from './manifestReading';
 import { readPlayedWorld, readWorldName } from './playedWorldReading';
 import { scaleProgress } from './scaleProgress';
 import { convertToTileGrid } from './tileMatching';
-import { type ArchivedSave, extractEntry, isZipFile, listArchivedSaves } from './worldArchive';
+import { type ArchivedSave, listArchivedSaves } from './worldArchive';
+import { isZipFile } from './zipDirectory';
+import { extractEntry } from './zipExtraction';
 
 /** What the user should know before the world is added, in the user's words. */
 export const IMPORT_NOTICES = {
   oldVersion: {
     title: 'Saved by an older WorldBox',
-    text: 'Only its land and its laws can be imported. To keep its people and towns too, load and save it in the current game first.',
+    text: 'Only its land and its laws can be imported. To keep its people and towns too, try saving it in the current game first.',
   },
   ignoredManifest: {
     title: 'Imported as a game save',

@@ -9,12 +9,12 @@ import { type RuleMod, ruleModSchema } from '../mods/ruleMod';
 import { projectNameSchema, type WorldProject } from '../project/worldProject';
 import type { Task } from '../task';
 import { encodeHeights } from './heightCoding';
+import { readAdler32 } from './saveCompression';
 import { selectKnownLaws } from './worldLaws';
 
 export const MANIFEST_FILE_NAME = 'terraquill.json';
 
 const MANIFEST_FORMAT_VERSION = 2;
-const ADLER32_BYTE_LENGTH = 4;
 const MAXIMUM_MOD_COUNT = 1000;
 
 const idSchema = z.string().min(1).max(100);
@@ -59,11 +59,6 @@ export const manifestSchema = z.object({
 });
 
 export type WorldManifest = z.infer<typeof manifestSchema>;
-
-/** A zlib stream ends with the big-endian Adler-32 of its uncompressed data. */
-export function readAdler32({ buffer, byteOffset, byteLength }: Uint8Array): number {
-  return new DataView(buffer).getUint32(byteOffset + byteLength - ADLER32_BYTE_LENGTH);
-}
 
 /** `mods` is the project's resolved stack. */
 export function* createManifest(

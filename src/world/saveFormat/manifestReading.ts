@@ -7,8 +7,9 @@ import { DEEP_OCEAN, findTile, TILES } from '../tiles/tileCatalog';
 import { getPaddedSize } from './chunks';
 import type { GameSave } from './gameSave';
 import { decodeHeights } from './heightCoding';
-import { manifestSchema, readAdler32, type WorldManifest } from './manifest';
+import { manifestSchema, type WorldManifest } from './manifest';
 import { runInBatches } from './runInBatches';
+import { readAdler32 } from './saveCompression';
 import { scaleProgress } from './scaleProgress';
 
 const ROWS_PER_STEP = 32;

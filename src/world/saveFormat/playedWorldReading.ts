@@ -16,11 +16,12 @@ import type { GameSave } from './gameSave';
 import { readLaws, selectKnownLaws } from './worldLaws';
 
 const FALLBACK_WORLD_NAME = 'Imported World';
+const SPACE_OR_CONTROL = /[\s\0-\x1f]+/g;
 const SPLIT_SURROGATE_PAIR = /[\uD800-\uDBFF]$/;
 const FALLBACK_KINGDOM_NAME = 'Unnamed kingdom';
 
 function readName(value: unknown, fallbackName: string): string {
-  const name = readText(value).replace(/\s+/g, ' ').trim().slice(0, MAXIMUM_NAME_LENGTH);
+  const name = readText(value).replace(SPACE_OR_CONTROL, ' ').trim().slice(0, MAXIMUM_NAME_LENGTH);
   return name.replace(SPLIT_SURROGATE_PAIR, '').trimEnd() || fallbackName;
 }
 

@@ -1,53 +1,24 @@
 import JSZip from 'jszip';
-import { joinBytes } from '../jsonBytes';
-import { TaskCancelledError, type TaskOptions } from '../task';
 import {
   assertRecognised,
   assertWithinLimit,
   ImportError,
-  MAXIMUM_JSON_BYTE_COUNT,
   MAXIMUM_ZIP_ENTRY_COUNT,
 } from './importLimits';
 import { MANIFEST_FILE_NAME } from './manifest';
-
-declare module 'jszip' {
-  interface JSZipObject {
-    /** Documented by JSZip, and missing from its type declarations. */
-    internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
-  }
-}
+import { readEntryChecksums } from './zipDirectory';
+import type { ZipEntry } from './zipExtraction';
 
 /** A save in a zip. */
 export interface ArchivedSave {
   /** Tells it from the other saves of the zip, such as "save3". */
   readonly label: string;
-  readonly saveEntry: JSZip.JSZipObject;
-  readonly manifestEntry?: JSZip.JSZipObject;
+  readonly saveEntry: ZipEntry;
+  readonly manifestEntry?: ZipEntry;
 }
 
-const ZIP_SIGNATURE = [0x50, 0x4b];
-const END_RECORD = { signature: 0x06054b50, byteCount: 22, entryCountOffset: 10 };
-const MAXIMUM_COMMENT_BYTE_COUNT = 0xffff;
 const SAVE_EXTENSION = /\.wb[oa]x$/;
 const MACOS_METADATA = /(^|\/)(__macosx\/|\._)/;
-const BYTES_PER_TURN = 128 * 1024;
-
-export function isZipFile(bytes: Uint8Array): boolean {
-  return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
-}
-
-/** JSZip would parse every entry before it gives a count, so this reads the count that is declared. */
-function readDeclaredEntryCount({ buffer, byteOffset, byteLength }: Uint8Array): number {
-  const view = new DataView(buffer, byteOffset, byteLength);
-  const lastOffset = byteLength - END_RECORD.byteCount;
-  const firstOffset = Math.max(lastOffset - MAXIMUM_COMMENT_BYTE_COUNT, 0);
-  for (let offset = lastOffset; offset >= firstOffset; offset--) {
-    if (view.getUint32(offset, true) === END_RECORD.signature) {
-      return view.getUint16(offset + END_RECORD.entryCountOffset, true);
-    }
-  }
-  throw new ImportError('not-recognised', 'Expected an end of central directory record');
-}
 
 function splitPath({ name }: JSZip.JSZipObject): string[] {
   return name.split(/[/\\]/).filter((segment) => segment !== '');
@@ -73,7 +44,7 @@ function getSortKey(path: string): string {
 
 /** Lists the saves at any depth of a zip. A .wbax beside the .wbox of the same name is left out. */
 export async function listArchivedSaves(zipBytes: Uint8Array): Promise<ArchivedSave[]> {
-  assertWithinLimit(readDeclaredEntryCount(zipBytes), MAXIMUM_ZIP_ENTRY_COUNT, 'too-many-entries');
+  const checksums = readEntryChecksums(zipBytes);
   const archive = await JSZip.loadAsync(zipBytes).catch((cause: unknown) => {
     throw new ImportError('not-recognised', 'Expected a readable zip', { cause });
   });
@@ -90,56 +61,15 @@ export async function listArchivedSaves(zipBytes: Uint8Array): Promise<ArchivedS
   assertRecognised(saveFiles.length > 0, 'a .wbox or .wbax file in the zip');
 
   const savePaths = saveFiles.map(([path]) => path);
-  return saveFiles.map(([, saveEntry]) => {
-    const segments = splitPath(saveEntry);
+  return saveFiles.map(([, saveFile]) => {
+    const segments = splitPath(saveFile);
     const findManifest = (levelCount: number): JSZip.JSZipObject | undefined =>
       filesByPath.get(normalizePath([...segments.slice(0, -levelCount), MANIFEST_FILE_NAME]));
+    const manifestFile = findManifest(1) ?? findManifest(2);
     return {
       label: formatLabel(segments, savePaths),
-      saveEntry,
-      manifestEntry: findManifest(1) ?? findManifest(2),
+      saveEntry: { file: saveFile, checksums },
+      manifestEntry: manifestFile && { file: manifestFile, checksums },
     };
-  });
-}
-
-/** Extracts an entry, and stops as soon as it passes the limit or `signal` is aborted. */
-export function extractEntry(
-  entry: JSZip.JSZipObject,
-  { signal, onProgress }: TaskOptions,
-): Promise<Uint8Array> {
-  return new Promise((resolve, reject) => {
-    const stream = entry.internalStream('uint8array');
-    const chunks: Uint8Array[] = [];
-    let byteCount = 0;
-    let turnEndByteCount = BYTES_PER_TURN;
-
-    function continueStream(): void {
-      if (signal?.aborted) {
-        reject(new TaskCancelledError());
-      } else if (byteCount > MAXIMUM_JSON_BYTE_COUNT) {
-        reject(new ImportError('save-too-large', `Entry has at least ${byteCount} bytes`));
-      } else {
-        turnEndByteCount = byteCount + BYTES_PER_TURN;
-        stream.resume();
-      }
-    }
-
-    stream
-      .on('data', (chunk, { percent }) => {
-        chunks.push(chunk);
-        byteCount += chunk.length;
-        if (byteCount >= turnEndByteCount) {
-          // JSZip continues through setImmediate, which gives React Native no turn to render.
-          turnEndByteCount = Infinity;
-          stream.pause();
-          onProgress?.(percent / 100);
-          setTimeout(continueStream, 0);
-        }
-      })
-      .on('error', (cause) =>
-        reject(new ImportError('not-recognised', 'Expected an intact zip entry', { cause })),
-      )
-      .on('end', () => resolve(joinBytes(chunks)));
-    continueStream();
   });
 }

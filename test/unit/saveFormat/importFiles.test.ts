@@ -1,5 +1,6 @@
 import { deflateSync } from 'node:zlib';
 import * as fc from 'fast-check';
+import JSZip from 'jszip';
 import { projectSummarySchema } from '../../../src/world/project/worldProject';
 import {
   ImportError,
@@ -33,7 +34,21 @@ async function listLabels(paths: string[]) {
   return (await listSaveCandidates(zipBytes)).map(({ label }) => label);
 }
 
+async function createZipWithChangedLetter() {
+  const zipBytes = await new JSZip()
+    .file('map.wbax', SAVE_TEXT)
+    .generateAsync({ type: 'nodebuffer' });
+  zipBytes.write('Odd', zipBytes.indexOf('Old Empire'));
+  return zipBytes;
+}
+
 describe('recognising a file', () => {
+  it('ignores bytes after the end of a map.wbox', async () => {
+    const { draft } = await importFile(Buffer.concat([SAVE_BYTES, Buffer.alloc(3000, 'x')]));
+
+    expect(draft.name).toBe('Old Empire');
+  });
+
   it.each([
     ['plain JSON', SAVE_TEXT],
     ['JSON with a byte order mark', `\uFEFF${SAVE_TEXT}`],
@@ -83,6 +98,11 @@ describe('recognising a file', () => {
     ['text that is not UTF-8', () => Buffer.from(SAVE_TEXT.replace('Old', 'Öld'), 'latin1')],
     ['a list of records with a number', () => createPlayedSaveFile({ cities: [1] })],
     ['a zip without a save', () => createZip({ 'notes.txt': 'x' })],
+    [
+      'a save with a wrong checksum',
+      () => Buffer.concat([SAVE_BYTES.subarray(0, -4), Buffer.alloc(4)]),
+    ],
+    ['a zip in which one letter has changed', createZipWithChangedLetter],
     ['a truncated zip', async () => (await createZip({ 'map.wbox': SAVE_BYTES })).subarray(0, -30)],
   ])('does not recognise %s', async (_, createFile) => {
     await expect(importFile(await createFile())).rejects.toMatchObject({

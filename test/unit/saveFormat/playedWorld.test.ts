@@ -65,7 +65,7 @@ describe('importing a played world', () => {
 
   it.each([
     ['', 'Imported World'],
-    [' Two\nlines ', 'Two lines'],
+    [' Two\nlines\0', 'Two lines'],
     [`${'a'.repeat(39)}🌍`, 'a'.repeat(39)],
   ])('shows the name %j as %j and leaves it in the save', async (name, expectedName) => {
     const project = await importPlayedWorld({ mapStats: { name } });
