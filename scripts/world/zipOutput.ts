@@ -44,7 +44,7 @@ export function addOutputOptions(command: Command): Command {
     .option(
       '--mod <id>',
       `preset mod; repeat it to stack, the later mod wins (${PRESET_IDS.join(', ')})`,
-      (text, earlierIds: string[] = []) => [...earlierIds, parseArgument(presetIdSchema, text)],
+      (text, earlierIds?: string[]) => [...(earlierIds ?? []), parseArgument(presetIdSchema, text)],
     )
     .option('--kingdom-count <number>', `kingdoms to add, 0 to ${MAXIMUM_KINGDOM_COUNT}`, (text) =>
       parseIntegerArgument(kingdomCountSchema, text),

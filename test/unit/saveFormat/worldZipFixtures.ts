@@ -1,8 +1,8 @@
 import { inflateSync } from 'node:zlib';
 import JSZip from 'jszip';
 import { PNG } from 'pngjs';
-import { encodePngOnNode } from '../../../scripts/nodePngEncoder';
 import { createProject, type WorldProject } from '../../../src/world/project/worldProject';
+import type { RgbaImage } from '../../../src/world/rgbaImage';
 import { parseGameSave } from '../../../src/world/saveFormat/gameSave';
 import { decodeHeights } from '../../../src/world/saveFormat/heightCoding';
 import { listSaveCandidates } from '../../../src/world/saveFormat/importWorld';
@@ -21,11 +21,17 @@ export function createOceanProject(width = 64, height = 64): WorldProject {
   return createProject({ ...grid, name: 'River Realms', source: 'generated' }, 'id', CREATION_TIME);
 }
 
+/** Choosing a filter for each row would take most of the time of these tests. */
+function encodeUnfilteredPng({ width, height, pixels }: RgbaImage) {
+  const png = Object.assign(new PNG({ width, height }), { data: Buffer.from(pixels) });
+  return PNG.sync.write(png, { filterType: 0, deflateLevel: 1 });
+}
+
 export function exportProject(project: WorldProject, options: Partial<WorldZipOptions> = {}) {
   return exportWorldZip(project, {
     slot: 1,
     exportTime: EXPORT_TIME,
-    encodePng: encodePngOnNode,
+    encodePng: encodeUnfilteredPng,
     customMods: [],
     ...options,
   });
