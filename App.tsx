@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { CrashFallback } from './src/components/common/CrashFallback';
 import { ToastHost } from './src/components/common/ToastHost';
 import { AppContext } from './src/hooks/useAppContext';
 import { useAppFonts } from './src/hooks/useAppFonts';
+import { useQueryTriggers } from './src/hooks/useQueryTriggers';
 import { useSaveOnAppStateChange } from './src/hooks/useSaveOnAppStateChange';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { AppServices } from './src/services/appServices';
@@ -21,6 +23,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
   const [context] = useState(() => ({ services, ...createAppStores(services) }));
   const hasFontLoadingEnded = useAppFonts();
   useSaveOnAppStateChange(context.editorStore);
+  useQueryTriggers(services.networkStatus);
 
   useEffect(() => void context.projectsStore.getState().loadEntries(), [context]);
 
@@ -33,7 +36,9 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
         <SafeAreaProvider>
           <StatusBar style="light" />
           <ErrorBoundary FallbackComponent={CrashFallback}>
-            <RootNavigator />
+            <QueryClientProvider client={context.queryClient}>
+              <RootNavigator />
+            </QueryClientProvider>
           </ErrorBoundary>
           <ToastHost />
         </SafeAreaProvider>

@@ -14,8 +14,8 @@ export function resolveApiUrl(expoHost: string | undefined): string | undefined 
 /** Logs to the Expo terminal whether this device reaches the server. */
 export async function reportApiStatus(apiClient: ApiClient): Promise<void> {
   try {
-    const { response } = await apiClient.GET('/health');
-    console.info(`GET ${response.url} returned ${response.status}`);
+    const { status } = await apiClient.callPublic((client) => client.GET('/health'));
+    console.info(`GET /health returned "${status}"`);
   } catch (error) {
     console.info(`GET /health failed, so only offline features work: ${String(error)}`);
   }

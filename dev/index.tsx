@@ -11,7 +11,7 @@ import { loadCanvasKit } from './browser/loadCanvasKit';
 function startApp(services: AppServices): void {
   const { App } = require('../App') as typeof import('../App');
   registerRootComponent(() => <App services={services} />);
-  if (__DEV__ && services.apiClient) {
+  if (__DEV__) {
     void reportApiStatus(services.apiClient);
   }
 }

@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () =>
@@ -19,3 +20,11 @@ jest.mock('react-native-blob-util', () => ({
 }));
 
 setUpTests();
+
+// A query's garbage collection timer would keep the process alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => Number((setTimeout(callback, delay) as NodeJS.Timeout).unref()),
+  clearTimeout: (timerId) => clearTimeout(timerId),
+  setInterval: (callback, delay) => Number(setInterval(callback, delay)),
+  clearInterval: (timerId) => clearInterval(timerId),
+});

@@ -7,6 +7,7 @@ import type { ImportState } from '../store/importStore';
 import type { InstallState } from '../store/installStore';
 import type { ModsState } from '../store/modsStore';
 import type { ProjectsState } from '../store/projectsStore';
+import type { SettingsState } from '../store/settingsStore';
 import type { ToastState } from '../store/toastStore';
 import type { ToolState } from '../store/toolStore';
 
@@ -26,6 +27,10 @@ export function useAppContext(): AppContextValue {
 
 export function useServices(): AppServices {
   return useAppContext().services;
+}
+
+export function useSettingsStore<Value>(selector: (state: SettingsState) => Value): Value {
+  return useStore(useAppContext().settingsStore, selector);
 }
 
 export function useToastStore<Value>(selector: (state: ToastState) => Value): Value {

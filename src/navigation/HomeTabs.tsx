@@ -1,12 +1,17 @@
 import {
+  BottomTabBar,
   createBottomTabNavigator,
+  type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AdBanner } from '../components/ads/AdBanner';
 import { Icon, type IconName } from '../components/common/Icon';
 import { useOpenedFiles } from '../hooks/useOpenedFiles';
+import { ChallengeScreen } from '../screens/ChallengeScreen';
+import { CommunityScreen } from '../screens/CommunityScreen';
 import { CreateScreen } from '../screens/CreateScreen';
 import { MyWorldsScreen } from '../screens/MyWorldsScreen';
 import { colors, sizes, spacing, textStyles } from '../theme/tokens';
@@ -23,12 +28,22 @@ function createTabOptions(title: string, icon: IconName): BottomTabNavigationOpt
   };
 }
 
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return (
+    <>
+      <AdBanner />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
 export function HomeTabs(): ReactElement {
   useOpenedFiles();
   const labelHeight = textStyles.label.lineHeight * useWindowDimensions().fontScale;
   const height = sizes.touchTarget + labelHeight + useSafeAreaInsets().bottom;
   return (
     <Tabs.Navigator
+      tabBar={renderTabBar}
       screenListeners={{ tabPress: () => playHaptic('selection') }}
       screenOptions={{
         headerShown: false,
@@ -48,6 +63,16 @@ export function HomeTabs(): ReactElement {
         name="Create"
         component={CreateScreen}
         options={createTabOptions('Create', 'plus-box-outline')}
+      />
+      <Tabs.Screen
+        name="Community"
+        component={CommunityScreen}
+        options={createTabOptions('Community', 'account-group')}
+      />
+      <Tabs.Screen
+        name="Challenge"
+        component={ChallengeScreen}
+        options={createTabOptions('Challenge', 'trophy-outline')}
       />
     </Tabs.Navigator>
   );

@@ -4,19 +4,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MenuProvider } from 'react-native-popup-menu';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AboutScreen } from '../screens/AboutScreen';
 import { AgeCycleScreen } from '../screens/AgeCycleScreen';
+import { BlockedCreatorsScreen } from '../screens/BlockedCreatorsScreen';
+import { CommunityWorldScreen } from '../screens/CommunityWorldScreen';
+import { CreatorScreen } from '../screens/CreatorScreen';
 import { EditorScreen } from '../screens/EditorScreen';
+import { EnterCodeScreen } from '../screens/EnterCodeScreen';
 import { GeneratorScreen } from '../screens/GeneratorScreen';
 import { ImportScreen } from '../screens/ImportScreen';
 import { InstallScreen } from '../screens/InstallScreen';
 import { KingdomFormScreen } from '../screens/KingdomFormScreen';
 import { KingdomsScreen } from '../screens/KingdomsScreen';
+import { LeaderboardScreen } from '../screens/LeaderboardScreen';
 import { ModBuilderScreen } from '../screens/ModBuilderScreen';
 import { ModsScreen } from '../screens/ModsScreen';
 import { NaturaliseScreen } from '../screens/NaturaliseScreen';
-import { PhotoScreen } from '../screens/PhotoScreen';
 import { PhotoOverlayScreen } from '../screens/PhotoOverlayScreen';
+import { PhotoScreen } from '../screens/PhotoScreen';
+import { PublishScreen } from '../screens/PublishScreen';
 import { RealMapScreen } from '../screens/RealMapScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { TemplatesScreen } from '../screens/TemplatesScreen';
 import { colors } from '../theme/tokens';
 import { HomeTabs } from './HomeTabs';
@@ -66,6 +74,14 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Kingdoms" component={KingdomsScreen} />
           <Stack.Screen name="KingdomForm" component={KingdomFormScreen} />
           <Stack.Screen name="Install" component={InstallScreen} />
+          <Stack.Screen name="Publish" component={PublishScreen} />
+          <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+          <Stack.Screen name="CommunityWorld" component={CommunityWorldScreen} />
+          <Stack.Screen name="Creator" component={CreatorScreen} />
+          <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="BlockedCreators" component={BlockedCreatorsScreen} />
+          <Stack.Screen name="About" component={AboutScreen} />
         </Stack.Navigator>
       </MenuProvider>
     </NavigationContainer>

@@ -9,6 +9,8 @@ import type { SeedLinkParams } from '../world/generation/seedLink';
 export type HomeTabRoutes = {
   MyWorlds: undefined;
   Create: undefined;
+  Community: undefined;
+  Challenge: undefined;
 };
 
 export type RootStackRoutes = {
@@ -20,6 +22,14 @@ export type RootStackRoutes = {
   Import: { fileUri?: string } | undefined;
   Editor: { projectId: string };
   Install: { projectId: string };
+  Publish: { projectId: string };
+  EnterCode: undefined;
+  CommunityWorld: { worldId: string } | { code: string };
+  Creator: { creatorId: string };
+  Leaderboard: undefined;
+  Settings: undefined;
+  BlockedCreators: undefined;
+  About: undefined;
   // These work on the project that is open in the Editor below them.
   Naturalise: undefined;
   PhotoOverlay: undefined;

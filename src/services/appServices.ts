@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { ApiClient } from '../api/apiClient';
 import type { PngEncoder } from '../world/rgbaImage';
+import type { AdProvider } from './adProvider';
 import type { DocumentSource } from './documentSource';
 import type { GameDirectoryAccess } from './gameDirectoryAccess';
 import type { ImageSource } from './imageSource';
@@ -44,7 +45,12 @@ export interface ShareSheet {
   /** Resolves when the sheet closes. Neither platform reports whether the file was sent. */
   shareFile(file: ExportedFile): Promise<void>;
   /** Resolves when the sheet opens on Android, and when it closes on iOS. */
-  shareText?(text: string): Promise<void>;
+  shareText(text: string): Promise<void>;
+}
+
+export interface NetworkStatus {
+  /** Reports each change, and returns the function that unsubscribes. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
 export type PlatformInfo =
@@ -74,6 +80,10 @@ export interface AppServices {
   readonly encodePng: PngEncoder;
   /** The modal frame around a dialog's content. */
   readonly DialogContainer: ComponentType<DialogContainerProps>;
-  /** Absent when the build has no server address. */
-  readonly apiClient?: ApiClient;
+  /** It alone holds the platform's `SecureStorage`. */
+  readonly apiClient: ApiClient;
+  readonly networkStatus: NetworkStatus;
+  /** Wraps a file so that the platform's `FormData` and `fetch` can send it. */
+  readonly createFormPart: (file: ExportedFile) => Blob;
+  readonly adProvider: AdProvider;
 }

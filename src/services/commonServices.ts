@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { createApiClient } from '../api/apiClient';
+import { ApiClient } from '../api/apiClient';
+import type { SecureStorage } from '../api/apiSession';
 import type { AppServices } from './appServices';
 import { encodePngWithSkia } from './skiaImages';
 
@@ -10,12 +11,20 @@ type CommonServices = Pick<
 >;
 
 /** The services whose libraries run everywhere and therefore need no stand-in. */
-export function createCommonServices(apiUrl: string | undefined): CommonServices {
+export function createCommonServices(
+  apiUrl: string | undefined,
+  secureStorage: SecureStorage,
+): CommonServices {
   return {
     keyValueStorage: AsyncStorage,
     clock: { getCurrentTime: () => new Date() },
     generateId: randomUUID,
     encodePng: encodePngWithSkia,
-    apiClient: apiUrl ? createApiClient(apiUrl) : undefined,
+    apiClient: new ApiClient({
+      baseUrl: apiUrl,
+      fetch,
+      secureStorage,
+      generateDeviceId: randomUUID,
+    }),
   };
 }

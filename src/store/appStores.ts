@@ -1,14 +1,19 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
+import { createQueryClient } from '../api/queryClient';
 import type { AppServices } from '../services/appServices';
 import { createEditorStore, type EditorState } from './editorStore';
 import { createImportStore, type ImportState } from './importStore';
 import { createInstallStore, type InstallState } from './installStore';
 import { createModsStore, type ModsState } from './modsStore';
 import { createProjectsStore, type ProjectsState } from './projectsStore';
+import { createSettingsStore, type SettingsState } from './settingsStore';
 import { createToastStore, type ToastState } from './toastStore';
 import { createToolStore, type ToolState } from './toolStore';
 
 export interface AppStores {
+  readonly queryClient: QueryClient;
+  readonly settingsStore: StoreApi<SettingsState>;
   readonly toastStore: StoreApi<ToastState>;
   readonly projectsStore: StoreApi<ProjectsState>;
   readonly toolStore: StoreApi<ToolState>;
@@ -25,7 +30,10 @@ export function createAppStores(services: AppServices): AppStores {
   const toolStore = createToolStore(services.keyValueStorage);
   const editorStore = createEditorStore({ library, clock: services.clock, toolStore });
   const modsStore = createModsStore({ services, projectsStore, editorStore });
+  const queryClient = createQueryClient(services.apiClient);
   return {
+    queryClient,
+    settingsStore: createSettingsStore(services),
     toastStore,
     projectsStore,
     toolStore,

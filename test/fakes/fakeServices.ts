@@ -1,8 +1,12 @@
 import { Fragment, createElement } from 'react';
+import { createBlankAdProvider } from '../../dev/blankAdProvider';
 import { createKeyValueFileStorage } from '../../dev/keyValueFileStorage';
+import { createWebFormPart } from '../../dev/webFormPart';
 import { encodePngOnNode } from '../../scripts/nodePngEncoder';
+import { ApiClient } from '../../src/api/apiClient';
 import type { AppServices, ExportedFile } from '../../src/services/appServices';
 import { StorageFullError } from '../../src/services/serviceErrors';
+import { createFakeApiServer, FAKE_SERVER_URL } from './fakeApiServer';
 import { createFakeDocumentSource } from './fakeDocumentSource';
 import { createFakeGameDirectoryAccess } from './fakeGameDirectoryAccess';
 import { createFakeImageSource } from './fakeImageSource';
@@ -13,15 +17,27 @@ export function createMemoryFileStorage(files: Map<string, Uint8Array>) {
   return createKeyValueFileStorage(files, (_, path) => `memory://${path}`);
 }
 
+function createMemoryValueStorage(values: Map<string, string>) {
+  return {
+    getItem: (key: string) => Promise.resolve(values.get(key) ?? null),
+    setItem: (key: string, value: string) => Promise.resolve(void values.set(key, value)),
+    removeItem: (key: string) => Promise.resolve(void values.delete(key)),
+  };
+}
+
 /** In-memory services of an Android 13 phone. Pass the same maps again to restart the app. */
 export function createFakeServices(
   files = new Map<string, Uint8Array>(),
   storedValues = new Map<string, string>(),
+  secureValues = new Map<string, string>(),
+  server = createFakeApiServer(),
 ) {
   const memoryStorage = createMemoryFileStorage(files);
   const device = {
     files,
     storedValues,
+    secureValues,
+    server,
     imageSource: createFakeImageSource(),
     documentSource: createFakeDocumentSource(),
     gameDirectoryAccess: createFakeGameDirectoryAccess(),
@@ -31,6 +47,7 @@ export function createFakeServices(
     isStorageFull: false,
   };
   let idCount = files.size;
+  let deviceIdCount = 0;
 
   const services: AppServices = {
     fileStorage: {
@@ -40,11 +57,7 @@ export function createFakeServices(
           ? Promise.reject(new StorageFullError(path))
           : memoryStorage.writeFile(path, bytes),
     },
-    keyValueStorage: {
-      getItem: (key) => Promise.resolve(storedValues.get(key) ?? null),
-      setItem: (key, value) => Promise.resolve(void storedValues.set(key, value)),
-      removeItem: (key) => Promise.resolve(void storedValues.delete(key)),
-    },
+    keyValueStorage: createMemoryValueStorage(storedValues),
     imageSource: device.imageSource,
     documentSource: device.documentSource,
     gameDirectoryAccess: device.gameDirectoryAccess,
@@ -71,6 +84,15 @@ export function createFakeServices(
     clock: { getCurrentTime: () => FIXED_TIME },
     generateId: () => `project-${++idCount}`,
     encodePng: encodePngOnNode,
+    apiClient: new ApiClient({
+      baseUrl: FAKE_SERVER_URL,
+      fetch: server.fetch,
+      secureStorage: createMemoryValueStorage(secureValues),
+      generateDeviceId: () => `device-${++deviceIdCount}`,
+    }),
+    networkStatus: server.networkStatus,
+    createFormPart: createWebFormPart,
+    adProvider: createBlankAdProvider(),
     DialogContainer: ({ children }) => createElement(Fragment, null, children),
   };
   return { services, device };

@@ -37,8 +37,9 @@ it('reports the Android API level', () => {
   expect(createAndroidServices(33).platformInfo).toEqual({ os: 'android', apiLevel: 33 });
 });
 
-it('has no API client without a server address', () => {
-  expect(createAndroidServices(33).apiClient).toBeUndefined();
+it('refuses calls without a server address', async () => {
+  const call = createAndroidServices(33).apiClient.callPublic((client) => client.GET('/health'));
+  await expect(call).rejects.toMatchObject({ reason: 'not-configured' });
 });
 
 it('encodes a PNG with exact pixels', () => {

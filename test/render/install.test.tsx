@@ -57,7 +57,10 @@ it('offers the share sheet when the storage permission is denied', async () => {
 it('reports a failed share as such', async () => {
   await openInstall({
     platformInfo: { os: 'ios' },
-    shareSheet: { shareFile: () => Promise.reject(new Error('Busy')) },
+    shareSheet: {
+      shareText: () => Promise.resolve(),
+      shareFile: () => Promise.reject(new Error('Busy')),
+    },
   });
   await pressControl('button', 'Share');
   expect(await screen.findByText('The zip was not shared')).toBeOnTheScreen();

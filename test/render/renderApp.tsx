@@ -4,6 +4,7 @@ import { App } from '../../App';
 import type { AppServices } from '../../src/services/appServices';
 import { ProjectRepository } from '../../src/services/projects/projectRepository';
 import type { WorldProject } from '../../src/world/project/worldProject';
+import type { FakeApiServer } from '../fakes/fakeApiServer';
 import { createFakeServices } from '../fakes/fakeServices';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -12,6 +13,9 @@ interface RenderOptions {
   projects?: WorldProject[];
   /** The initial content of the key-value storage. */
   storedValues?: Map<string, string>;
+  /** Starts with a stored device ID and token. */
+  isSignedIn?: boolean;
+  server?: FakeApiServer;
   /** Returns the services to replace. */
   overrideServices?: (services: AppServices) => Partial<AppServices>;
 }
@@ -19,9 +23,13 @@ interface RenderOptions {
 export async function renderApp({
   projects = [],
   storedValues,
+  isSignedIn,
+  server,
   overrideServices,
 }: RenderOptions = {}) {
-  const { services, device } = createFakeServices(undefined, storedValues);
+  const identity = isSignedIn ? { deviceId: 'device-0', sessionToken: 'token-0' } : {};
+  const secureValues = new Map<string, string>(Object.entries(identity));
+  const { services, device } = createFakeServices(undefined, storedValues, secureValues, server);
   const repository = new ProjectRepository(services.fileStorage);
   for (const project of projects) {
     await repository.saveProject(project);

@@ -1,0 +1,82 @@
+import type { AppServices } from '../services/appServices';
+import { listKingdomProblems } from '../world/kingdoms/kingdomProblems';
+import type { RuleMod } from '../world/mods/ruleMod';
+import type { WorldProject } from '../world/project/worldProject';
+import { renderGridImage, type RgbaImage } from '../world/rgbaImage';
+import { exportWorldZip } from '../world/saveFormat/worldZip';
+import type { TaskOptions } from '../world/task';
+
+const MAXIMUM_ZIP_MEGABYTES = 10;
+const MAXIMUM_THUMBNAIL_SIDE_LENGTH = 1024;
+/** Three bytes for each of these pixels stay under the server's limit of 1 MB. */
+const MAXIMUM_THUMBNAIL_PIXEL_COUNT = 576 * 576;
+
+export interface WorldUpload {
+  readonly file: Blob;
+  readonly thumbnail: Blob;
+}
+
+/** The world cannot be uploaded as it is. Its `message` is written for users. */
+export class UploadRefusedError extends Error {}
+
+function renderThumbnail(project: WorldProject): RgbaImage {
+  const { width, height } = project;
+  const scale = Math.min(
+    1,
+    MAXIMUM_THUMBNAIL_SIDE_LENGTH / Math.max(width, height),
+    Math.sqrt(MAXIMUM_THUMBNAIL_PIXEL_COUNT / (width * height)),
+  );
+  return renderGridImage(project, {
+    width: Math.ceil(width * scale),
+    height: Math.ceil(height * scale),
+  });
+}
+
+export async function exportWorldUpload(
+  { clock, encodePng, createFormPart }: AppServices,
+  project: WorldProject,
+  options: TaskOptions & { customMods: readonly RuleMod[] },
+): Promise<WorldUpload> {
+  const problem = listKingdomProblems(project).at(0);
+  if (problem) {
+    throw new UploadRefusedError(`${problem.message} Fix it in Kingdoms, then try again.`);
+  }
+  const exportTime = clock.getCurrentTime();
+  const bytes = await exportWorldZip(project, { ...options, encodePng, exportTime, slot: 1 });
+  if (bytes.length > MAXIMUM_ZIP_MEGABYTES * 1_000_000) {
+    throw new UploadRefusedError(
+      `This world is over ${MAXIMUM_ZIP_MEGABYTES} MB, the most that can be uploaded. You can still send its zip from Install.`,
+    );
+  }
+  return {
+    file: createFormPart({ name: 'world.zip', mimeType: 'application/zip', bytes }),
+    thumbnail: createFormPart({
+      name: 'thumbnail.png',
+      mimeType: 'image/png',
+      bytes: encodePng(renderThumbnail(project)),
+    }),
+  };
+}
+
+interface UploadOptions<Fields> {
+  body: Fields & Record<keyof WorldUpload, string>;
+  bodySerializer: () => FormData;
+}
+
+/** Returns the options of a multipart call: `client.POST(path, createUploadOptions(...))`. */
+export function createUploadOptions<const Fields extends Record<string, string>>(
+  upload: WorldUpload,
+  fields: Fields,
+): UploadOptions<Fields> {
+  return {
+    // The generated types describe a binary field as a string. Only the serializer's form is sent.
+    body: { ...fields, file: '', thumbnail: '' },
+    bodySerializer() {
+      const form = new FormData();
+      Object.entries(fields).forEach(([name, value]) => form.append(name, value));
+      form.append('file', upload.file);
+      form.append('thumbnail', upload.thumbnail);
+      return form;
+    },
+  };
+}

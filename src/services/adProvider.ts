@@ -1,0 +1,3 @@
+export interface AdProvider {
+  loadAd(): Promise<undefined>;
+}
