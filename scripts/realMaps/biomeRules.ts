@@ -2,7 +2,6 @@
 export const BIOME_IDS = [
   'grass',
   'birch',
-  'flower',
   'lemon',
   'clover',
   'garlic',
@@ -15,14 +14,14 @@ export const BIOME_IDS = [
 
 export type BiomeId = (typeof BIOME_IDS)[number];
 
-const LAND_COVER = {
-  evergreenBroadleafForest: 2,
-  mixedForest: 5,
-  woodySavanna: 8,
-  grassland: 10,
-  cropland: 12,
-  barren: 16,
-} as const;
+/** IGBP classes. */
+const EVERGREEN_BROADLEAF_FOREST = 2;
+const OPEN_SHRUBLAND = 7;
+const GRASSLAND = 10;
+const CROPLAND = 12;
+const BARREN = 16;
+const WOODED_CLASSES = [1, 2, 3, 4, 5, 8];
+const TREELESS_CLASSES = [GRASSLAND, BARREN];
 
 /** In the order of the climate raster's values, from 1. */
 const CLIMATE_CODES =
@@ -30,42 +29,59 @@ const CLIMATE_CODES =
     ' ',
   );
 
-/** The first pattern that matches a Köppen-Geiger code chooses the biome from the land cover. */
-const RULES: readonly (readonly [RegExp, (landCover: number) => BiomeId])[] = [
-  [/Af|Am/, () => 'jungle'],
-  [/Aw/, chooseSeasonalTropicalBiome],
-  [/BW/, (landCover) => (landCover === LAND_COVER.cropland ? 'grass' : 'desert')],
-  [/BSh/, (landCover) => (landCover === LAND_COVER.barren ? 'desert' : 'savanna')],
-  [/BSk/, (landCover) => (landCover === LAND_COVER.barren ? 'desert' : 'garlic')],
-  [/Csa/, () => 'lemon'],
-  [
-    /Cw|Cfa/,
-    (landCover) => (landCover === LAND_COVER.evergreenBroadleafForest ? 'jungle' : 'grass'),
-  ],
-  [/C.[ab]/, () => 'grass'],
-  [/Ds[ab]/, (landCover) => (landCover <= LAND_COVER.woodySavanna ? 'grass' : 'garlic')],
-  [/D.[ab]/, (landCover) => (landCover < LAND_COVER.grassland ? 'birch' : 'grass')],
-  [/[CD]/, () => 'clover'],
-  [/ET/, () => 'permafrost'],
-  [/EF/, () => 'frozen'],
-];
-
-function chooseSeasonalTropicalBiome(landCover: number): BiomeId {
-  if (landCover === LAND_COVER.evergreenBroadleafForest) {
-    return 'jungle';
-  }
-  return landCover <= LAND_COVER.mixedForest || landCover === LAND_COVER.woodySavanna
-    ? 'grass'
-    : 'savanna';
+interface BiomeRule {
+  /** Matches Köppen-Geiger codes. */
+  readonly climate: RegExp;
+  readonly landCover?: readonly number[];
+  /** In degrees north, at sea level. */
+  readonly minimumLatitude?: number;
+  readonly biomeId: BiomeId;
 }
 
-const RULE_BY_CLIMATE = CLIMATE_CODES.map((code) => RULES.find(([pattern]) => pattern.test(code)));
+/** The first match wins. Climate leads, because land cover shows farms where forest is natural. */
+const RULES: readonly BiomeRule[] = [
+  { climate: /Af|Am/, biomeId: 'jungle' },
+  { climate: /Aw|Cw|Cfa/, landCover: [EVERGREEN_BROADLEAF_FOREST], biomeId: 'jungle' },
+  { climate: /Aw/, landCover: WOODED_CLASSES, biomeId: 'grass' },
+  { climate: /BW/, landCover: [CROPLAND], biomeId: 'grass' },
+  { climate: /BW/, biomeId: 'desert' },
+  { climate: /BS/, landCover: [BARREN], biomeId: 'desert' },
+  { climate: /Aw|BSh/, biomeId: 'savanna' },
+  { climate: /BSk/, biomeId: 'garlic' },
+  { climate: /Csa/, biomeId: 'lemon' },
+  { climate: /D.[ab]/, landCover: TREELESS_CLASSES, biomeId: 'garlic' },
+  { climate: /D.[ab]/, landCover: WOODED_CLASSES, biomeId: 'birch' },
+  { climate: /[CD].[ab]/, biomeId: 'grass' },
+  { climate: /D/, landCover: TREELESS_CLASSES, minimumLatitude: 64, biomeId: 'permafrost' },
+  { climate: /D/, landCover: [OPEN_SHRUBLAND], minimumLatitude: 70, biomeId: 'permafrost' },
+  { climate: /[CD]/, biomeId: 'clover' },
+  { climate: /ET/, biomeId: 'permafrost' },
+  { climate: /EF/, biomeId: 'frozen' },
+];
 
-/** Climate leads, because land cover shows farmland where the natural biome is forest. */
-export function chooseBiome(climate: number, landCover: number): BiomeId {
-  const rule = RULE_BY_CLIMATE[climate - 1];
+const RULES_BY_CLIMATE = CLIMATE_CODES.map((code) =>
+  RULES.filter(({ climate }) => climate.test(code)),
+);
+
+/** The tree line moves one degree of latitude south with this much altitude. */
+const METRES_PER_DEGREE = 130;
+
+interface Site {
+  readonly climate: number;
+  readonly landCover: number;
+  readonly latitude: number;
+  readonly altitude: number;
+}
+
+export function chooseBiome({ climate, landCover, latitude, altitude }: Site): BiomeId {
+  const equivalentLatitude = latitude + altitude / METRES_PER_DEGREE;
+  const rule = RULES_BY_CLIMATE[climate - 1].find(
+    (candidate) =>
+      (candidate.landCover?.includes(landCover) ?? true) &&
+      equivalentLatitude >= (candidate.minimumLatitude ?? -90),
+  );
   if (!rule) {
-    throw new RangeError(`Climate class ${climate} is not in 1 to ${CLIMATE_CODES.length}`);
+    throw new RangeError(`No biome rule matches climate=${climate}, landCover=${landCover}`);
   }
-  return rule[1](landCover);
+  return rule.biomeId;
 }

@@ -1,21 +1,33 @@
+import { createRandom } from '../../src/world/generation/random';
 import { BIOME_IDS } from './biomeRules';
 import { COVER } from './coastline';
-import { mergeSmallComponents } from './components';
-import { blurField, measureDistances } from './fields';
+import { mergeSmallComponents } from './connectedComponents';
+import { blurField, createField, measureDistances, type Field } from './fields';
 import type { MapFrame } from './mapFrame';
 import type { Samples } from './samples';
 
 const NO_BIOME = BIOME_IDS.length;
+const BORDER_ROUGHNESS = 12;
 const MINIMUM_BIOME_SHARE = 0.0003;
 /** In cells: how far a river turns the desert green. */
 const FLOODPLAIN_WIDTH = 1.5;
 
+/** Seeded noise around 1 that roughens the straight borders of climate zones. */
+function createBorderNoise(frame: MapFrame, biomeId: string): Field {
+  const getRandom = createRandom(biomeId, 'border');
+  const whiteNoise = createField(frame, () => getRandom() - 0.5);
+  return blurField(frame, whiteNoise, 2).map((noise) => Math.exp(BORDER_ROUGHNESS * noise));
+}
+
 /** Returns an index into `BIOME_IDS` for each land cell. */
 export function assignBiomes(frame: MapFrame, samples: Samples, cover: Uint8Array): Uint8Array {
   // The wide blur decides the regions, and the narrow one keeps the real detail of their borders.
-  const votes = samples.biomeShares.map((shares) => {
+  const votes = samples.biomeShares.map((shares, biome) => {
+    const noise = createBorderNoise(frame, BIOME_IDS[biome]);
     const detail = blurField(frame, shares, 0.8);
-    return blurField(frame, shares, 3).map((vote, index) => vote + 0.6 * detail[index]);
+    return blurField(frame, shares, 3).map(
+      (vote, index) => vote * noise[index] + 0.5 * detail[index],
+    );
   });
   const biomes = cover.map((value, index) => {
     const cellVotes = votes.map((field) => field[index]);

@@ -1,5 +1,6 @@
-import { findComponents, isBorderCell, mergeSmallComponents } from './components';
-import { blurField, createField, measureDistances } from './fields';
+import type { GridSize } from '../../src/world/tileGrid';
+import { findComponents, isBorderCell, mergeSmallComponents } from './connectedComponents';
+import { blurField, createField, evaluateCurve, measureDistances } from './fields';
 import { traceLine } from './lines';
 import type { MapFrame } from './mapFrame';
 import { LAND_BRIDGES, STRAITS } from './narrowFeatures';
@@ -9,13 +10,20 @@ export const COVER = { water: 0, land: 1, river: 2 } as const;
 
 /** How far a cell's land share is pushed away from that of its surroundings. */
 const SHARPENING = 0.6;
-const MINIMUM_ISLAND_AREA = 4;
-const MINIMUM_LAKE_AREA = 6;
+export const MINIMUM_ISLAND_AREA = 4;
+/** In cells, by the side of a cell in kilometres. */
+const MINIMUM_LAKE_AREA_BY_CELL_SIZE = [
+  [9, 14],
+  [30, 8],
+  [100, 4],
+] as const;
+/** A water body that covers a smaller share of the map is a lake. */
+const MINIMUM_SEA_SHARE = 0.002;
 /** A smaller share of the map that the border cuts off is a fragment of another continent. */
-const MINIMUM_BORDER_LAND_SHARE = 0.004;
+const MINIMUM_BORDER_LAND_SHARE = 0.0006;
 /** In cells. An island this far from other land is enlarged instead of removed. */
-const REMOTE_ISLAND_DISTANCE = 4;
-const MINIMUM_REMOTE_LAND_SHARE = 0.12;
+const REMOTE_ISLAND_DISTANCE = 5;
+const MINIMUM_REMOTE_LAND_SHARE = 0.18;
 
 /** Sharpening keeps peninsulas, islands and gulfs that fill less than half of their cells. */
 function selectLand(frame: MapFrame, { landShare }: Samples): Uint8Array {
@@ -70,14 +78,22 @@ function addRemoteIslands(frame: MapFrame, cover: Uint8Array, { landShare }: Sam
 /** Returns `COVER.land` or `COVER.water` for each cell. */
 export function drawCoastline(frame: MapFrame, samples: Samples): Uint8Array {
   const cover = selectLand(frame, samples);
+  const minimumLakeArea = evaluateCurve(MINIMUM_LAKE_AREA_BY_CELL_SIZE, frame.cellKilometres);
   drawNarrowFeatures(frame, cover);
   mergeSmallComponents(
     frame,
     cover,
-    (ownClass) => (ownClass === COVER.land ? MINIMUM_ISLAND_AREA : MINIMUM_LAKE_AREA),
+    (ownClass) => (ownClass === COVER.land ? MINIMUM_ISLAND_AREA : minimumLakeArea),
     () => true,
   );
   addRemoteIslands(frame, cover, samples);
   removeBorderFragments(frame, cover);
   return cover;
+}
+
+export function findSeaCells(size: GridSize, cover: Uint8Array): Set<number> {
+  const seas = findComponents(size, cover).filter(
+    (cells) => cover[cells[0]] === COVER.water && cells.length >= MINIMUM_SEA_SHARE * cover.length,
+  );
+  return new Set(seas.flat());
 }

@@ -11,26 +11,40 @@ import {
 import type { MapFrame } from './mapFrame';
 import { smoothAlongRidges } from './ridgeSmoothing';
 import type { Samples } from './samples';
+import { raiseSummits } from './summits';
+
+/** The ruggedness in metres that makes a range on a plain, by the side of a cell in kilometres. */
+const RANGE_RUGGEDNESS_BY_CELL_SIZE = [
+  [9, 300],
+  [20, 360],
+  [52, 410],
+  [104, 400],
+] as const;
+
+/** In cells. It stays narrower than a plateau, which would otherwise count as one range. */
+const SURROUNDINGS_SIGMA_BY_CELL_SIZE = [
+  [25, 9],
+  [52, 4],
+] as const;
 
 const LEVEL_BY_RANGE_STRENGTH = [
   [0, ELEVATION.lowSoil],
   [0.42, ELEVATION.highSoil],
-  [0.86, ELEVATION.hills],
-  [1.14, ELEVATION.mountains],
-  [1.62, ELEVATION.summit],
-  [2.8, ELEVATION.summit + 0.99],
+  [0.88, ELEVATION.hills],
+  [1.2, ELEVATION.mountains],
+  [2.4, ELEVATION.mountains + 0.99],
 ] as const;
 
 /** Altitude alone makes a plateau, never a mountain. */
 const LEVEL_BY_ALTITUDE = [
-  [0, ELEVATION.lowSoil],
-  [520, ELEVATION.highSoil],
+  [-200, ELEVATION.lowSoil],
+  [330, ELEVATION.highSoil],
   [4500, ELEVATION.highSoil + 0.9],
 ] as const;
 
-/** Land narrower than a few cells keeps soil to settle on. By distance to water in cells. */
+/** Narrow land keeps soil to settle on. By distance to a sea or lake in cells. */
 const STRENGTH_FACTOR_BY_WATER_DISTANCE = [
-  [1, 0.62],
+  [1, 0.6],
   [2, 0.92],
   [3, 1],
 ] as const;
@@ -42,22 +56,29 @@ const STRENGTH_FACTOR_BY_WATER_DISTANCE = [
  */
 function measureRangeStrength(frame: MapFrame, samples: Samples, isLand: Field): Field {
   const { altitude, relief } = samples;
-  const nearAltitude = blurField(frame, altitude, 3);
-  const farAltitude = blurWeighted(frame, altitude, isLand, 9);
-  const ruggedness = createField(frame, (index) =>
-    Math.max(
-      0,
-      0.7 * relief[index] +
-        0.8 * (altitude[index] - nearAltitude[index]) +
-        0.3 * (altitude[index] - farAltitude[index]) +
-        0.1 * altitude[index],
-    ),
-  );
-  const ranges = smoothAlongRidges(frame, blurField(frame, ruggedness, 0.7), 3);
-  const regionalMeans = blurWeighted(frame, ranges, isLand, frame.width / 32);
+  const nearAltitude = blurWeighted(frame, altitude, isLand, 3);
+  const farSigma = evaluateCurve(SURROUNDINGS_SIGMA_BY_CELL_SIZE, frame.cellKilometres);
+  const farAltitude = blurWeighted(frame, altitude, isLand, farSigma);
+  const iceDensity = blurField(frame, samples.iceShare, 3);
+  const ruggedness = altitude.map((metres, index) => {
+    const rise = 0.8 * (metres - nearAltitude[index]) + 0.3 * (metres - farAltitude[index]);
+    // The dome of an ice sheet is high but no range.
+    return Math.max(0, 0.7 * relief[index] + (1 - iceDensity[index]) * (rise + 0.1 * metres));
+  });
+  const ranges = smoothAlongRidges(frame, blurField(frame, ruggedness, 0.7), frame.height / 170);
+  const regionalMeans = blurWeighted(frame, ranges, isLand, frame.height / 32);
+  const baseRuggedness = evaluateCurve(RANGE_RUGGEDNESS_BY_CELL_SIZE, frame.cellKilometres);
   return ranges.map(
-    (value, index) =>
-      (0.85 * value + 0.15 * ruggedness[index]) / (330 + 0.8 * regionalMeans[index]),
+    (smoothed, index) =>
+      (0.8 * smoothed + 0.2 * ruggedness[index]) / (baseRuggedness + 0.75 * regionalMeans[index]),
+  );
+}
+
+/** Exaggerates the rise above the surroundings, which gives plains uplands and plateaus basins. */
+function exaggerateAltitude(frame: MapFrame, altitude: Field, isLand: Field): Field {
+  const regionalAltitude = blurWeighted(frame, altitude, isLand, 10);
+  return altitude.map(
+    (metres, index) => 0.45 * metres + 4 * Math.max(metres - regionalAltitude[index], -metres / 14),
   );
 }
 
@@ -65,18 +86,15 @@ function measureRangeStrength(frame: MapFrame, samples: Samples, isLand: Field):
 export function computeLandLevels(frame: MapFrame, samples: Samples, cover: Uint8Array): Field {
   const isLand = createField(frame, (index) => Number(cover[index] !== COVER.water));
   const strengths = measureRangeStrength(frame, samples, isLand);
-  const waterDistances = measureDistances(frame, (index) => cover[index] !== COVER.land);
-  const altitude = blurField(frame, samples.altitude, 0.7);
-  const regionalAltitude = blurWeighted(frame, altitude, isLand, 10);
-  return strengths.map((strength, index) => {
-    const factor = evaluateCurve(STRENGTH_FACTOR_BY_WATER_DISTANCE, waterDistances[index]);
-    // Exaggerating the local rise gives plains their uplands and plateaus their basins.
-    const rise = altitude[index] - regionalAltitude[index];
-    const apparentAltitude =
-      200 + 0.4 * altitude[index] + 4 * Math.max(rise, -0.08 * altitude[index]);
-    return Math.max(
-      evaluateCurve(LEVEL_BY_RANGE_STRENGTH, strength * factor),
-      evaluateCurve(LEVEL_BY_ALTITUDE, apparentAltitude * factor),
-    );
-  });
+  const altitude = exaggerateAltitude(frame, blurField(frame, samples.altitude, 1), isLand);
+  const levels = measureDistances(frame, (index) => cover[index] === COVER.water).map(
+    (waterDistance, index) => {
+      const factor = evaluateCurve(STRENGTH_FACTOR_BY_WATER_DISTANCE, waterDistance);
+      return Math.max(
+        evaluateCurve(LEVEL_BY_RANGE_STRENGTH, strengths[index] * factor),
+        evaluateCurve(LEVEL_BY_ALTITUDE, altitude[index] * factor),
+      );
+    },
+  );
+  return raiseSummits(frame, samples, { cover, levels, strengths });
 }

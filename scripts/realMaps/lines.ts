@@ -5,7 +5,7 @@ import type { Cell, MapFrame } from './mapFrame';
 const MINIMUM_SEGMENT_LENGTH = 1.4;
 
 /** Returns a 4-connected line of cells, with both ends. */
-export function traceSegment(start: Cell, end: Cell): Cell[] {
+function traceSegment(start: Cell, end: Cell): Cell[] {
   const columnCount = Math.abs(end.x - start.x);
   const rowCount = Math.abs(end.y - start.y);
   const cells = [start];

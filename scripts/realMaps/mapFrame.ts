@@ -24,8 +24,8 @@ const FRAME_DEFINITIONS: Readonly<Record<RegionId, FrameDefinition>> = {
   // Opposite 11° E lies the Bering Strait, so the map's edge divides no continent.
   planet: [geoEquirectangular, [11, 0], EQUATOR_KILOMETRES],
   europe: [geoAzimuthalEqualArea, [17, 54], 5100],
-  asia: [geoAzimuthalEquidistant, [91, 39], 11600],
-  'north-america': [geoStereographic, [-96, 46], 9400],
+  asia: [geoAzimuthalEquidistant, [93, 43], 11800],
+  'north-america': [geoStereographic, [-97, 48], 9800],
   'south-america': [geoAzimuthalEqualArea, [-61, -21], 8300],
   africa: [geoAzimuthalEqualArea, [17, 2], 8900],
   oceania: [geoAzimuthalEqualArea, [149, -22], 7900],

@@ -2,7 +2,7 @@ import type { Coordinates } from './earthData';
 
 type LinesByName = Readonly<Record<string, readonly Coordinates[]>>;
 
-/** Lines that are sea at every scale. Each runs from open water to open water. */
+/** Lines that are sea at every scale. */
 // prettier-ignore
 export const STRAITS: LinesByName = {
   gibraltar: [[-7.5, 35.9], [-5.6, 35.95], [-3, 36], [0, 37]],
@@ -26,6 +26,8 @@ export const STRAITS: LinesByName = {
   torres: [[140.5, -10], [144, -10]],
   bass: [[143, -39.5], [149, -39.3]],
   cook: [[173.6, -40], [174.5, -40.9], [174.5, -41.5], [175, -42.2]],
+  amazonEstuary: [[-52.7, -1.55], [-51.5, -0.7], [-50.6, 0.3], [-49.3, 1.3]],
+  congoEstuary: [[13.4, -5.8], [11.3, -6.1]],
   nares: [[-74, 76.5], [-73.5, 78.5], [-69, 80.2], [-62, 81.7], [-58, 82.8]],
 };
 

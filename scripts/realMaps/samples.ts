@@ -16,8 +16,8 @@ const SAMPLE_WEIGHT = 1 / SAMPLES_PER_SIDE ** 2;
 /** The source data averaged over each cell. A share is a fraction of the cell's area. */
 export interface Samples {
   readonly landShare: Field;
-  readonly lakeShare: Field;
-  readonly iceShelfShare: Field;
+  /** Glaciers, ice sheets and ice shelves. */
+  readonly iceShare: Field;
   /** In the order of `BIOME_IDS`. */
   readonly biomeShares: readonly Field[];
   /** Metres above sea level, with the sea at 0. */
@@ -32,22 +32,28 @@ function addSample(samples: Samples, index: number, earth: EarthData, point: Coo
   const surface = earth.surface[getRasterIndex(point, SURFACE_CELLS_PER_DEGREE)];
   const source = getRasterIndex(point, CELLS_PER_DEGREE);
   const elevation = earth.elevation[source];
-  samples.latitude[index] += SAMPLE_WEIGHT * point[1];
+  const altitude = Math.max(0, elevation);
+  const [, latitude] = point;
+  samples.latitude[index] += SAMPLE_WEIGHT * latitude;
   samples.relief[index] += SAMPLE_WEIGHT * earth.relief[source];
   if (surface === SURFACE.ocean) {
     samples.depth[index] += SAMPLE_WEIGHT * Math.max(0, -elevation);
     return;
   }
-  samples.altitude[index] += SAMPLE_WEIGHT * Math.max(0, elevation);
-  if (surface === SURFACE.lake) {
-    samples.lakeShare[index] += SAMPLE_WEIGHT;
-  } else if (surface === SURFACE.iceShelf) {
-    samples.iceShelfShare[index] += SAMPLE_WEIGHT;
-  } else {
+  samples.altitude[index] += SAMPLE_WEIGHT * altitude;
+  if (surface === SURFACE.glacier || surface === SURFACE.iceShelf) {
+    samples.iceShare[index] += SAMPLE_WEIGHT;
+  }
+  if (surface === SURFACE.glacier || surface === SURFACE.land) {
     const biomeId =
       surface === SURFACE.glacier
         ? 'frozen'
-        : chooseBiome(earth.climate[source], earth.landCover[source]);
+        : chooseBiome({
+            climate: earth.climate[source],
+            landCover: earth.landCover[source],
+            latitude,
+            altitude,
+          });
     samples.landShare[index] += SAMPLE_WEIGHT;
     samples.biomeShares[BIOME_IDS.indexOf(biomeId)][index] += SAMPLE_WEIGHT;
   }
@@ -57,8 +63,7 @@ export function sampleEarth(frame: MapFrame, earth: EarthData): Samples {
   const createEmptyField = (): Field => createField(frame, () => 0);
   const samples: Samples = {
     landShare: createEmptyField(),
-    lakeShare: createEmptyField(),
-    iceShelfShare: createEmptyField(),
+    iceShare: createEmptyField(),
     biomeShares: BIOME_IDS.map(createEmptyField),
     altitude: createEmptyField(),
     depth: createEmptyField(),

@@ -15,8 +15,8 @@ const BAND_SCALE_BY_DEPTH = [
 /** By distance to land, in cells of a medium map. */
 const LEVEL_BY_DISTANCE = [
   [0, ELEVATION.shallowWater + 0.99],
-  [1.9, ELEVATION.shallowWater],
-  [5.5, ELEVATION.coastalOcean],
+  [2.3, ELEVATION.shallowWater],
+  [6.5, ELEVATION.coastalOcean],
   [16, ELEVATION.deepOcean + 0.5],
 ] as const;
 

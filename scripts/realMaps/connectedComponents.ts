@@ -34,7 +34,7 @@ export function findComponents(size: GridSize, classes: Uint8Array): number[][] 
   return components.sort((first, second) => first.length - second.length);
 }
 
-export function findMostFrequent(values: readonly number[]): number | undefined {
+function findMostFrequent(values: readonly number[]): number | undefined {
   const counts = new Map<number, number>();
   for (const value of values) {
     counts.set(value, (counts.get(value) ?? 0) + 1);
