@@ -226,6 +226,12 @@ describe('the mod names of a world', () => {
 });
 
 describe('readSaveSummary', () => {
+  it('reads past a very long string', async () => {
+    const json = JSON.stringify({ description: '\n'.repeat(200_000), ...SAVE });
+
+    expect(await readSaveSummary(Readable.from(Buffer.from(json)))).toMatchObject({ width: 64 });
+  });
+
   it.each([1, 7, 100_000])(
     'gives the same summary from chunks of %i bytes',
     async (chunkLength) => {

@@ -1,4 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
+import { MAXIMUM_BLOCK_COUNT } from '../creators/repository.js';
 import { runCreatorTransaction } from '../database/transaction.js';
 import { insertWorldRow } from '../worlds/postgresQueries.js';
 import type { ChallengeRepository, NewEntry, RankedEntry, SaveEntryResult } from './repository.js';
@@ -62,16 +63,15 @@ export function createPostgresChallengeRepository(pool: Pool): ChallengeReposito
     },
 
     async listTopEntries(date, limit, viewerId): Promise<RankedEntry[]> {
-      // Each blocked creator takes at most one of the top rows.
+      // Each blocked creator has at most one entry, so the inner limit leaves enough rows.
       const { rows } = await pool.query<RankedEntry>(
-        `WITH blocked AS (SELECT blocked_id FROM blocks WHERE creator_id = $3)
-         SELECT rank::integer, ${ENTRY_COLUMNS} FROM (
+        `SELECT rank::integer, ${ENTRY_COLUMNS} FROM (
            SELECT *, row_number() OVER (ORDER BY score DESC, sequence_number) AS rank
-           FROM ${RANKED_ENTRIES}
-           ORDER BY score DESC, sequence_number LIMIT $2 + (SELECT count(*) FROM blocked)
+           FROM ${RANKED_ENTRIES} ORDER BY score DESC, sequence_number LIMIT $4
          ) AS top_entries
-         WHERE creator_id NOT IN (SELECT blocked_id FROM blocked) ORDER BY rank LIMIT $2`,
-        [date, limit, viewerId],
+         WHERE creator_id NOT IN (SELECT blocked_id FROM blocks WHERE blocks.creator_id = $3)
+         ORDER BY rank LIMIT $2`,
+        [date, limit, viewerId, limit + MAXIMUM_BLOCK_COUNT],
       );
       return rows;
     },

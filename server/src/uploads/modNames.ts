@@ -14,7 +14,7 @@ const modNameSchema = createPublicTextSchema('mod name', 1, 30);
 export async function readManifestModNames(manifestJson: Readable): Promise<string[]> {
   const names: string[] = [];
   await scanJson(manifestJson, ([key, index, field], item) => {
-    if (typeof item !== 'string' || item.length > 100 || !(Number(index) < MAXIMUM_MOD_COUNT)) {
+    if (typeof item !== 'string' || !(Number(index) < MAXIMUM_MOD_COUNT)) {
       return;
     }
     if (key === 'modIds') {

@@ -4,7 +4,17 @@ import { createLimitError, MAXIMUM_SIDE_LENGTH } from './limits.js';
 import { scanJson, START_OF_OBJECT, type JsonItem, type JsonPath } from './scanJson.js';
 
 const CHUNK_SIDE_LENGTH = 64;
-const MAXIMUM_LIST_LENGTH = 0x10000;
+/** Of the tile ids and of the laws. The unmodified game has about a hundred of each. */
+const MAXIMUM_LIST_LENGTH = 4096;
+const JUDGED_KEYS = new Set<unknown>([
+  'width',
+  'height',
+  'tileMap',
+  'tileArray',
+  'tileAmounts',
+  'kingdoms',
+  'worldLaws',
+]);
 
 /** The facts that the server takes from map.wbox. Sizes and counts include the padding. */
 export interface SaveSummary {
@@ -113,17 +123,14 @@ export async function readSaveSummary(json: Readable): Promise<SaveSummary> {
     kingdomCount: 0,
     lawEntries: [],
   };
-  const topLevelKeys: JsonPath[number][] = [];
+  const unreadKeys = new Set(JUDGED_KEYS);
   await scanJson(json, (path, item) => {
-    if (path.length === 1) {
-      appendItem(topLevelKeys, path[0]);
+    // Other readers keep only the last value of a repeated key, and would see another world.
+    if (path.length === 1 && JUDGED_KEYS.has(path[0]) && !unreadKeys.delete(path[0])) {
+      throw new Error(`The save repeats the key ${path[0]}`);
     }
     collectField(fields, path, item);
   });
-  // Other readers keep only the last value of a repeated key, and would see another world.
-  if (new Set(topLevelKeys).size !== topLevelKeys.length) {
-    throw new Error('The save repeats a top-level key');
-  }
 
   const width = parseSideLength(fields.width);
   const height = parseSideLength(fields.height);

@@ -2,6 +2,16 @@ import type { Readable } from 'node:stream';
 import { getManyValues, none } from 'stream-chain/defs.js';
 import { jsonParser, type Token, type TokenSource } from 'stream-json/core/parser.js';
 
+/** A longer string is truncated. Joining one that has millions of escapes would take gigabytes. */
+const MAXIMUM_STRING_LENGTH = 128;
+const PARSER_OPTIONS = {
+  streamValues: false,
+  streamStrings: true,
+  packStrings: false,
+  maxPackedLength: 1024,
+  maxDepth: 128,
+};
+
 export const START_OF_OBJECT = Symbol('start of object');
 export const START_OF_ARRAY = Symbol('start of array');
 
@@ -19,6 +29,7 @@ export async function scanJson(
   visit: (path: JsonPath, item: JsonItem) => void,
 ): Promise<void> {
   const path: (string | number)[] = [];
+  let currentString = '';
 
   function visitItem(item: JsonItem): void {
     const lastSegment = path.at(-1);
@@ -33,6 +44,12 @@ export async function scanJson(
       visitItem(Number(token.value));
     } else if (token.name === 'keyValue') {
       path[path.length - 1] = token.value;
+    } else if (token.name === 'startString') {
+      currentString = '';
+    } else if (token.name === 'stringChunk') {
+      currentString += token.value.slice(0, MAXIMUM_STRING_LENGTH - currentString.length);
+    } else if (token.name === 'endString') {
+      visitItem(currentString);
     } else if (token.name === 'startObject') {
       visitItem(START_OF_OBJECT);
       path.push('');
@@ -47,7 +64,7 @@ export async function scanJson(
   }
 
   // The tokenizer takes `none` as the end of the input, although its type omits that.
-  const tokenize = jsonParser({ streamValues: false }) as (
+  const tokenize = jsonParser(PARSER_OPTIONS) as (
     text: string | typeof none,
   ) => ReturnType<TokenSource>;
   function handleText(text: string | typeof none): void {

@@ -69,6 +69,7 @@ describeContract((startApi) => {
 
       expect(await search('#OCEAN')).toEqual(['100% Ocean', 'Île Perdue']);
       expect(await search(' cean  ile\0')).toEqual(['Île Perdue']);
+      expect(await search('il pe')).toEqual(['Île Perdue']);
       expect(await search('島')).toEqual(['日本の島々']);
       expect(await search('%')).toEqual(['100% Ocean']);
       for (const text of ['_', '\\', "' OR 1=1 --"]) {
