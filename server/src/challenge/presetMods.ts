@@ -1,4 +1,4 @@
-export interface PresetMod {
+interface PresetMod {
   id: string;
   name: string;
   /** Only the switches that the mod sets, by the game's id. */

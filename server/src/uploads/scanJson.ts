@@ -13,7 +13,7 @@ const PARSER_OPTIONS = {
 };
 
 export const START_OF_OBJECT = Symbol('start of object');
-export const START_OF_ARRAY = Symbol('start of array');
+const START_OF_ARRAY = Symbol('start of array');
 
 export type JsonPath = readonly (string | number)[];
 export type JsonItem =

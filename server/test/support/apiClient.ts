@@ -6,7 +6,7 @@ import type { CommunityWorld, WorldPage } from '../../src/worlds/worldSchema.js'
 import { expectDocumentedResponse } from './openApi.js';
 import { createSave, createWorldZip, satisfyRules, THUMBNAIL_PNG, WORLD_ZIP } from './worldZip.js';
 
-export interface ApiResponse<Body = unknown> {
+interface ApiResponse<Body = unknown> {
   status: number;
   headers: Headers;
   /** Parsed JSON, or else a Buffer. */

@@ -3,7 +3,7 @@ import type { TestApi } from './api.js';
 import type { ApiClient } from './apiClient.js';
 
 /** The routes that take the caller's blocks into account. */
-export const PERSONAL_ROUTES = [
+const PERSONAL_ROUTES = [
   'new',
   'top',
   'staff',
