@@ -10,7 +10,7 @@ import { SettingsScrollView } from '../components/generator/SettingsScrollView';
 import { ShareSeedButton } from '../components/generator/ShareSeedButton';
 import { useGeneratorInput } from '../components/generator/useGeneratorInput';
 import { useAsyncAction } from '../hooks/useAsyncAction';
-import { useGeneratorPreview } from '../hooks/useGeneratorPreview';
+import { useTaskPreview } from '../hooks/useTaskPreview';
 import { useStartProject } from '../hooks/useStartProject';
 import type { RootScreenProps } from '../navigation/routes';
 import { createGeneratedDraft } from '../world/generation/generatedDraft';
@@ -22,7 +22,7 @@ export function GeneratorScreen({ route }: RootScreenProps<'Generator'>): ReactE
   const input = useGeneratorInput(route.params);
   const { params, linkProblem } = input;
   const { data: seed, error: seedError } = seedSchema.safeParse(input.seedText);
-  const preview = useGeneratorPreview(
+  const preview = useTaskPreview(
     useMemo(
       () => (seed === undefined ? undefined : () => generateWorld(seed, params)),
       [seed, params],
@@ -32,7 +32,7 @@ export function GeneratorScreen({ route }: RootScreenProps<'Generator'>): ReactE
   const { isBusy, errorMessage, runAction } = useAsyncAction();
 
   async function createWorld(validSeed: string): Promise<void> {
-    const grid = preview.currentGrid ?? (await runTask(generateWorld(validSeed, params)));
+    const grid = preview.currentResult ?? (await runTask(generateWorld(validSeed, params)));
     await startProject(createGeneratedDraft(validSeed, params, grid));
   }
 
@@ -57,7 +57,7 @@ export function GeneratorScreen({ route }: RootScreenProps<'Generator'>): ReactE
       headerAccessory={<ShareSeedButton seed={seed} params={params} />}
       footer={footer}
     >
-      <GeneratorPreviewCard grid={preview.grid} progress={preview.progress} />
+      <GeneratorPreviewCard grid={preview.result} progress={preview.progress} />
       {/* A link remounts the controls, which scrolls its seed, layout and theme into view. */}
       <SettingsScrollView key={input.appliedLinkCount}>
         <SeedField

@@ -95,19 +95,18 @@ export class AppDriver {
     await this.page.getByRole('menuitem', { name: actionName }).tap();
   }
 
-  /**
-   * Each frame lists the position of every finger on the screen. The frames are sent without waiting
-   * for each other, so that a slow machine does not turn a stroke into a long press.
-   */
+  /** Each frame lists the position of every finger on the screen. The fingers stay down. */
   async holdTouches(frames: Point[][]) {
-    await Promise.all(
-      frames.map((frame, index) =>
-        this.devTools.send('Input.dispatchTouchEvent', {
-          type: index === 0 || frame.length > frames[index - 1].length ? 'touchStart' : 'touchMove',
-          touchPoints: frame.map((point, id) => ({ ...point, id })),
-        }),
-      ),
-    );
+    const sendFrame = (frame: Point[], index: number) =>
+      this.devTools.send('Input.dispatchTouchEvent', {
+        type: index === 0 || frame.length > frames[index - 1].length ? 'touchStart' : 'touchMove',
+        touchPoints: frame.map((point, id) => ({ ...point, id })),
+      });
+    // The first move does not wait, so that a slow machine does not turn a stroke into a long press.
+    await Promise.all(frames.slice(0, 2).map(sendFrame));
+    for (let index = 2; index < frames.length; index++) {
+      await sendFrame(frames[index], index);
+    }
   }
 
   async liftFingers() {

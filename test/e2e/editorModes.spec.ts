@@ -35,6 +35,7 @@ test('replace mode changes only the sand under a stroke over sand and soil', asy
     .getByRole('radiogroup', { name: 'On this map' })
     .getByRole('radio', { name: 'Sand' })
     .tap();
+  await expect(page.getByText('Paint only over')).toBeHidden();
   await app.selectTab('Biomes');
   await app.selectOption('Desert');
   await app.dragFinger(getScreenPoint(30, 200), getScreenPoint(70, 200));

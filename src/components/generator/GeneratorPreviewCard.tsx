@@ -1,15 +1,13 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
-import { formatGridSize } from '../../utils/formatting';
-import { computeLandShare } from '../../world/landShare';
 import type { TileGrid } from '../../world/tileGrid';
 import { DEEP_OCEAN } from '../../world/tiles/tileCatalog';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
 import { ProgressBar } from '../common/ProgressBar';
 import { Skeleton } from '../common/Skeleton';
+import { LandShareBadge } from '../map/LandShareBadge';
 import { MapPreview } from '../map/MapPreview';
 
 interface GeneratorPreviewCardProps {
@@ -27,16 +25,12 @@ export function GeneratorPreviewCard({
   const maxHeight =
     Math.min(useWindowDimensions().width, sizes.maximumContentWidth) - 2 * sizes.screenMargin;
   const isUpdating = progress !== undefined;
-  const statistics = useMemo(
-    () => grid && `${Math.round(computeLandShare(grid) * 100)}% land · ${formatGridSize(grid)}`,
-    [grid],
-  );
   return (
     <Card style={[styles.card, { maxHeight }, grid && styles.ocean]}>
       {grid && <MapPreview label={label} grid={grid} />}
       {!grid && isUpdating && <Skeleton style={StyleSheet.absoluteFill} />}
       {!grid && !isUpdating && <AppText color="textSecondary">Your world appears here</AppText>}
-      {statistics !== undefined && <Badge text={statistics} style={styles.statistics} />}
+      {grid && <LandShareBadge grid={grid} />}
       {isUpdating && (
         <View style={styles.progress}>
           <AppText aria-hidden variant="caption">
@@ -57,7 +51,6 @@ const styles = StyleSheet.create({
     marginHorizontal: sizes.screenMargin,
   },
   ocean: { backgroundColor: DEEP_OCEAN.color },
-  statistics: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   progress: {
     gap: spacing.xs,
     position: 'absolute',

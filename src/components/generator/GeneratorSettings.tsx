@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
-import {
-  LAYOUT_IDS,
-  SIZE_IDS,
-  SLIDER_IDS,
-  type GenParams,
-  type SizeId,
-} from '../../world/generation/genParams';
+import { LAYOUT_IDS, SLIDER_IDS, type GenParams } from '../../world/generation/genParams';
 import { LAYOUTS } from '../../world/generation/layouts';
 import { ChipGroup } from '../common/ChipGroup';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { SIZE_OPTIONS } from '../map/sizeOptions';
 import { SettingSliders } from './SettingSliders';
 import { ThemeChips } from './ThemeChips';
 
-const SIZE_NAMES: Record<SizeId, string> = { small: 'Small', medium: 'Medium', large: 'Large' };
 const LAYOUT_OPTIONS = LAYOUT_IDS.map((value) => ({ value, label: LAYOUTS[value].name }));
-const SIZE_OPTIONS = SIZE_IDS.map((value) => ({ value, label: SIZE_NAMES[value] }));
 
 interface GeneratorSettingsProps {
   params: GenParams;

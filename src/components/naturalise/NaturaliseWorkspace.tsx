@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { useGeneratorPreview } from '../../hooks/useGeneratorPreview';
+import { useTaskPreview } from '../../hooks/useTaskPreview';
 import { playHaptic } from '../../utils/haptics';
 import {
   DEFAULT_NATURALISE_PARAMS,
@@ -38,7 +38,11 @@ export function NaturaliseWorkspace({ project, onApply }: NaturaliseWorkspacePro
     theme: project.genParams?.theme ?? DEFAULT_NATURALISE_PARAMS.theme,
   });
   const [view, setView] = useState<'before' | 'after'>('after');
-  const { grid, currentGrid, progress } = useGeneratorPreview(
+  const {
+    result: grid,
+    currentResult: currentGrid,
+    progress,
+  } = useTaskPreview(
     useCallback(() => naturaliseSketch(project, seed, params), [project, seed, params]),
   );
   const visibleResult = view === 'after' ? grid : undefined;

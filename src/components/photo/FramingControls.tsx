@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { SIZE_IDS, type SizeId } from '../../world/generation/genParams';
 import {
   DEFAULT_PLACEMENT,
   MAXIMUM_SCALE_PERCENTAGE,
@@ -9,10 +8,9 @@ import {
 import { AppText } from '../common/AppText';
 import { Section } from '../common/Section';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { SIZE_OPTIONS } from '../map/sizeOptions';
 import { SliderRow } from './SliderRow';
 
-const SIZE_NAMES: Record<SizeId, string> = { small: 'Small', medium: 'Medium', large: 'Large' };
-const SIZE_OPTIONS = SIZE_IDS.map((value) => ({ value, label: SIZE_NAMES[value] }));
 const FRAMING_OPTIONS = [
   { value: 'fit', label: 'Fit' },
   { value: 'crop', label: 'Crop' },

@@ -1,11 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
-import { formatGridSize } from '../../utils/formatting';
-import { computeLandShare } from '../../world/landShare';
-import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
+import { LandShareBadge } from '../map/LandShareBadge';
 import { fitViewport } from '../map/viewport';
 import { PlacementView, type PlacementViewProps } from './PlacementView';
 
@@ -22,14 +20,10 @@ export function PhotoPreviewCard({
   const viewport =
     size && fitViewport({ mapSize, visibleArea: { x: 0, y: 0, ...size } }, 'contain');
   const grid = preview?.grid;
-  const badgeText = useMemo(
-    () => grid && `${Math.round(computeLandShare(grid) * 100)}% land · ${formatGridSize(grid)}`,
-    [grid],
-  );
   return (
     <Card onLayout={handleLayout} style={styles.card}>
       {viewport && <PlacementView {...placementProps} scale={viewport.scale} />}
-      {badgeText !== undefined && <Badge text={badgeText} style={styles.badge} />}
+      {grid && <LandShareBadge grid={grid} />}
       {isUpdating && (
         <View accessible role="progressbar" aria-label="Generating preview" style={styles.progress}>
           <ActivityIndicator aria-hidden color={colors.accent} />
@@ -46,7 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  badge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   progress: {
     pointerEvents: 'none',
     position: 'absolute',

@@ -8,7 +8,6 @@ import {
   type Layer,
 } from './field';
 import type { Random } from './random';
-import type { Steps } from './steps';
 
 export interface NoiseSpectrum {
   /** Lattice cells across the map in the first octave. */
@@ -59,10 +58,4 @@ export function createNoiseField(
   side = FIELD_SIDE,
 ): Field {
   return sumLayers(createOctaves(random, spectrum, side), { start: 0, end: side });
-}
-
-/** `createNoiseField` as `Steps`, for `reportProgress`. */
-export function* createNoise(random: Random, spectrum: NoiseSpectrum, side: number): Steps<Field> {
-  yield;
-  return createNoiseField(random, spectrum, side);
 }

@@ -1,10 +1,8 @@
 import { getPaintedTile, type Paint } from '../editing/paint';
-import type { Field } from '../generation/field';
 import { createRandom, type Random } from '../generation/random';
-import { reportProgress } from '../generation/steps';
-import { createNoise, type NoiseSpectrum } from '../generation/valueNoise';
+import { createNoiseField, type NoiseSpectrum } from '../generation/valueNoise';
 import { scaleProgress } from '../saveFormat/scaleProgress';
-import { runTaskSync, type Task } from '../task';
+import type { Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { ELEVATION, getDefaultHeight } from '../tiles/elevation';
 import { getBiome, getTile, TILES } from '../tiles/tileCatalog';
@@ -70,10 +68,6 @@ function isNextToWater({ width, tiles }: TileGrid, cellIndex: number): boolean {
 }
 
 /** A patch is small enough for all octaves to take one step. */
-function createPatchNoise(random: Random, spectrum: NoiseSpectrum, side: number): Field {
-  return runTaskSync(reportProgress(createNoise(random, spectrum, side), spectrum.octaveCount));
-}
-
 function* paintPatch(
   grid: TileGrid,
   patch: Patch,
@@ -82,8 +76,8 @@ function* paintPatch(
 ): Task<void> {
   const reach = Math.floor(patch.radius);
   const side = 2 * reach + 1;
-  const outlineNoise = createPatchNoise(random, OUTLINE_SPECTRUM, side);
-  const veinNoise = createPatchNoise(random, VEIN_SPECTRUM, side);
+  const outlineNoise = createNoiseField(random, OUTLINE_SPECTRUM, side);
+  const veinNoise = createNoiseField(random, VEIN_SPECTRUM, side);
   const left = patch.x - reach;
   const top = patch.y - reach;
   for (let y = Math.max(0, top); y < Math.min(grid.height, top + side); y++) {

@@ -85,10 +85,11 @@ export function listGuidePoints(shape: Shape): readonly MapPoint[] {
     return [];
   }
   const { x, y, width, height } = getShapeBounds(shape);
+  const margin = shape.kind === 'text' ? shape.scale : 0;
   return [
-    { x, y },
-    { x: x + width, y },
-    { x: x + width, y: y + height },
-    { x, y: y + height },
+    { x: x - margin, y: y - margin },
+    { x: x + width + margin, y: y - margin },
+    { x: x + width + margin, y: y + height + margin },
+    { x: x - margin, y: y + height + margin },
   ];
 }
