@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ChallengeRule } from '../../world/challenge/challengeRules';
 import { findRulePaint } from '../../world/challenge/rulePaint';
 import { Icon } from '../common/Icon';
-import { PaintSwatch } from '../editor/PaintSwatch';
+import { PaintSwatch } from '../palette/PaintSwatch';
 
 const SYMBOL_SIZE = 26;
 

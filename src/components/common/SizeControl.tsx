@@ -4,10 +4,9 @@ import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { formatGridSize } from '../../utils/formatting';
 import { SIZE_IDS, type SizeId } from '../../world/generation/genParams';
 import type { GridSize } from '../../world/tileGrid';
+import { SIZE_NAMES } from '../map/sizeOptions';
 import { AppText } from './AppText';
 import { Option } from './Touchable';
-
-const SIZE_NAMES: Record<SizeId, string> = { small: 'Small', medium: 'Medium', large: 'Large' };
 
 interface SizeControlProps {
   value: SizeId;

@@ -16,7 +16,7 @@ export function createUniqueName(
 }
 
 /** Truncates to `length` UTF-16 code units without splitting a surrogate pair. */
-function truncateText(text: string, length: number): string {
+export function truncateText(text: string, length: number): string {
   return text
     .slice(0, length)
     .replace(/[\uD800-\uDBFF]$/, '')

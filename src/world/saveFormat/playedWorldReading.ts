@@ -1,7 +1,8 @@
 import type { Position } from '../kingdoms/kingdomWorld';
-import { getZoneCenter, ZONE_SIDE_LENGTH } from '../kingdoms/townSite';
+import { getZoneCenter, ZONE_SIDE_LENGTH } from '../kingdoms/zones';
 import { ageCycleSchema } from '../mods/ages';
 import type { GameKingdom, PlayedWorld } from '../project/playedWorld';
+import { truncateText } from '../project/uniqueName';
 import { MAXIMUM_NAME_LENGTH } from '../project/worldProject';
 import type { GridSize } from '../tileGrid';
 import {
@@ -17,12 +18,11 @@ import { readLaws, selectKnownLaws } from './worldLaws';
 
 const FALLBACK_WORLD_NAME = 'Imported World';
 const SPACE_OR_CONTROL = /[\s\0-\x1f]+/g;
-const SPLIT_SURROGATE_PAIR = /[\uD800-\uDBFF]$/;
 const FALLBACK_KINGDOM_NAME = 'Unnamed kingdom';
 
 function readName(value: unknown, fallbackName: string): string {
-  const name = readText(value).replace(SPACE_OR_CONTROL, ' ').trim().slice(0, MAXIMUM_NAME_LENGTH);
-  return name.replace(SPLIT_SURROGATE_PAIR, '').trimEnd() || fallbackName;
+  const name = readText(value).replace(SPACE_OR_CONTROL, ' ').trim();
+  return truncateText(name, MAXIMUM_NAME_LENGTH) || fallbackName;
 }
 
 /** Returns the save's name as a valid project name. */

@@ -18,7 +18,9 @@ function layOutText(text: string): string[] {
   });
   const rowCount = Math.max(CAPITAL_HEIGHT, ...glyphs.map((glyph) => glyph.length));
   return Array.from({ length: rowCount }, (_, row) =>
-    glyphs.map((glyph) => glyph.at(row) ?? '.'.repeat(glyph[0].length)).join('.'),
+    glyphs
+      .map((glyph) => (row < glyph.length ? glyph[row] : '.'.repeat(glyph[0].length)))
+      .join('.'),
   );
 }
 

@@ -1,1 +1,0 @@
-export { getZoneCenter, ZONE_SIDE_LENGTH } from './zones';
