@@ -52,6 +52,9 @@ function getCatalogIndex(tileKey: string): number {
 
 function convertToCatalogIndexes(storedTiles: Uint8Array, tileKeys: string[]): Uint8Array {
   const catalogIndexes = Uint8Array.from(tileKeys, getCatalogIndex);
+  if (catalogIndexes.every((catalogIndex, storedIndex) => catalogIndex === storedIndex)) {
+    return storedTiles.slice();
+  }
   const cellCount = storedTiles.length;
   const tiles = new Uint8Array(cellCount);
   for (let cellIndex = 0; cellIndex < cellCount; cellIndex++) {
