@@ -68,7 +68,7 @@ export function MyWorldsScreen({ navigation }: HomeScreenProps<'MyWorlds'>): Rea
         <EmptyState
           illustration={<MapFan />}
           title="No worlds yet"
-          message="Grow one from a seed, paint it and take it into the game. Everything works offline."
+          message="Start from a real continent, a seed or a photo. Everything works offline."
           action={{ label: 'Create', onPress: () => navigation.navigate('Create') }}
         />
       );

@@ -1,14 +1,16 @@
-import { useState, type ReactElement } from 'react';
-import { Button } from '../components/common/Button';
-import { StackScreen } from '../components/common/StackScreen';
-import { BLANK_OCEAN_NAME, BlankOceanDialog } from '../components/templates/BlankOceanDialog';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { TemplateDetail } from '../components/templates/TemplateDetail';
+import { TemplateGallery } from '../components/templates/TemplateGallery';
+import type { TemplateRoutes } from '../components/templates/templateRoutes';
+
+const Stack = createNativeStackNavigator<TemplateRoutes>();
 
 export function TemplatesScreen(): ReactElement {
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
   return (
-    <StackScreen title="Templates">
-      <Button label={`${BLANK_OCEAN_NAME}, Any size`} onPress={() => setIsDialogVisible(true)} />
-      {isDialogVisible && <BlankOceanDialog onClose={() => setIsDialogVisible(false)} />}
-    </StackScreen>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="TemplateGallery" component={TemplateGallery} />
+      <Stack.Screen name="TemplateDetail" component={TemplateDetail} />
+    </Stack.Navigator>
   );
 }

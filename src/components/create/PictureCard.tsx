@@ -2,9 +2,11 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
+import { formatCount } from '../../utils/formatting';
 import { AppText } from '../common/AppText';
 import { TouchableCard } from '../common/Card';
 import { Icon, type IconName } from '../common/Icon';
+import { KingdomCountBadge } from '../kingdoms/KingdomCountBadge';
 
 interface PictureCardProps {
   title: string;
@@ -12,6 +14,7 @@ interface PictureCardProps {
   image: number;
   aspectRatio: number;
   icon?: IconName;
+  kingdomCount?: number;
   onPress: () => void;
 }
 
@@ -21,11 +24,18 @@ export function PictureCard({
   image,
   aspectRatio,
   icon,
+  kingdomCount = 0,
   onPress,
 }: PictureCardProps): ReactElement {
+  const kingdomLabel = kingdomCount > 0 ? `, ${formatCount(kingdomCount, 'kingdom')}` : '';
   return (
-    <TouchableCard label={`${title}, ${caption}`} onPress={onPress} style={styles.card}>
+    <TouchableCard
+      label={`${title}, ${caption}${kingdomLabel}`}
+      onPress={onPress}
+      style={styles.card}
+    >
       <Image source={image} alt="" style={{ aspectRatio }} />
+      {kingdomCount > 0 && <KingdomCountBadge count={kingdomCount} />}
       <View style={styles.footer}>
         {icon && <Icon name={icon} color="accent" />}
         <View style={styles.text}>
@@ -44,7 +54,7 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm + 2,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm + 2,
   },
