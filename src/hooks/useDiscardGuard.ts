@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 interface DiscardGuard {
@@ -12,12 +18,21 @@ interface DiscardGuard {
 /** Holds back the back button and the back gesture while a form has unsaved input. */
 export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const navigation = useNavigation();
+  const route = useRoute();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
   const isLeavingRef = useRef(false);
 
-  usePreventRemove(hasUnsavedInput, ({ data }) =>
-    isLeavingRef.current ? navigation.dispatch(data.action) : setPendingAction(data.action),
-  );
+  usePreventRemove(hasUnsavedInput, ({ data }) => {
+    if (isLeavingRef.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    // A screen that a link opened can reset the stack. iOS shows no dialog on a covered screen.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
+    }
+    setPendingAction(data.action);
+  });
 
   return {
     isAsking: pendingAction !== undefined,

@@ -23,6 +23,7 @@ jest.mock('expo-image-picker', () => ({
 const picker = ImagePicker as unknown as Record<keyof typeof ImagePicker, jest.Mock>;
 const { loadAsync } = Image as unknown as Record<'loadAsync', jest.Mock>;
 const { manipulate } = ImageManipulator as unknown as Record<'manipulate', jest.Mock>;
+const resize = jest.fn();
 
 const PICTURE = createPicture(3, 2, (x, y) => [80 * x, 200 * y, 7, x === 1 ? 130 : 255]);
 const pickedFile = new File(Paths.cache, 'picked.jpg');
@@ -37,7 +38,7 @@ beforeEach(() => {
   pickedFile.write('original');
   convertedFile.write(new Uint8Array(encodePngOnNode(PICTURE)));
   const image = { saveAsync: () => Promise.resolve({ uri: convertedFile.uri }) };
-  manipulate.mockReturnValue({ renderAsync: () => Promise.resolve(image) });
+  manipulate.mockReturnValue({ resize, renderAsync: () => Promise.resolve(image) });
   picker.launchImageLibraryAsync.mockResolvedValue(createResult());
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
 });
@@ -53,6 +54,17 @@ it('downscales a large photo while it is decoded', async () => {
   await deviceImageSource.pickImage('camera');
   expect(loadAsync).toHaveBeenCalledWith(pickedFile.uri, { maxWidth: 1152, maxHeight: 1152 });
   expect(manipulate).toHaveBeenCalledWith('downscaled image');
+});
+
+it('downscales a large GIF in the manipulator', async () => {
+  picker.launchImageLibraryAsync.mockResolvedValue(
+    createResult({ width: 900, height: 1600, mimeType: 'image/gif' }),
+  );
+  await deviceImageSource.pickImage('gallery');
+  expect([manipulate.mock.calls, resize.mock.calls]).toEqual([
+    [[pickedFile.uri]],
+    [[{ height: 1152 }]],
+  ]);
 });
 
 it('deletes its copies of the picture', async () => {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../hooks/useAppContext';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -33,6 +34,8 @@ export function Dialog({
       onCancel();
     }
   }
+
+  useCloseOnBlur(true, handleDismiss);
 
   return (
     <DialogContainer onDismiss={handleDismiss}>

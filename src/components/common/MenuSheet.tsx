@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { TRANSITION_MILLISECONDS } from '../../theme/tokens';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -10,6 +11,7 @@ import { SheetPanel, type SheetPanelProps } from './SheetPanel';
  */
 export function MenuSheet(panelProps: SheetPanelProps): ReactElement {
   const { onClose } = panelProps;
+  useCloseOnBlur(true, onClose);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();

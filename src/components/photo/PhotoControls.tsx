@@ -17,7 +17,11 @@ export function PhotoControls({ isNewWorld, ...controlProps }: PhotoControlsProp
   const { settings, onChange } = controlProps;
   const framingControls = <FramingControls isNewWorld={isNewWorld} {...controlProps} />;
   return (
-    <ScrollView style={styles.controls} contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      style={styles.controls}
+      contentContainerStyle={styles.content}
+    >
       {!isNewWorld && framingControls}
       <ModeControls {...controlProps} />
       {isNewWorld && framingControls}

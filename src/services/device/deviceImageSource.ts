@@ -23,12 +23,18 @@ const DOWNSCALING_OPTIONS = { maxWidth: MAXIMUM_PICTURE_SIDE, maxHeight: MAXIMUM
 /**
  * Returns the picture as an upright PNG, which Skia can decode whatever the original format. The
  * manipulator would decode a large photo whole, at 4 bytes a pixel, so expo-image downscales it
- * while decoding.
+ * while decoding. On Android it would turn a GIF into an animation, which the manipulator refuses.
  */
-async function convertToPng({ uri, width, height }: ImagePickerAsset): Promise<string> {
+async function convertToPng({ uri, width, height, mimeType }: ImagePickerAsset): Promise<string> {
   const isSmall = width > 0 && Math.max(width, height) <= MAXIMUM_PICTURE_SIDE;
-  const source = isSmall ? uri : await Image.loadAsync(uri, DOWNSCALING_OPTIONS);
-  const uprightImage = await ImageManipulator.manipulate(source).renderAsync();
+  const isDecodedWhole = isSmall || mimeType === 'image/gif';
+  const context = ImageManipulator.manipulate(
+    isDecodedWhole ? uri : await Image.loadAsync(uri, DOWNSCALING_OPTIONS),
+  );
+  if (isDecodedWhole && !isSmall) {
+    context.resize({ [width >= height ? 'width' : 'height']: MAXIMUM_PICTURE_SIDE });
+  }
+  const uprightImage = await context.renderAsync();
   return (await uprightImage.saveAsync({ format: SaveFormat.PNG })).uri;
 }
 
