@@ -12,12 +12,17 @@ import { TEMPLATE_IMAGES } from '../components/templates/templateImages';
 import type { HomeScreenProps } from '../navigation/routes';
 import { sizes, spacing } from '../theme/tokens';
 
-const PHONE_ASPECT_RATIOS = { realMap: 2.55, generate: 3.7, halfWidth: 1.6 };
+const PHONE_ASPECT_RATIOS = { realMap: 2.65, generate: 3.9, halfWidth: 1.65 };
+const SHORT_PHONE_ASPECT_RATIOS = { realMap: 3.3, generate: 5.5, halfWidth: 2.1 };
 const TABLET_ASPECT_RATIOS = { realMap: 1.3, generate: 1.3, halfWidth: 1.3 };
+const SHORT_PHONE_MAXIMUM_HEIGHT = 760;
 
 export function CreateScreen({ navigation }: HomeScreenProps<'Create'>): ReactElement {
-  const isWide = useWindowDimensions().width > sizes.maximumContentWidth;
-  const aspectRatios = isWide ? TABLET_ASPECT_RATIOS : PHONE_ASPECT_RATIOS;
+  const { width, height } = useWindowDimensions();
+  const isWide = width > sizes.maximumContentWidth;
+  const phoneAspectRatios =
+    height > SHORT_PHONE_MAXIMUM_HEIGHT ? PHONE_ASPECT_RATIOS : SHORT_PHONE_ASPECT_RATIOS;
+  const aspectRatios = isWide ? TABLET_ASPECT_RATIOS : phoneAspectRatios;
   return (
     <TabScreen overline="Start a world" title="Create">
       <ScrollView contentContainerStyle={styles.content}>

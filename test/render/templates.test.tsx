@@ -4,6 +4,7 @@ import { pressControl, renderApp, reportLayouts, waitForPendingWork } from './re
 async function openTemplates() {
   const app = await renderApp();
   fireEvent.press(screen.getAllByRole('button', { name: 'Create' })[0]);
+  await waitForPendingWork();
   await pressControl('button', /^Template,/);
   return app;
 }

@@ -15,6 +15,7 @@ import theGreatWall from '../../../assets/templates/the-great-wall.png';
 import theLabyrinth from '../../../assets/templates/the-labyrinth.png';
 import theOutbreak from '../../../assets/templates/the-outbreak.png';
 import thousandIslands from '../../../assets/templates/thousand-islands.png';
+import wickedWilds from '../../../assets/templates/wicked-wilds.png';
 import type { TemplateId } from '../../world/templates/templates';
 
 /** One pixel per tile, drawn by `scripts/art/templateArt.ts`. */
@@ -36,4 +37,5 @@ export const TEMPLATE_IMAGES: Readonly<Record<TemplateId, number>> = {
   'the-labyrinth': theLabyrinth,
   'the-outbreak': theOutbreak,
   'thousand-islands': thousandIslands,
+  'wicked-wilds': wickedWilds,
 };

@@ -167,4 +167,26 @@ export const GENERATED_TEMPLATES = [
       ['Dune Raiders', 'war', 'Mirage'],
     ],
   },
+  {
+    id: 'wicked-wilds',
+    name: 'Wicked Wilds',
+    tagline: 'The forest bites back',
+    description:
+      'Three expeditions have landed on a cursed continent in its darkest ages. Everything grows fast here, and the plants have a mean streak.',
+    map: defineGeneratedMap('wicked2', {
+      layout: 'pangaea',
+      theme: 'cursed',
+      land: 60,
+      mountains: 35,
+      rivers: 40,
+      climate: 60,
+    }),
+    modIds: ['wild-nature', 'plant-pranks'],
+    ageCycle: fillAgeCycle(['age_moon', 'age_dark', 'age_tears', 'age_despair']),
+    kingdoms: [
+      ['Lost Expedition', 'human', 2, 99, 156],
+      ['Thornwardens', 'elf', 8, 292, 156],
+      ['Stumpcutters', 'dwarf', 6, 190, 290],
+    ],
+  },
 ] as const satisfies readonly Template[];

@@ -26,7 +26,7 @@ type RelationRow = readonly [firstName: string, state: RelationState, secondName
 export interface Template {
   readonly id: string;
   readonly name: string;
-  /** Fits one line of a card. */
+  /** The caption of its card. */
   readonly tagline: string;
   readonly description: string;
   readonly map: TemplateMap;
