@@ -4,8 +4,8 @@ import { playHaptic } from '../utils/haptics';
 import type { ProjectDraft } from '../world/project/worldProject';
 import { useProjectsStore } from './useAppContext';
 
-/** Returns a function that stores a new project and opens it in the Editor, directly above Home. */
-export function useStartProject(): (draft: ProjectDraft) => Promise<void> {
+/** Returns a function that stores a new project and opens it in `routeName`, directly above Home. */
+export function useStartProject(routeName: 'Editor' | 'Install' = 'Editor'): (draft: ProjectDraft) => Promise<void> {
   const navigation = useNavigation<RootNavigation>();
   const addProject = useProjectsStore((state) => state.addProject);
 
@@ -15,7 +15,7 @@ export function useStartProject(): (draft: ProjectDraft) => Promise<void> {
     if (navigation.isFocused()) {
       navigation.reset({
         index: 1,
-        routes: [{ name: 'Home' }, { name: 'Editor', params: { projectId } }],
+        routes: [{ name: 'Home' }, { name: routeName, params: { projectId } }],
       });
     }
   };

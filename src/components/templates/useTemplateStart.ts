@@ -1,9 +1,7 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { useProjectsStore } from '../../hooks/useAppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStartProject } from '../../hooks/useStartProject';
-import type { RootNavigation } from '../../navigation/routes';
 import type { ProjectDraft } from '../../world/project/worldProject';
 import { runTask, TaskCancelledError } from '../../world/task';
 import { buildTemplate } from '../../world/templates/buildTemplate';
@@ -21,24 +19,13 @@ interface TemplateStart {
 
 /** Builds `template` and stores it as a new project. Leaving the screen cancels the build. */
 export function useTemplateStart(template: Template): TemplateStart {
-  const navigation = useNavigation<RootNavigation>();
-  const addProject = useProjectsStore((state) => state.addProject);
   const startProject = useStartProject();
+  const startInstall = useStartProject('Install');
   const { isBusy, errorMessage, runAction } = useAsyncAction();
   const [progress, setProgress] = useState(0);
   const abortControllerRef = useRef<AbortController>(undefined);
   const cancelBuild = useCallback(() => abortControllerRef.current?.abort(), []);
   useFocusEffect(useCallback(() => cancelBuild, [cancelBuild]));
-
-  async function startInstall(draft: ProjectDraft): Promise<void> {
-    const projectId = await addProject(draft);
-    if (navigation.isFocused()) {
-      navigation.reset({
-        index: 1,
-        routes: [{ name: 'Home' }, { name: 'Install', params: { projectId } }],
-      });
-    }
-  }
 
   async function buildAndOpen(openDraft: (draft: ProjectDraft) => Promise<void>): Promise<void> {
     abortControllerRef.current = new AbortController();

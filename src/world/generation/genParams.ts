@@ -74,7 +74,7 @@ export const DEFAULT_GEN_PARAMS: GenParams = {
   rain: 50,
 };
 
-export const MAXIMUM_SEED_LENGTH = 64;
+const MAXIMUM_SEED_LENGTH = 64;
 /** A link cannot encode half of a surrogate pair. */
 const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
 

@@ -17,7 +17,7 @@ export const seedArbitrary = fc
   .map((text) => seedSchema.parse(text));
 
 export const layoutArbitrary = fc.constantFrom(...LAYOUT_IDS);
-export const themeArbitrary = fc.constantFrom(...THEME_IDS);
+const themeArbitrary = fc.constantFrom(...THEME_IDS);
 
 const sliderArbitrary = fc.oneof(
   fc.constantFrom(0, SLIDER_MAXIMUM),
