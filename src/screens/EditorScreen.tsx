@@ -16,6 +16,7 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
   const openProblem = useEditorStore((state) => state.openProblem);
   const openProject = useEditorStore((state) => state.openProject);
   const closeProject = useEditorStore((state) => state.closeProject);
+  const settleShape = useEditorStore((state) => state.settleShape);
   const saveNow = useEditorStore((state) => state.saveNow);
 
   useEffect(() => {
@@ -23,7 +24,10 @@ export function EditorScreen({ navigation, route }: RootScreenProps<'Editor'>): 
     return () => void closeProject();
   }, [projectId, openProject, closeProject]);
 
+  useEffect(() => navigation.addListener('blur', settleShape), [navigation, settleShape]);
+
   function handleInstall(): void {
+    settleShape();
     void saveNow();
     navigation.navigate('Install', { projectId });
   }

@@ -25,6 +25,8 @@ export interface EditActions {
   /** Commits the floating shape. A paste goes on floating, so that it can be stamped again. */
   applyShape: () => void;
   discardShape: () => void;
+  /** Applies a floating text or polygon and drops a floating paste, before the map is used. */
+  settleShape: () => void;
   /** Gives the open map the cells of `grid`, which has the same size, as one undo step. */
   replaceCells: (grid: TileGrid) => void;
   resizeMap: (rectangle: CellRectangle) => void;
@@ -39,8 +41,8 @@ interface EditDependencies {
   onEditorChanged: (mapEditor: MapEditor) => void;
 }
 
-/** With these a finger often rests on the map, or a pick would end the tool's work. */
-const TOOLS_WITHOUT_LONG_PRESS: readonly ToolId[] = ['polygon', 'text', 'copy', 'paste', 'picker'];
+/** With the other tools a finger often rests on the map to aim. */
+const TOOLS_WITH_LONG_PRESS: readonly ToolId[] = ['brush', 'eraser', 'fill', 'raise', 'lower'];
 
 /** Connects the open `MapEditor` with the tool settings. */
 export function createEditActions({
@@ -52,17 +54,30 @@ export function createEditActions({
   let pendingTask: Task<void> | undefined;
 
   /** A long fill runs in time slices. The next edit finishes it first, so edits keep their order. */
-  function getIdleEditor(): MapEditor | undefined {
+  function finishPendingTask(): void {
     if (pendingTask) {
       runTaskSync(pendingTask);
     }
-    return getMapEditor();
+  }
+
+  /** A floating shape follows the settings, and ends when another tool is selected. */
+  function applyToolSettings(mapEditor: MapEditor): void {
+    if (!mapEditor.shape || mapEditor.activeTool) {
+      return;
+    }
+    if (mapEditor.shape.kind === getTools().tool) {
+      mapEditor.showShape(getTools(), mapEditor.shape);
+    } else {
+      mapEditor.settleShape();
+    }
   }
 
   function runEdit(edit: (mapEditor: MapEditor) => void): void {
-    const mapEditor = getIdleEditor();
+    finishPendingTask();
+    const mapEditor = getMapEditor();
     if (mapEditor) {
       edit(mapEditor);
+      applyToolSettings(mapEditor);
       const { tool, drawingTool, selectTool } = getTools();
       if (!mapEditor.shape && (tool === 'text' || tool === 'paste')) {
         selectTool(drawingTool);
@@ -96,22 +111,18 @@ export function createEditActions({
   }
 
   function endGesture(): void {
-    const mapEditor = getIdleEditor();
+    finishPendingTask();
+    const mapEditor = getMapEditor();
     const tool = mapEditor?.activeTool;
     if (tool) {
       runCommit(mapEditor.endGesture(), () => readGestureResult(mapEditor, tool));
     }
   }
 
-  // A floating shape follows the settings, and ends when another tool is selected.
-  toolStore.subscribe((settings) => {
-    const mapEditor = pendingTask ? undefined : getMapEditor();
-    if (mapEditor?.shape && !mapEditor.activeTool) {
-      if (mapEditor.shape.kind === settings.tool) {
-        mapEditor.showShape(settings, mapEditor.shape);
-      } else {
-        mapEditor.discardEdit();
-      }
+  toolStore.subscribe(() => {
+    const mapEditor = getMapEditor();
+    if (mapEditor?.shape && !pendingTask) {
+      applyToolSettings(mapEditor);
       onEditorChanged(mapEditor);
     }
   });
@@ -125,7 +136,7 @@ export function createEditActions({
 
     finishEdit() {
       endGesture();
-      getIdleEditor();
+      finishPendingTask();
     },
 
     cancelGesture: () => runEdit((mapEditor) => mapEditor.cancelGesture()),
@@ -133,8 +144,7 @@ export function createEditActions({
     switchToPicker() {
       const mapEditor = getMapEditor();
       const canPick =
-        mapEditor?.activeTool !== undefined &&
-        !TOOLS_WITHOUT_LONG_PRESS.includes(mapEditor.activeTool);
+        mapEditor?.activeTool !== undefined && TOOLS_WITH_LONG_PRESS.includes(mapEditor.activeTool);
       if (canPick) {
         mapEditor.switchToPicker();
       }
@@ -148,7 +158,8 @@ export function createEditActions({
       }),
 
     applyShape() {
-      const mapEditor = getIdleEditor();
+      finishPendingTask();
+      const mapEditor = getMapEditor();
       const shape = mapEditor?.shape;
       if (shape) {
         runCommit(mapEditor.commitEdit(), () => {
@@ -160,6 +171,7 @@ export function createEditActions({
     },
 
     discardShape: () => runEdit((mapEditor) => mapEditor.discardEdit()),
+    settleShape: () => runEdit((mapEditor) => mapEditor.settleShape()),
     replaceCells: (grid) => runEdit((mapEditor) => mapEditor.replaceCells(grid)),
     resizeMap: (rectangle) => runEdit((mapEditor) => mapEditor.resize(rectangle)),
     undo: () => runEdit((mapEditor) => mapEditor.undo()),

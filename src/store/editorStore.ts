@@ -57,7 +57,7 @@ function getProjectAfterStep(project: WorldProject, step: UndoStep): WorldProjec
     ? {
         ...project,
         ...step.newGrid,
-        kingdoms: moveCapitals(project.kingdoms, step.offset, step.newGrid),
+        kingdoms: moveCapitals(project.kingdoms, step.offset),
       }
     : project;
 }
@@ -105,6 +105,7 @@ export function createEditorStore({
       async openProject(projectId) {
         requestedProjectId = projectId;
         get().finishEdit();
+        get().settleShape();
         set(CLOSED_STATE);
         toolStore.getState().resetForNewSession();
         const result = await library.openProject(projectId).then(
@@ -118,7 +119,9 @@ export function createEditorStore({
 
       closeProject() {
         requestedProjectId = undefined;
-        const pendingSave = get().saveNow();
+        get().finishEdit();
+        get().settleShape();
+        const pendingSave = library.flushSaves();
         set(CLOSED_STATE);
         return pendingSave;
       },

@@ -1,7 +1,7 @@
 import { Canvas, ColorType, FilterMode, Image, MipmapMode } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { createSkiaImage } from '../../services/skiaImages';
-import type { PictureRectangle } from '../../world/photo/placement';
+import type { CellRectangle } from '../../world/editing/chunks';
 import type { RgbaImage } from '../../world/rgbaImage';
 import type { GridSize } from '../../world/tileGrid';
 
@@ -11,7 +11,7 @@ interface PictureViewProps {
   picture: RgbaImage;
   /** Both in dp. Without `rectangle`, the picture fills the view. */
   size: GridSize;
-  rectangle?: PictureRectangle;
+  rectangle?: CellRectangle;
 }
 
 export function PictureView({ picture, size, rectangle }: PictureViewProps): ReactElement {

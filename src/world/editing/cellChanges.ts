@@ -1,3 +1,4 @@
+import type { IndexRange } from '../batches';
 import type { TileGrid } from '../tileGrid';
 
 /** Changed cells as columns, in ascending cell order: entry `i` of each array is the same cell. */
@@ -9,12 +10,6 @@ export interface CellChanges {
   readonly newHeights: Uint8Array;
 }
 
-/** Cell indexes from `start` to `end`, exclusive. */
-export interface CellRange {
-  readonly start: number;
-  readonly end: number;
-}
-
 /** A block of consecutive cells is copied natively, which on Hermes is far faster than a loop. */
 const BLOCK_LENGTH = 128;
 
@@ -22,7 +17,7 @@ const BLOCK_LENGTH = 128;
 export function appendDifferingCells(
   { tiles: oldTiles, heights: oldHeights }: TileGrid,
   { tiles: newTiles, heights: newHeights }: TileGrid,
-  { start, end }: CellRange,
+  { start, end }: IndexRange,
   cellIndexes: Uint32Array,
   previousCount: number,
 ): number {

@@ -1,3 +1,4 @@
+import { clamp } from '../generation/arithmetic';
 import {
   ELEVATION,
   ELEVATION_COUNT,
@@ -63,7 +64,7 @@ function shiftHeight(height: number, direction: number): number {
 /** Moves a cell one elevation level up for `direction` 1 and down for -1. */
 export function createElevationRule(direction: 1 | -1): CellRule {
   const shiftElevation = (elevation: number): number =>
-    Math.min(Math.max(elevation + direction, ELEVATION.deepOcean), ELEVATION.summit);
+    clamp(elevation + direction, ELEVATION.deepOcean, ELEVATION.summit);
   return {
     tileByOldTile: TILES.map((tile) => getTileAtElevation(tile, shiftElevation(tile.elevation))),
     heightByOldHeight: Uint8Array.from({ length: MAXIMUM_HEIGHT + 1 }, (_, height) =>

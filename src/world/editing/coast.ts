@@ -15,10 +15,10 @@ const COAST_BANDS = [
   { tile: getTile('shallow_waters'), distance: 3.7 },
   { tile: getTile('close_ocean'), distance: 7.3 },
 ];
-const REACH = Math.floor(COAST_BANDS[COAST_BANDS.length - 1].distance);
-const OFFSETS = Array.from({ length: 2 * REACH + 1 }, (_, index) => index - REACH);
+const COAST_RADIUS = Math.floor(COAST_BANDS[COAST_BANDS.length - 1].distance);
+const OFFSETS = Array.from({ length: 2 * COAST_RADIUS + 1 }, (_, index) => index - COAST_RADIUS);
 
-/** The band at each offset from a land cell, as `[offsetY + REACH][offsetX + REACH]`. */
+/** The band at each offset from a land cell, as `[offsetY + COAST_RADIUS][offsetX + COAST_RADIUS]`. */
 const BAND_TILES = OFFSETS.map((offsetY) =>
   OFFSETS.map(
     (offsetX) => COAST_BANDS.find(({ distance }) => Math.hypot(offsetX, offsetY) <= distance)?.tile,
@@ -51,12 +51,16 @@ function raiseWaterAround(draft: MapDraft, landIndex: number, isWritableByTile: 
   const { width, height, tiles, heights } = draft.preview;
   const landX = landIndex % width;
   const landY = Math.floor(landIndex / width);
-  const firstX = Math.max(landX - REACH, 0);
-  const lastX = Math.min(landX + REACH, width - 1);
-  for (let y = Math.max(landY - REACH, 0); y <= Math.min(landY + REACH, height - 1); y++) {
-    const bandTiles = BAND_TILES[y - landY + REACH];
+  const firstX = Math.max(landX - COAST_RADIUS, 0);
+  const lastX = Math.min(landX + COAST_RADIUS, width - 1);
+  for (
+    let y = Math.max(landY - COAST_RADIUS, 0);
+    y <= Math.min(landY + COAST_RADIUS, height - 1);
+    y++
+  ) {
+    const bandTiles = BAND_TILES[y - landY + COAST_RADIUS];
     for (let x = firstX, cellIndex = y * width + x; x <= lastX; x++, cellIndex++) {
-      const bandTile = bandTiles[x - landX + REACH];
+      const bandTile = bandTiles[x - landX + COAST_RADIUS];
       const tile = TILES[tiles[cellIndex]];
       if (
         bandTile &&

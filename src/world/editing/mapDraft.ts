@@ -1,7 +1,8 @@
+import type { IndexRange } from '../batches';
 import type { Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { countChunks, DRAW_CHUNK_SIZE } from './chunks';
-import { appendDifferingCells, gatherValues, scatterValues, type CellRange } from './cellChanges';
+import { appendDifferingCells, gatherValues, scatterValues } from './cellChanges';
 import type { CellStep } from './undoStep';
 
 const SEGMENTS_PER_TASK_STEP = 512;
@@ -95,7 +96,7 @@ export class MapDraft {
     const cellIndexes = new Uint32Array(segmentIndexes.length * DRAW_CHUNK_SIZE);
     let cellCount = 0;
     for (let index = 0; index < segmentIndexes.length; index++) {
-      const range = this.getCellRange(segmentIndexes[index]);
+      const range = this.getIndexRange(segmentIndexes[index]);
       cellCount = appendDifferingCells(this.committed, this.preview, range, cellIndexes, cellCount);
       if ((index + 1) % SEGMENTS_PER_TASK_STEP === 0) {
         yield index / segmentIndexes.length;
@@ -111,13 +112,13 @@ export class MapDraft {
 
   private copySegments(source: TileGrid, destination: TileGrid, segmentIndexes: Uint32Array): void {
     segmentIndexes.forEach((segmentIndex) => {
-      const { start, end } = this.getCellRange(segmentIndex);
+      const { start, end } = this.getIndexRange(segmentIndex);
       destination.tiles.set(source.tiles.subarray(start, end), start);
       destination.heights.set(source.heights.subarray(start, end), start);
     });
   }
 
-  private getCellRange(segmentIndex: number): CellRange {
+  private getIndexRange(segmentIndex: number): IndexRange {
     const { width } = this.committed;
     const rowStart = Math.floor(segmentIndex / this.columnCount) * width;
     const firstX = (segmentIndex % this.columnCount) * DRAW_CHUNK_SIZE;

@@ -8,6 +8,7 @@ import { extractGrid } from './gridTransforms';
 import { MapDraft } from './mapDraft';
 import { findCellIndex, type MapPoint } from './mapPoint';
 import { drawShape, type Shape } from './shapes/shape';
+import { MINIMUM_POLYGON_POINT_COUNT } from './tools/shapeTools';
 import { getCellRule, TOOLS } from './tools/tools';
 import type { ToolGesture, ToolId, ToolSettings } from './tools/toolTypes';
 import { UndoHistory } from './undoHistory';
@@ -175,6 +176,19 @@ export class MapEditor {
       this.onStepApplied?.(step);
     }
     this.notifyListeners();
+  }
+
+  /** Ends a floating shape. A text or a polygon is the user's work and is committed; a paste is not. */
+  settleShape(): void {
+    const { shape } = this;
+    if (
+      shape?.kind === 'text' ||
+      (shape?.kind === 'polygon' && shape.points.length >= MINIMUM_POLYGON_POINT_COUNT)
+    ) {
+      runTaskSync(this.commitEdit());
+    } else {
+      this.discardEdit();
+    }
   }
 
   /** Takes every cell from `source`, which has the size of the map, whatever the tool settings. */

@@ -52,15 +52,11 @@ export function listKingdomsOutside(
   );
 }
 
-/** A capital that was placed after a resize can lie beyond the map once that resize is undone. */
-export function moveCapitals(
-  kingdoms: readonly Kingdom[],
-  offset: MapPoint,
-  { width, height }: GridSize,
-): Kingdom[] {
+/** Undoing a resize can leave a later capital outside the map. It stays there, so a redo is exact. */
+export function moveCapitals(kingdoms: readonly Kingdom[], offset: MapPoint): Kingdom[] {
   return kingdoms.map((kingdom) => ({
     ...kingdom,
-    capitalX: Math.min(Math.max(kingdom.capitalX + offset.x, 0), width - 1),
-    capitalY: Math.min(Math.max(kingdom.capitalY + offset.y, 0), height - 1),
+    capitalX: kingdom.capitalX + offset.x,
+    capitalY: kingdom.capitalY + offset.y,
   }));
 }

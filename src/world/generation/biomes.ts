@@ -8,7 +8,7 @@ import {
 } from '../tiles/elevation';
 import { DEEP_OCEAN, getTile } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
-import { processInStrips, type IndexRange } from './batches';
+import { processInStrips, type IndexRange } from '../batches';
 import type { Climate } from './climate';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
 import type { Theme } from './themes';

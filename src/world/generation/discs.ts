@@ -56,7 +56,7 @@ function measureGap(point: Vector, discs: readonly Disc[]): number {
 const CANDIDATE_COUNT = 24;
 
 /** Best-candidate sampling: returns the candidate with the highest score. */
-function pickBest<Candidate>(
+function selectBestCandidate<Candidate>(
   createCandidate: () => Candidate,
   getScore: (candidate: Candidate) => number,
 ): Candidate {
@@ -87,7 +87,7 @@ export function scatterDiscs(random: Random, options: ScatterOptions): Disc[] {
   for (let index = 0; index < count; index++) {
     const radius = getSkewedRadius(options.radius, 1 - index / count);
     const margin = options.margin + radius;
-    const center = pickBest(
+    const center = selectBestCandidate(
       () => pickPoint(random, margin),
       (point) => measureGap(point, discs),
     );
@@ -156,7 +156,7 @@ export function arrangeInChains(random: Random, options: ChainOptions): Disc[][]
   while (chains.length < options.chainCount) {
     const occupied = chains.flat();
     chains.push(
-      pickBest(
+      selectBestCandidate(
         () => traceArc(random, options, occupied),
         (arc) => arc.length,
       ),

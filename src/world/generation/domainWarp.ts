@@ -1,4 +1,4 @@
-import { FIELD_CELL_COUNT, FIELD_SIDE, getSide, SAMPLE_MARGIN, type Field } from './field';
+import { FIELD_CELL_COUNT, FIELD_SIDE, getSideLength, SAMPLE_MARGIN, type Field } from './field';
 import type { Random } from './random';
 import { createNoiseField, type NoiseSpectrum } from './valueNoise';
 import type { Vector } from './vector';
@@ -36,7 +36,7 @@ export function warpField(
 ): Field {
   const { offsetsX, offsetsY } = warp;
   const side = FIELD_SIDE;
-  const sourceSide = getSide(source);
+  const sourceSide = getSideLength(source);
   const stepX = (axis.x * sourceSide) / side;
   const stepY = (axis.y * sourceSide) / side;
   const displacement = amplitude * sourceSide;

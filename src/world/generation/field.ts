@@ -1,5 +1,5 @@
 import { clamp } from './arithmetic';
-import type { IndexRange } from './batches';
+import type { IndexRange } from '../batches';
 
 /** A square of numbers in row-major order. */
 export type Field = Float32Array;
@@ -11,7 +11,7 @@ export type LandMask = Uint8Array;
 export const FIELD_SIDE = 192;
 export const FIELD_CELL_COUNT = FIELD_SIDE * FIELD_SIDE;
 
-export function getSide(field: ArrayLike<number>): number {
+export function getSideLength(field: ArrayLike<number>): number {
   return Math.sqrt(field.length);
 }
 
@@ -55,7 +55,7 @@ function interpolateRow(target: Field, source: Field, offset: number, columns: A
 /** Each source row is widened once and shared by the target rows near it. */
 function addLayer(target: Field, { source, columns, rows }: Layer, firstRow: number): void {
   const side = columns.indices.length;
-  const sourceSide = getSide(source);
+  const sourceSide = getSideLength(source);
   const upperRow = new Float32Array(side);
   const lowerRow = new Float32Array(side);
   let lowerRowIndex = rows.indices[firstRow];
@@ -86,7 +86,7 @@ export const SAMPLE_MARGIN = 1.001;
 
 /** Enlarges `source` to `side` by bilinear interpolation between cell centres. */
 export function createUpsampledLayer(source: Field, side: number): Layer {
-  const sourceSide = getSide(source);
+  const sourceSide = getSideLength(source);
   const samples = createAxisSamples(side, (index) =>
     clamp(((index + 0.5) * sourceSide) / side - 0.5, 0, sourceSide - SAMPLE_MARGIN),
   );
@@ -94,7 +94,7 @@ export function createUpsampledLayer(source: Field, side: number): Layer {
 }
 
 function blurOnce(field: Field): Field {
-  const side = getSide(field);
+  const side = getSideLength(field);
   const blurred = field.slice();
   for (let y = 1; y < side - 1; y++) {
     for (let index = y * side + 1, end = index + side - 2; index < end; index++) {

@@ -1,6 +1,6 @@
 import type { Task } from '../task';
 import { createDomainWarp, OBLIQUE_AXIS, warpField } from './domainWarp';
-import { FIELD_CELL_COUNT, getSide, type Field } from './field';
+import { FIELD_CELL_COUNT, getSideLength, type Field } from './field';
 import { createRandom } from './random';
 import { createNoiseField, type NoiseSpectrum } from './valueNoise';
 
@@ -41,7 +41,7 @@ const COAST_HALF_DISTANCE = 2;
 
 /** Crests follow the zero contour of `noise`; dividing by its gradient evens their width. */
 function raiseCrests(crests: Field, system: RangeSystem, noise: Field, strengthNoise: Field): void {
-  const side = getSide(crests);
+  const side = getSideLength(crests);
   const { halfWidth, strength } = system;
   for (let index = 0, end = crests.length - side; index < end; index++) {
     const value = noise[index];

@@ -1,7 +1,7 @@
 import { scaleProgress } from '../saveFormat/scaleProgress';
 import type { Task } from '../task';
 import { createTileGrid, type TileGrid } from '../tileGrid';
-import { processInStrips } from './batches';
+import { processInStrips } from '../batches';
 import { assignTiles } from './biomes';
 import { createUpsampledLayer, sumLayers, type Field } from './field';
 import type { ThemeId } from './genParams';

@@ -2,7 +2,7 @@ import type { Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { ELEVATION, getDefaultHeight, getMinimumHeight } from '../tiles/elevation';
 import { getTile } from '../tiles/tileCatalog';
-import { processInBatches } from './batches';
+import { processInBatches } from '../batches';
 import type { RiverSegment } from './riverNetwork';
 
 const RIVER_TILE_INDEX = getTile('shallow_waters').index;

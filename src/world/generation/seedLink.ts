@@ -9,7 +9,7 @@ import {
 
 export const SEED_LINK_PATH = 'generate';
 const SEED_LINK_PREFIX = 'terraquill:/';
-const SEED_LINK_PATTERN = new RegExp(`${SEED_LINK_PREFIX}(/${SEED_LINK_PATH}\\?\\S+)`);
+const SEED_LINK_PATTERN = new RegExp(`${SEED_LINK_PREFIX}(/${SEED_LINK_PATH}\\?\\S*\\w)`);
 /** The version comes last, so that a truncated link is malformed and not another world. */
 const LINK_PARAM_NAMES = ['layout', 'theme', 'size', ...SLIDER_IDS, 'generatorVersion'] as const;
 

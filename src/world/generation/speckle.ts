@@ -1,7 +1,7 @@
 import type { TileGrid } from '../tileGrid';
 import { DEEP_OCEAN, TILES } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
-import type { IndexRange } from './batches';
+import type { IndexRange } from '../batches';
 
 // Added to a neighbour's height difference, which is always smaller, to rank it after the others.
 const DEEP_OCEAN_PENALTY = 256;

@@ -10,8 +10,9 @@ export const kingdomSchema = z.object({
   name: z.string(),
   race: z.enum(RACE_IDS),
   bannerId: z.int().nonnegative(),
-  capitalX: z.int().nonnegative(),
-  capitalY: z.int().nonnegative(),
+  /** After an undone resize the capital can lie outside the map, which is a kingdom problem. */
+  capitalX: z.int(),
+  capitalY: z.int(),
 });
 
 export type Kingdom = z.infer<typeof kingdomSchema>;

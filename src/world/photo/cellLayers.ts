@@ -1,3 +1,4 @@
+import { processInBatches } from '../batches';
 import type { Task } from '../task';
 import type { GridSize } from '../tileGrid';
 
@@ -12,14 +13,10 @@ export const TRANSPARENT_INDEX = 255;
 const CELLS_PER_STEP = 16_384;
 
 /** Passes whole rows to `processCells`, from cell `start` up to but excluding cell `end`. */
-export function* processRowsInSteps(
+export function processRowsInSteps(
   { width, height }: GridSize,
   processCells: (start: number, end: number) => void,
 ): Task<void> {
-  const cellCount = width * height;
   const stepLength = width * Math.ceil(CELLS_PER_STEP / width);
-  for (let start = 0; start < cellCount; start += stepLength) {
-    processCells(start, Math.min(start + stepLength, cellCount));
-    yield start / cellCount;
-  }
+  return processInBatches(width * height, stepLength, ({ start, end }) => processCells(start, end));
 }

@@ -18,6 +18,7 @@ import type { PhotoMode, PhotoSettings } from './photoSettings';
 import { listPhotoTiles } from './photoTiles';
 import { getNewWorldSize, getPictureRectangle } from './placement';
 import { resamplePicture } from './resampling';
+import { restoreThinLines } from './thinLines';
 
 /** `fringeWidth` is the number of cells that a smoothed pixel spans, and 0 for pixel art. */
 type ModeMapper = (
@@ -66,7 +67,8 @@ export function* mapPhoto(
   const { width, height } = world ?? getNewWorldSize(picture, settings);
   const size = { width, height };
   const rectangle = getPictureRectangle(picture, size, settings.placement);
-  const colorLayer = yield* scaleProgress(resamplePicture(picture, size, rectangle), 0, 0.3);
+  const colorLayer = yield* scaleProgress(resamplePicture(picture, size, rectangle), 0, 0.15);
+  yield* scaleProgress(restoreThinLines(picture, colorLayer, rectangle), 0.15, 0.3);
   const fringeWidth = isPixelArt(picture) ? 0 : Math.ceil(rectangle.width / picture.width);
   const mapping = MAPPER_BY_MODE[settings.mode](colorLayer, settings, fringeWidth);
   const tileLayer = { ...size, ...(yield* scaleProgress(mapping, 0.3, 0.8)) };

@@ -1,3 +1,4 @@
+import type { CellRectangle } from '../editing/chunks';
 import { clamp } from '../generation/arithmetic';
 import { SIDE_LENGTH_BY_SIZE } from '../generation/genParams';
 import type { GridSize } from '../tileGrid';
@@ -10,12 +11,6 @@ import {
 
 /** A larger picture is downscaled to this longer side while it is decoded. */
 export const MAXIMUM_PICTURE_SIDE = 2 * SIDE_LENGTH_BY_SIZE.large;
-
-/** The cells that the picture covers. It may extend past the map. */
-export interface PictureRectangle extends GridSize {
-  readonly x: number;
-  readonly y: number;
-}
 
 function scaleSize({ width, height }: GridSize, factor: number): GridSize {
   return {
@@ -77,7 +72,7 @@ export function getPictureRectangle(
   pictureSize: GridSize,
   mapSize: GridSize,
   placement: Placement,
-): PictureRectangle {
+): CellRectangle {
   const clampedPlacement = clampPlacement(pictureSize, mapSize, placement);
   const { width, height } = getPlacedSize(pictureSize, mapSize, clampedPlacement);
   return {

@@ -1,9 +1,9 @@
+import type { CellRectangle } from '../editing/chunks';
 import type { RgbaImage } from '../rgbaImage';
 import type { Task } from '../task';
 import type { GridSize } from '../tileGrid';
 import { processRowsInSteps, type ColorLayer } from './cellLayers';
 import { getPixelWords } from './colors';
-import type { PictureRectangle } from './placement';
 
 /** For each cell along one axis, the two pixel coordinates that it samples. */
 interface AxisSamples {
@@ -63,7 +63,7 @@ function reduceRow(
 export function* resamplePicture(
   picture: RgbaImage,
   { width, height }: GridSize,
-  rectangle: PictureRectangle,
+  rectangle: CellRectangle,
 ): Task<ColorLayer> {
   const pixelWords = getPixelWords(picture);
   const layer = { width, height, words: new Int32Array(width * height) };

@@ -1,4 +1,4 @@
-import { processInStrips } from '../generation/batches';
+import { processInStrips } from '../batches';
 import { sumLayers, type Field } from '../generation/field';
 import { SIDE_LENGTH_BY_SIZE } from '../generation/genParams';
 import {

@@ -1,4 +1,4 @@
-import { processInBatches } from '../generation/batches';
+import { processInBatches } from '../batches';
 import type { Field } from '../generation/field';
 import type { Vector } from '../generation/vector';
 import { scaleProgress } from '../saveFormat/scaleProgress';

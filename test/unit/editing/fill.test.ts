@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { MapEditor } from '../../../src/world/editing/mapEditor';
+import { getPalettePaint } from '../../../src/world/editing/palette';
 import { createTileGrid, type TileGrid } from '../../../src/world/tileGrid';
-import { DEEP_OCEAN, getTile } from '../../../src/world/tiles/tileCatalog';
+import { DEEP_OCEAN, getBiome, getTile } from '../../../src/world/tiles/tileCatalog';
 import { copyGrid, createGridArbitrary, formatGrid } from '../../fakes/testWorlds';
 import {
   createEditor,
@@ -92,4 +93,21 @@ it('fills a maze of 2,048 tiles a side whose one corridor passes every row', () 
   }
   performGesture(new MapEditor(maze), SAND_FILL, getCellCenter(0, 0));
   expect(maze.tiles.includes(DEEP_OCEAN.index)).toBe(false);
+});
+
+it('replaces both levels of a biome with another biome', () => {
+  const editor = createEditor(['gGm']);
+  const { low, high } = getBiome('candy');
+  performGesture(editor, { ...SAND_FILL, paint: getPalettePaint(low) }, getCellCenter(0, 0));
+  expect([...editor.grid.tiles]).toEqual([low.index, high.index, getTile('mountains').index]);
+});
+
+it('leaves no moat inside an outline that was drawn with a coast', () => {
+  const editor = createEditor(['~sgs~-.-~sgs~']);
+  performGesture(
+    editor,
+    { ...SAND_FILL, paint: GRASS_PAINT, isCoastEnabled: true },
+    getCellCenter(6, 0),
+  );
+  expect(formatGrid(editor.grid)).toEqual(['~sgggggggggs~']);
 });

@@ -66,6 +66,11 @@ describe('a seed link', () => {
     });
   });
 
+  it('is found without the punctuation that follows it', () => {
+    const link = formatSeedLink('oak7', createParams({}));
+    expect(findSeedLinkPath(`(see ${link}).`)).toBe(findSeedLinkPath(link));
+  });
+
   it('is found inside a message', () => {
     expect(findSeedLinkPath(`Look:\n${LINK} Nice?`)).toBe(LINK.replace('terraquill:/', ''));
   });

@@ -113,6 +113,41 @@ describe('a floating paste', () => {
   });
 });
 
+describe('a floating polygon', () => {
+  let projectId: string;
+  beforeEach(async () => {
+    projectId = await openWorld();
+    [2, 3, 4].forEach((x) => dragWithTool('polygon', x));
+  });
+
+  it('is applied when another tool is selected', () => {
+    app.getToolState().selectTool('picker');
+    expect([app.getEditorState().floatingShape, readPreviewRow()]).toEqual([undefined, 'Gmsss']);
+  });
+
+  it('is saved when the editor closes', async () => {
+    await app.getEditorState().closeProject();
+    expect(await app.readStoredRow(projectId)).toBe('Gmsss');
+  });
+});
+
+it('drops a paste whose tool was changed during its drag', async () => {
+  await openWorld();
+  dragWithTool('copy', 0, 1);
+  app.getEditorState().beginGesture(getCellCenter(2, 0));
+  app.getToolState().selectTool('brush');
+  app.getEditorState().finishEdit();
+  app.paintCell(4);
+  expect(readPreviewRow()).toBe('Gm..s');
+});
+
+it('does not pick when a finger rests at the start of a line', async () => {
+  await openWorld();
+  app.getToolState().selectTool('line');
+  app.getEditorState().beginGesture(getCellCenter(1, 0));
+  expect(app.getEditorState().switchToPicker()).toBe(false);
+});
+
 it('saves a long fill that is still running when the editor closes', async () => {
   const projectId = await openWorld(createDraft('Large', createTileGrid(1024, 1024)));
   app.getToolState().selectTool('fill');
@@ -148,6 +183,16 @@ describe('a resize', () => {
       ...parseGrid(['....', '..Gm']),
       kingdoms: [{ capitalX: 3, capitalY: 1 }],
     });
+  });
+
+  it('keeps a later capital in the added area through undo and redo', async () => {
+    const kingdoms = [{ ...kingdom, capitalX: 0, capitalY: 0 }];
+    await app.getEditorState().updateProjectDetails(projectId, () => ({ kingdoms }));
+    app.getEditorState().undo();
+    await app.getEditorState().saveNow();
+    await app.loadStoredProject(projectId);
+    app.getEditorState().redo();
+    expect(app.getEditorState().session?.project.kingdoms).toEqual(kingdoms);
   });
 
   it('is undone with the capitals', async () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useToolStore } from '../../../hooks/useAppContext';
+import { useEditorStore, useToolStore } from '../../../hooks/useAppContext';
 import type { RootNavigation } from '../../../navigation/routes';
 import { colors, spacing } from '../../../theme/tokens';
 import { formatGridSize } from '../../../utils/formatting';
@@ -22,6 +22,7 @@ interface EditorMenuProps {
 
 export function EditorMenu({ project, onPaste, onChangeOverlay }: EditorMenuProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
+  const settleShape = useEditorStore((state) => state.settleShape);
   const selectTool = useToolStore((state) => state.selectTool);
   const showGestureHint = useToolStore((state) => state.showGestureHint);
   const hasGameRecords = project.playedWorld?.hasRecords === true;
@@ -29,6 +30,11 @@ export function EditorMenu({ project, onPaste, onChangeOverlay }: EditorMenuProp
   function closeAndRun(action?: () => void): void {
     onChangeOverlay(undefined);
     action?.();
+  }
+
+  function openResize(): void {
+    settleShape();
+    onChangeOverlay('resize');
   }
 
   return (
@@ -78,7 +84,7 @@ export function EditorMenu({ project, onPaste, onChangeOverlay }: EditorMenuProp
           }
           icon="resize"
           disabled={hasGameRecords}
-          onPress={() => onChangeOverlay('resize')}
+          onPress={openResize}
         />
         <ActionRow
           title="Statistics"

@@ -27,17 +27,17 @@ export function FilledSwitch({ disabled }: { disabled?: boolean }): ReactElement
   );
 }
 
-interface FinishButtonsProps {
+interface ShapeCommitButtonsProps {
   discardLabel: string;
   applyLabel: string;
   isApplyDisabled?: boolean;
 }
 
-function FinishButtons({
+function ShapeCommitButtons({
   discardLabel,
   applyLabel,
   isApplyDisabled,
-}: FinishButtonsProps): ReactElement {
+}: ShapeCommitButtonsProps): ReactElement {
   const applyShape = useEditorStore((state) => state.applyShape);
   const discardShape = useEditorStore((state) => state.discardShape);
   return (
@@ -60,7 +60,7 @@ export function PolygonControls({ shape }: { shape: PolygonShape }): ReactElemen
     <ControlGroup>
       <ToolButton label="Undo point" icon="vector-point-minus" onPress={undo} />
       <FilledSwitch />
-      <FinishButtons
+      <ShapeCommitButtons
         discardLabel="Cancel"
         applyLabel="Apply"
         isApplyDisabled={shape.points.length < MINIMUM_POLYGON_POINT_COUNT}
@@ -93,7 +93,7 @@ export function TextControls({
         disabled={scale >= MAXIMUM_TEXT_SCALE}
         onPress={() => showShape({ ...shape, scale: scale + 1 })}
       />
-      <FinishButtons discardLabel="Cancel" applyLabel="Apply" />
+      <ShapeCommitButtons discardLabel="Cancel" applyLabel="Apply" />
     </ControlGroup>
   );
 }
@@ -128,7 +128,7 @@ export function PasteControls({ shape }: { shape: PasteShape }): ReactElement {
         isChecked={isWaterSkipped}
         onPress={() => showShape({ ...shape, isWaterSkipped: !isWaterSkipped })}
       />
-      <FinishButtons discardLabel="Close" applyLabel="Stamp" />
+      <ShapeCommitButtons discardLabel="Close" applyLabel="Stamp" />
     </ControlGroup>
   );
 }

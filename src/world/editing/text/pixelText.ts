@@ -1,3 +1,4 @@
+import { clamp } from '../../generation/arithmetic';
 import type { GridSize } from '../../tileGrid';
 import type { CellWriter } from '../cellWriter';
 import type { MapPoint } from '../mapPoint';
@@ -33,7 +34,7 @@ export function measureText(text: string, scale: number): GridSize {
 /** Returns the largest scale at which `text` is at most `width` cells wide, or the smallest scale. */
 export function fitTextScale(text: string, width: number): number {
   const scale = Math.floor(width / measureText(text, 1).width);
-  return Math.min(Math.max(scale, MINIMUM_TEXT_SCALE), MAXIMUM_TEXT_SCALE);
+  return clamp(scale, MINIMUM_TEXT_SCALE, MAXIMUM_TEXT_SCALE);
 }
 
 export function drawText(writer: CellWriter, text: string, scale: number, origin: MapPoint): void {

@@ -1,7 +1,8 @@
+import { extractGrid } from '../../editing/gridTransforms';
 import { scaleProgress } from '../../saveFormat/scaleProgress';
 import type { Task } from '../../task';
 import type { TileGrid } from '../../tileGrid';
-import { processInStrips } from '../batches';
+import { processInStrips } from '../../batches';
 import { measureCoastDistance } from '../coastDistance';
 import { createCoastNoise } from '../coastNoise';
 import { createDomainWarp, warpField } from '../domainWarp';
@@ -15,7 +16,7 @@ import { removeSpeckle } from '../speckle';
 import type { NaturaliseParams } from './naturaliseParams';
 import { roughenCoasts, selectDrawnLand, selectFramedLand } from './sketchCoasts';
 import { measureCoverage, type SketchCoverage } from './sketchCoverage';
-import { createSketchFrame, cropToFrame, type SketchFrame } from './sketchFrame';
+import { createSketchFrame, type SketchFrame } from './sketchFrame';
 import { addDrawnRanges, shapeDrawnRanges } from './sketchRanges';
 
 const COAST_NOISE_FREQUENCY = 7;
@@ -70,7 +71,8 @@ export function* naturaliseSketch(
   yield 0.4;
   const geography = yield* scaleProgress(simulateGeography(seed, params, landforms), 0.4, 0.6);
   const rasterization = rasterizeGeography(seed, params.theme, geography, frame.side);
-  const grid = cropToFrame(yield* scaleProgress(rasterization, 0.6, 0.95), frame);
+  const square = yield* scaleProgress(rasterization, 0.6, 0.95);
+  const grid = extractGrid(square, { ...frame, x: frame.left, y: frame.top });
   // Cropping can isolate a tile at the edge.
   yield* scaleProgress(
     processInStrips(grid, (rows) => removeSpeckle(grid, rows)),

@@ -1,6 +1,6 @@
 import type { Task } from '../../task';
 import { clamp } from '../arithmetic';
-import type { IndexRange } from '../batches';
+import type { IndexRange } from '../../batches';
 import { spreadCones } from '../coastDistance';
 import { blurField, FIELD_CELL_COUNT, FIELD_SIDE, type Field, type LandMask } from '../field';
 import { COAST_ROUGHNESS } from '../tileHeights';

@@ -1,6 +1,6 @@
-import { createTileGrid, type GridSize, type TileGrid } from '../../tileGrid';
+import { type GridSize } from '../../tileGrid';
 import { clamp } from '../arithmetic';
-import type { IndexRange } from '../batches';
+import type { IndexRange } from '../../batches';
 import { FIELD_SIDE } from '../field';
 import { SIDE_LENGTH_BY_SIZE } from '../genParams';
 
@@ -50,16 +50,4 @@ export function createSketchFrame({ width, height }: GridSize): SketchFrame {
     columns: getRange(left, width),
     rows: getRange(top, height),
   };
-}
-
-/** Returns the part of `square` that the map of `frame` covers. */
-export function cropToFrame(square: TileGrid, frame: SketchFrame): TileGrid {
-  const { width, height, side, left, top } = frame;
-  const grid = createTileGrid(width, height);
-  for (let y = 0; y < height; y++) {
-    const start = (top + y) * side + left;
-    grid.tiles.set(square.tiles.subarray(start, start + width), y * width);
-    grid.heights.set(square.heights.subarray(start, start + width), y * width);
-  }
-  return grid;
 }

@@ -1,5 +1,5 @@
-import type { Task } from '../task';
-import type { GridSize } from '../tileGrid';
+import type { Task } from './task';
+import type { GridSize } from './tileGrid';
 
 /** From `start` up to but excluding `end`. */
 export interface IndexRange {
