@@ -15,13 +15,14 @@ const SEGMENTS_PER_TASK_STEP = 512;
 export class MapDraft {
   readonly preview: TileGrid;
   private readonly columnCount: number;
-  private readonly uncommittedSegments = new Set<number>();
+  private readonly isUncommittedBySegment: Uint8Array;
   private readonly undrawnSegments = new Set<number>();
 
   constructor(readonly committed: TileGrid) {
     const { width, height, tiles, heights } = committed;
     this.preview = { width, height, tiles: tiles.slice(), heights: heights.slice() };
     this.columnCount = countChunks(width);
+    this.isUncommittedBySegment = new Uint8Array(height * this.columnCount);
   }
 
   /** Notes a write to the preview. The span is widened for the margin of the adjacent textures. */
@@ -29,7 +30,7 @@ export class MapDraft {
     const firstColumn = Math.floor(Math.max(firstX - 1, 0) / DRAW_CHUNK_SIZE);
     const lastColumn = Math.min(Math.floor((lastX + 1) / DRAW_CHUNK_SIZE), this.columnCount - 1);
     for (let column = firstColumn; column <= lastColumn; column++) {
-      this.uncommittedSegments.add(y * this.columnCount + column);
+      this.isUncommittedBySegment[y * this.columnCount + column] = 1;
       this.undrawnSegments.add(y * this.columnCount + column);
     }
   }
@@ -59,7 +60,7 @@ export class MapDraft {
 
   discardChanges(): void {
     this.restorePreview(this.listUncommittedSegments());
-    this.uncommittedSegments.clear();
+    this.isUncommittedBySegment.fill(0);
   }
 
   /** Makes the preview the map, in the task's last step. Returns `undefined` when no cell differs. */
@@ -74,7 +75,7 @@ export class MapDraft {
     }
     const [oldTiles, newTiles, oldHeights, newHeights] = columns;
     this.copySegments(preview, committed, segmentIndexes);
-    this.uncommittedSegments.clear();
+    this.isUncommittedBySegment.fill(0);
     return cellIndexes.length === 0
       ? undefined
       : { kind: 'cells', segmentIndexes, cellIndexes, oldTiles, newTiles, oldHeights, newHeights };
@@ -88,8 +89,12 @@ export class MapDraft {
   }
 
   private listUncommittedSegments(): Uint32Array {
-    // Hermes's `Uint32Array.from` reads a Set as empty.
-    return new Uint32Array(Array.from(this.uncommittedSegments)).sort();
+    const flags = this.isUncommittedBySegment;
+    const segmentIndexes: number[] = [];
+    for (let index = flags.indexOf(1); index >= 0; index = flags.indexOf(1, index + 1)) {
+      segmentIndexes.push(index);
+    }
+    return new Uint32Array(segmentIndexes);
   }
 
   private *listDifferingCells(segmentIndexes: Uint32Array): Task<Uint32Array> {
