@@ -49,7 +49,7 @@ export class SimulatedSharedStorage {
       return undefined;
     }
     this.isGrantRevoked = false;
-    return `${PROVIDER_URI}/tree/${encodeDocumentId(this.pickedPath)}/`;
+    return `${PROVIDER_URI}/tree/${encodeDocumentId(this.pickedPath)}`;
   }
 
   listDirectory(uri: string): DirectoryEntry[] {

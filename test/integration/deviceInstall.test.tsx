@@ -15,6 +15,9 @@ import { pressControl, renderApp, waitForPendingWork } from '../render/renderApp
 import { mockDocumentProvider } from './mockDocumentProvider';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system/legacy', () => ({
+  StorageAccessFramework: { requestDirectoryPermissionsAsync: jest.fn() },
+}));
 
 const SLOT_FILE_NAMES = ['map.wbox', 'map.meta', 'preview.png', 'preview_small.png'];
 const mediaCollection = jest.mocked(ReactNativeBlobUtil.MediaCollection);

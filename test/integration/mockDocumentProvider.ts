@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+import { StorageAccessFramework } from 'expo-file-system/legacy';
 import type { SimulatedSharedStorage } from '../../dev/simulatedSharedStorage';
 
 type NativeMethod = (this: { uri: string }, ...parameters: never[]) => unknown;
@@ -40,11 +41,11 @@ export function mockDocumentProvider(storage: SimulatedSharedStorage) {
     }
   }
 
-  jest.spyOn(Directory, 'pickDirectoryAsync').mockImplementation(() => {
-    const uri = storage.pickDirectory();
-    return uri === undefined
-      ? Promise.reject(Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' }))
-      : Promise.resolve(new Directory(uri));
+  jest.mocked(StorageAccessFramework.requestDirectoryPermissionsAsync).mockImplementation(() => {
+    const directoryUri = storage.pickDirectory();
+    return Promise.resolve(
+      directoryUri === undefined ? { granted: false } : { granted: true, directoryUri },
+    );
   });
 
   const existsProperty = {

@@ -1,4 +1,5 @@
 import { Directory, File } from 'expo-file-system';
+import { StorageAccessFramework } from 'expo-file-system/legacy';
 import type { DirectoryEntry, GameDirectoryAccess } from '../gameDirectoryAccess';
 
 /** For any other type, Android appends that type's extension to a name such as `map.wbox`. */
@@ -8,15 +9,13 @@ function describeEntry(entry: Directory | File): DirectoryEntry {
   return { name: entry.name, uri: entry.uri, isDirectory: entry instanceof Directory };
 }
 
+/**
+ * `Directory.pickDirectoryAsync` keeps `initialUri` in a Java `Serializable` that cannot hold a
+ * `Uri`, so it throws in `onDestroy` when Android destroys the activity behind the open picker.
+ */
 async function pickDirectory(initialUri: string): Promise<string | undefined> {
-  try {
-    return (await Directory.pickDirectoryAsync(initialUri)).uri;
-  } catch (error) {
-    if ((error as { code?: string }).code === 'ERR_PICKER_CANCELLED') {
-      return undefined;
-    }
-    throw error;
-  }
+  const result = await StorageAccessFramework.requestDirectoryPermissionsAsync(initialUri);
+  return result.granted ? result.directoryUri : undefined;
 }
 
 function listDirectory(uri: string): DirectoryEntry[] {
