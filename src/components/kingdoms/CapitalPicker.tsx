@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useTaskAction } from '../../hooks/useTaskAction';
 import { opacities } from '../../theme/tokens';
 import { playHaptic } from '../../utils/haptics';
 import type { BannerDesign } from '../../world/kingdoms/banner';
@@ -56,6 +57,7 @@ export function CapitalPicker({
 }: CapitalPickerProps): ReactElement {
   const [refusal, setRefusal] = useState(() => capital && findRefusal(world, capital));
   const [revealedCell, setRevealedCell] = useState<Position>();
+  const { startTask } = useTaskAction();
 
   function selectCell(cell: Position): void {
     Keyboard.dismiss();
@@ -102,7 +104,7 @@ export function CapitalPicker({
         text={errorMessage ?? 'Tap to place the capital.'}
         action={{
           label: 'Pick a spot',
-          onPress: () => selectSuggestedSite(findCapitalSite(world)),
+          onPress: () => startTask(findCapitalSite(world), selectSuggestedSite),
         }}
       />
     );

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useServices } from '../../hooks/useAppContext';
+import { useTaskAction } from '../../hooks/useTaskAction';
 import { formatCount } from '../../utils/formatting';
 import { playHaptic } from '../../utils/haptics';
 import { MAXIMUM_KINGDOM_COUNT, RACE_IDS, type Kingdom } from '../../world/kingdoms/kingdom';
-import { addKingdoms, KingdomPlacementError } from '../../world/kingdoms/placeKingdoms';
+import { KingdomPlacementError, placeKingdoms } from '../../world/kingdoms/placeKingdoms';
 import type { WorldProject } from '../../world/project/worldProject';
+import type { Task } from '../../world/task';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
@@ -17,6 +19,17 @@ interface PlaceKingdomsSheetProps {
   onClose: () => void;
 }
 
+function* catchPlacementError(task: Task<Kingdom[]>): Task<Kingdom[] | KingdomPlacementError> {
+  try {
+    return yield* task;
+  } catch (error) {
+    if (error instanceof KingdomPlacementError) {
+      return error;
+    }
+    throw error;
+  }
+}
+
 export function PlaceKingdomsSheet({
   project,
   onPlace,
@@ -25,21 +38,24 @@ export function PlaceKingdomsSheet({
   const { generateId } = useServices();
   const maximumCount = MAXIMUM_KINGDOM_COUNT - project.kingdoms.length;
   const [count, setCount] = useState(Math.min(RACE_IDS.length, maximumCount));
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [refusalMessage, setRefusalMessage] = useState<string>();
+  const action = useTaskAction();
+  const errorMessage = action.errorMessage ?? refusalMessage;
 
-  function handlePlace(): void {
-    try {
-      onPlace(addKingdoms(project, count, generateId).kingdoms);
+  function handleResult(result: Kingdom[] | KingdomPlacementError): void {
+    if (result instanceof KingdomPlacementError) {
+      playHaptic('refusal');
+      setRefusalMessage(result.message);
+      setCount(Math.max(result.availableCount, 1));
+    } else {
+      onPlace(result);
       playHaptic('success');
       onClose();
-    } catch (error) {
-      if (!(error instanceof KingdomPlacementError)) {
-        throw error;
-      }
-      playHaptic('refusal');
-      setErrorMessage(error.message);
-      setCount(Math.max(error.availableCount, 1));
     }
+  }
+
+  function handlePlace(): void {
+    action.startTask(catchPlacementError(placeKingdoms(project, count, generateId)), handleResult);
   }
 
   return (
@@ -63,7 +79,11 @@ export function PlaceKingdomsSheet({
         )}
       />
       {errorMessage !== undefined && <Banner tone="danger" text={errorMessage} />}
-      <Button label={`Place ${formatCount(count, 'kingdom')}`} onPress={handlePlace} />
+      <Button
+        label={`Place ${formatCount(count, 'kingdom')}`}
+        isBusy={action.isBusy}
+        onPress={handlePlace}
+      />
     </Sheet>
   );
 }

@@ -1,11 +1,10 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEditorStore } from '../../hooks/useAppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useTaskAction } from '../../hooks/useTaskAction';
 import { playHaptic } from '../../utils/haptics';
 import { addModTerrain, hasModTerrain, type ModTerrainId } from '../../world/mods/modTerrain';
 import type { WorldProject } from '../../world/project/worldProject';
-import { runTask } from '../../world/task';
 import type { TileGrid } from '../../world/tileGrid';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
@@ -22,20 +21,11 @@ interface TerrainOfferProps {
 /** Offers to paint the terrain that a preset acts on while the map has none of it. */
 export function TerrainOffer({ terrainId, project }: TerrainOfferProps): ReactElement | null {
   const replaceCells = useEditorStore((state) => state.replaceCells);
-  const { isBusy, errorMessage, runAction } = useAsyncAction();
-  const [progress, setProgress] = useState(0);
+  const { isBusy, progress, errorMessage, startTask } = useTaskAction();
   const [result, setResult] = useState<TileGrid | 'no-room'>();
-  const abortControllerRef = useRef<AbortController>(undefined);
   const noun = PLURAL_NOUNS[terrainId];
 
-  useEffect(() => () => abortControllerRef.current?.abort(), []);
-
-  async function addTerrain(): Promise<void> {
-    abortControllerRef.current = new AbortController();
-    const grid = await runTask(addModTerrain(project, terrainId, project.updatedAt), {
-      signal: abortControllerRef.current.signal,
-      onProgress: setProgress,
-    });
+  function applyTerrain(grid: TileGrid | undefined): void {
     if (grid) {
       replaceCells(grid);
     }
@@ -64,7 +54,11 @@ export function TerrainOffer({ terrainId, project }: TerrainOfferProps): ReactEl
     <Banner
       tone={errorMessage === undefined ? 'info' : 'danger'}
       text={errorMessage ?? `This map has no ${noun} yet.`}
-      action={{ label: `Add ${terrainId}`, onPress: () => runAction(addTerrain) }}
+      action={{
+        label: `Add ${terrainId}`,
+        onPress: () =>
+          startTask(addModTerrain(project, terrainId, project.updatedAt), applyTerrain),
+      }}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { canHoldTown } from '../tiles/settlement';
 import { getCapital, getSquaredDistance, type KingdomWorld, type Position } from './kingdomWorld';
 import { TownSurvey } from './townSurvey';
-import { getZone, getZoneCenter } from './zones';
+import { getZone, getZoneCenter, ZONE_SIDE_LENGTH } from './zones';
 
 /** A town owns up to 3 x 3 zones, so capitals this many zones apart share none. */
 const MINIMUM_ZONE_DISTANCE = 3;
@@ -51,7 +51,8 @@ export function findCapitalProblem(
 
 /**
  * Returns a cell in the middle of the zone nearest to `cell` that can hold a further capital.
- * Several searches on one map can share a `survey`.
+ * The search goes outwards, so it reads no more of the map than it must. Several searches on one
+ * map can share a `survey`.
  */
 export function findNearestCapitalSite(
   world: KingdomWorld,
@@ -59,17 +60,30 @@ export function findNearestCapitalSite(
   survey = new TownSurvey(world),
 ): Position | undefined {
   const capitalZones = listCapitalZones(world);
+  const centerZone = getZone({
+    x: Math.min(Math.max(cell.x, 0), world.width - 1),
+    y: Math.min(Math.max(cell.y, 0), world.height - 1),
+  });
+  const ringCount = Math.max(survey.zoneColumnCount, survey.zoneRowCount);
   let nearestZone: Position | undefined;
   let nearestDistance = Infinity;
-  for (const zone of survey.listLandZones()) {
-    const distance = getSquaredDistance(getZoneCenter(zone), cell);
-    if (
-      distance < nearestDistance &&
-      survey.findLayout(zone) &&
-      !capitalZones.some((capitalZone) => areZonesTooClose(capitalZone, zone))
-    ) {
-      nearestZone = zone;
-      nearestDistance = distance;
+  for (let radius = 0; radius < ringCount; radius++) {
+    const minimumRingDistance = (radius - 0.5) * ZONE_SIDE_LENGTH;
+    if (minimumRingDistance > Math.sqrt(nearestDistance)) {
+      break;
+    }
+    for (const zone of survey.listZoneRing(centerZone, radius)) {
+      if (!survey.findLayout(zone)) {
+        continue;
+      }
+      const distance = getSquaredDistance(getZoneCenter(zone), cell);
+      if (
+        distance < nearestDistance &&
+        !capitalZones.some((capitalZone) => areZonesTooClose(capitalZone, zone))
+      ) {
+        nearestZone = zone;
+        nearestDistance = distance;
+      }
     }
   }
   return nearestZone && survey.getCapitalCell(nearestZone);

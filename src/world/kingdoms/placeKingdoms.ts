@@ -1,4 +1,5 @@
 import { createRandom, pickInteger, pickItem, type Random } from '../generation/random';
+import { runTaskSync, type Task } from '../task';
 import {
   BANNER_BACKGROUND_COUNT,
   BANNER_ICON_COUNT,
@@ -61,8 +62,8 @@ export function suggestKingdom(
 }
 
 /** Returns a good cell for one further capital, or undefined when the land has no room. */
-export function findCapitalSite(world: KingdomWorld): Position | undefined {
-  return spreadCapitals(world, 1).at(0);
+export function* findCapitalSite(world: KingdomWorld): Task<Position | undefined> {
+  return (yield* spreadCapitals(world, 1)).at(0);
 }
 
 function describeLackOfRoom(availableCount: number): string {
@@ -75,14 +76,14 @@ function describeLackOfRoom(availableCount: number): string {
 }
 
 /**
- * Returns `world` with `count` further kingdoms. Only their ids depend on `generateId`. Throws
- * `KingdomPlacementError` when they exceed the limit or the land.
+ * Returns the kingdoms of `world` and `count` further ones. Only their ids depend on `generateId`.
+ * Throws `KingdomPlacementError` when they exceed the limit or the land.
  */
-export function addKingdoms<World extends KingdomWorld>(
-  world: World,
+export function* placeKingdoms(
+  world: KingdomWorld,
   count: number,
   generateId: () => string,
-): World & { kingdoms: Kingdom[] } {
+): Task<Kingdom[]> {
   const kingdoms = [...(world.kingdoms ?? [])];
   if (kingdoms.length + count > MAXIMUM_KINGDOM_COUNT) {
     throw new KingdomPlacementError(
@@ -90,7 +91,7 @@ export function addKingdoms<World extends KingdomWorld>(
       Math.max(MAXIMUM_KINGDOM_COUNT - kingdoms.length, 0),
     );
   }
-  const capitals = count > 0 ? spreadCapitals(world, count) : [];
+  const capitals = count > 0 ? yield* spreadCapitals(world, count) : [];
   if (capitals.length < count) {
     throw new KingdomPlacementError(describeLackOfRoom(capitals.length), capitals.length);
   }
@@ -99,5 +100,14 @@ export function addKingdoms<World extends KingdomWorld>(
     const details = suggestKingdom({ ...world, kingdoms }, random);
     kingdoms.push({ id: generateId(), ...details, capitalX: x, capitalY: y });
   }
-  return { ...world, kingdoms };
+  return kingdoms;
+}
+
+/** Runs `placeKingdoms` in one step, which is short enough up to the game's standard map sizes. */
+export function addKingdoms<World extends KingdomWorld>(
+  world: World,
+  count: number,
+  generateId: () => string,
+): World & { kingdoms: Kingdom[] } {
+  return { ...world, kingdoms: runTaskSync(placeKingdoms(world, count, generateId)) };
 }

@@ -18,7 +18,6 @@ export class TownSurvey {
   readonly zoneRowCount: number;
   private readonly occupiedZones: ReadonlySet<number>;
   private readonly masksByZone = new Map<number, readonly number[]>();
-  private landZones?: readonly Position[];
 
   constructor(private readonly world: KingdomWorld) {
     this.zoneColumnCount = Math.ceil(world.width / ZONE_SIDE_LENGTH);
@@ -30,14 +29,19 @@ export class TownSurvey {
     return this.occupiedZones.has(zone.y * this.zoneColumnCount + zone.x);
   }
 
-  /** Returns every zone of the map that has free, buildable land. */
-  listLandZones(): readonly Position[] {
-    const { zoneColumnCount, zoneRowCount } = this;
-    this.landZones ??= Array.from({ length: zoneColumnCount * zoneRowCount }, (_, index) => ({
-      x: index % zoneColumnCount,
-      y: Math.floor(index / zoneColumnCount),
-    })).filter((zone) => this.hasFreeLand(zone));
-    return this.landZones;
+  /** Returns the zones of the map that are `radius` zones from `center` on their farther axis. */
+  listZoneRing(center: Position, radius: number): Position[] {
+    const zones: Position[] = [];
+    const lastY = Math.min(center.y + radius, this.zoneRowCount - 1);
+    for (let y = Math.max(center.y - radius, 0); y <= lastY; y++) {
+      const xStep = Math.abs(y - center.y) === radius ? 1 : 2 * radius;
+      for (let x = center.x - radius; x <= center.x + radius; x += xStep) {
+        if (x >= 0 && x < this.zoneColumnCount) {
+          zones.push({ x, y });
+        }
+      }
+    }
+    return zones;
   }
 
   /** Returns undefined when the buildings of a capital in `zone` do not fit. */
@@ -96,7 +100,7 @@ export class TownSurvey {
   }
 
   private hasFreeLand(zone: Position): boolean {
-    return this.getZoneMask(zone.x, zone.y).some(Boolean);
+    return this.getZoneMask(zone.x, zone.y) !== EMPTY_MASK;
   }
 
   /** Returns one number per row of a zone, whose bit `x` is set for a free, buildable cell. */
@@ -112,7 +116,7 @@ export class TownSurvey {
     return mask;
   }
 
-  private readZoneMask(zone: Position): number[] {
+  private readZoneMask(zone: Position): readonly number[] {
     const { width, height, tiles } = this.world;
     const isBuildable = IS_BUILDABLE_BY_TILE;
     const origin = getZoneOrigin(zone);
@@ -127,6 +131,6 @@ export class TownSurvey {
       }
       mask[y] = bits;
     }
-    return mask;
+    return mask.some(Boolean) ? mask : EMPTY_MASK;
   }
 }

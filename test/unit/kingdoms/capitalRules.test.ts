@@ -1,10 +1,13 @@
+import * as fc from 'fast-check';
 import {
   describeCapitalProblem,
   findCapitalProblem,
   findNearestCapitalSite,
 } from '../../../src/world/kingdoms/capitalRules';
 import { listKingdomProblems } from '../../../src/world/kingdoms/kingdomProblems';
-import type { KingdomWorld } from '../../../src/world/kingdoms/kingdomWorld';
+import { getSquaredDistance, type KingdomWorld } from '../../../src/world/kingdoms/kingdomWorld';
+import { TownSurvey } from '../../../src/world/kingdoms/townSurvey';
+import { getZone, getZoneCenter } from '../../../src/world/kingdoms/zones';
 import type { WorldProject } from '../../../src/world/project/worldProject';
 import {
   createKingdom,
@@ -137,4 +140,35 @@ describe('listKingdomProblems', () => {
     );
     expect(problem.fix).toEqual({ kingdoms: [pair[1]], relations: [] });
   });
+});
+
+it('offers a zone as near as any that works, also for a cell outside the map', () => {
+  const coordinate = fc.integer({ min: -20, max: 110 });
+  const corner = fc.record({ x: fc.nat(80), y: fc.nat(80) });
+  const zones = Array.from({ length: 12 * 12 }, (_, index) => ({
+    x: index % 12,
+    y: Math.floor(index / 12),
+  }));
+  fc.assert(
+    fc.property(
+      fc.array(corner, { minLength: 1, maxLength: 3 }),
+      fc.record({ x: coordinate, y: coordinate }),
+      (corners, cell) => {
+        const project = createLandProject({ width: 96, height: 96 }, 'deep_ocean');
+        corners.forEach((origin) =>
+          fillArea(project, { ...origin, width: 16, height: 16 }, GRASS_KEY),
+        );
+        const getDistance = (zone: typeof cell) => getSquaredDistance(getZoneCenter(zone), cell);
+        const survey = new TownSurvey(project);
+        const validZones = zones.filter((zone) => survey.findLayout(zone));
+
+        const nearestSite = findNearestCapitalSite(project, cell);
+
+        expect(nearestSite && getDistance(getZone(nearestSite))).toBe(
+          Math.min(...validZones.map(getDistance)),
+        );
+      },
+    ),
+    { numRuns: 40 },
+  );
 });

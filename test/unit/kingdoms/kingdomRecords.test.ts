@@ -13,9 +13,10 @@ import {
 } from '../../../src/world/saveFormat/kingdomRecords/createKingdomRecords';
 import {
   ID_COUNTER_BY_LIST,
-  type RecordListKey,
+  type KingdomListKey,
   type SaveRecord,
 } from '../../../src/world/saveFormat/kingdomRecords/recordLists';
+import { runTaskSync } from '../../../src/world/task';
 import { canHoldTown } from '../../../src/world/tiles/settlement';
 import { TILES } from '../../../src/world/tiles/tileCatalog';
 import {
@@ -130,7 +131,7 @@ it('continues the ids, totals and time of a played save, past a counter that is 
 it('sets each counter to the next unused id', () => {
   const { records, counters } = createRecords(PROJECT);
   for (const [listKey, counterKey] of Object.entries(ID_COUNTER_BY_LIST)) {
-    const ids = records[listKey as RecordListKey].map(({ id }) => id);
+    const ids = records[listKey as KingdomListKey].map(({ id }) => id);
     expect([...ids, counters[counterKey]]).toEqual(
       Array.from({ length: ids.length + 1 }, (_, index) => index + 1),
     );
@@ -159,7 +160,8 @@ it('puts every building and actor on buildable cells in free zones of its own ci
           playedWorld: createPlayedWorld(occupiedZones),
         });
         patches.forEach((area) => fillArea(land, area, area.tileKey));
-        const project = addKingdoms(land, spreadCapitals(land, 12).length, createIdGenerator());
+        const capitals = runTaskSync(spreadCapitals(land, 12));
+        const project = addKingdoms(land, capitals.length, createIdGenerator());
         expect(listKingdomProblems(project)).toEqual([]);
 
         const { cities, buildings, actors_data } = createRecords(project).records;
@@ -198,7 +200,7 @@ it('puts every building and actor on buildable cells in free zones of its own ci
 });
 
 (SAMPLE_DIRECTORY ? describe : describe.skip)('against game-written saves', () => {
-  function readGameRecords(listKey: RecordListKey) {
+  function readGameRecords(listKey: KingdomListKey) {
     return ['v17-human-kingdom', 'v17-orc-kingdom-wars'].flatMap((name) => {
       const bytes = readFileSync(path.join(SAMPLE_DIRECTORY ?? '', name, 'map.wbox'));
       return (JSON.parse(inflateSync(bytes).toString()) as Record<string, SaveRecord[]>)[listKey];

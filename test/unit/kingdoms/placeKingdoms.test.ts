@@ -7,7 +7,7 @@ import {
   suggestKingdomName,
 } from '../../../src/world/kingdoms/kingdomNames';
 import { getCapital, getSquaredDistance } from '../../../src/world/kingdoms/kingdomWorld';
-import { addKingdoms } from '../../../src/world/kingdoms/placeKingdoms';
+import { addKingdoms, placeKingdoms } from '../../../src/world/kingdoms/placeKingdoms';
 import type { WorldProject } from '../../../src/world/project/worldProject';
 import {
   createIdGenerator,
@@ -18,7 +18,7 @@ import {
   GRASS_KEY,
 } from '../../fakes/testKingdoms';
 
-function placeKingdoms(project: WorldProject, count: number) {
+function getPlacedKingdoms(project: WorldProject, count: number) {
   return addKingdoms(project, count, createIdGenerator()).kingdoms;
 }
 
@@ -26,7 +26,7 @@ describe('addKingdoms', () => {
   const largeSize = { width: 256, height: 256 };
 
   it.each([2, 5, 12])('gives each of %i kingdoms at least half the land of any other', (count) => {
-    const capitals = placeKingdoms(createLandProject(largeSize), count).map(getCapital);
+    const capitals = getPlacedKingdoms(createLandProject(largeSize), count).map(getCapital);
     const cellCounts = capitals.map(() => 0);
     for (let index = 0; index < 256 * 256; index += 7) {
       const cell = { x: index % 256, y: Math.floor(index / 256) };
@@ -39,11 +39,11 @@ describe('addKingdoms', () => {
   it('prefers grass to a hostile biome', () => {
     const project = createLandProject({}, 'soil_low:infernal_low');
     fillArea(project, { x: 56, y: 0, width: 44, height: 100 }, GRASS_KEY);
-    expect(placeKingdoms(project, 1)[0].capitalX).toBeGreaterThan(56);
+    expect(getPlacedKingdoms(project, 1)[0].capitalX).toBeGreaterThan(56);
   });
 
   it('balances the races and repeats no name or colour', () => {
-    const kingdoms = placeKingdoms(createLandProject(largeSize), 12);
+    const kingdoms = getPlacedKingdoms(createLandProject(largeSize), 12);
     expect(RACE_IDS.map((id) => kingdoms.filter(({ race }) => race === id).length)).toEqual([
       3, 3, 3, 3,
     ]);
@@ -53,29 +53,38 @@ describe('addKingdoms', () => {
 
   it('leaves existing kingdoms unchanged', () => {
     const kingdom = createKingdom('Avalon', 3, 3);
-    expect(placeKingdoms(createLandProject({ kingdoms: [kingdom] }), 3)[0]).toEqual(kingdom);
+    expect(getPlacedKingdoms(createLandProject({ kingdoms: [kingdom] }), 3)[0]).toEqual(kingdom);
+  });
+
+  it('reports rising progress in many steps on a map of the largest size', () => {
+    const project = createLandProject({ width: 2048, height: 2048 });
+    const progressValues = [...placeKingdoms(project, 12, createIdGenerator())];
+    expect(progressValues.length).toBeGreaterThan(50);
+    expect(progressValues).toEqual([...progressValues].sort((first, second) => first - second));
   });
 
   it('gives the same kingdoms for the same world', () => {
-    expect(placeKingdoms(createLandProject(), 5)).toEqual(placeKingdoms(createLandProject(), 5));
+    expect(getPlacedKingdoms(createLandProject(), 5)).toEqual(
+      getPlacedKingdoms(createLandProject(), 5),
+    );
   });
 
   it('packs capitals tightly on scarce land', () => {
-    expect(placeKingdoms(createLandProject({ width: 80, height: 56 }), 12)).toHaveLength(12);
+    expect(getPlacedKingdoms(createLandProject({ width: 80, height: 56 }), 12)).toHaveLength(12);
   });
 
   it('says how many kingdoms fit', () => {
-    expect(() => placeKingdoms(createLandProject({ width: 32, height: 16 }), 3)).toThrow(
+    expect(() => getPlacedKingdoms(createLandProject({ width: 32, height: 16 }), 3)).toThrow(
       'room for only 2 more kingdoms',
     );
   });
 
   it('refuses an ocean', () => {
-    expect(() => placeKingdoms(createLandProject({}, 'deep_ocean'), 1)).toThrow('no room');
+    expect(() => getPlacedKingdoms(createLandProject({}, 'deep_ocean'), 1)).toThrow('no room');
   });
 
   it('refuses a thirteenth kingdom', () => {
-    expect(() => placeKingdoms(createLandProject(largeSize), 13)).toThrow('at most 12');
+    expect(() => getPlacedKingdoms(createLandProject(largeSize), 13)).toThrow('at most 12');
   });
 });
 

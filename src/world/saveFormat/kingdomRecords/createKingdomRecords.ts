@@ -10,7 +10,7 @@ import {
   type Counters,
   ID_COUNTER_BY_LIST,
   LIST_BY_STATISTIC,
-  type RecordListKey,
+  type KingdomListKey,
   type SaveRecord,
 } from './recordLists';
 import {
@@ -28,17 +28,17 @@ export interface KingdomRecordContext {
   /** The `mapStats` of a played save. A missing field has the game's default. */
   readonly mapStats?: Counters & { readonly world_time?: number };
   /** The top-level lists of a played save, whose ids are skipped even if a counter is too low. */
-  readonly existingRecords?: Partial<Record<RecordListKey, readonly { readonly id?: number }[]>>;
+  readonly existingRecords?: Partial<Record<KingdomListKey, readonly { readonly id?: number }[]>>;
 }
 
 export interface KingdomRecords {
   /** To append to the top-level list of the same key. */
-  readonly records: Record<RecordListKey, SaveRecord[]>;
+  readonly records: Record<KingdomListKey, SaveRecord[]>;
   /** To merge into `mapStats`: the id counters and totals that changed. Empty without kingdoms. */
   readonly counters: Counters;
 }
 
-function getFirstFreeId(context: KingdomRecordContext, listKey: RecordListKey): number {
+function getFirstFreeId(context: KingdomRecordContext, listKey: KingdomListKey): number {
   return (context.existingRecords?.[listKey] ?? []).reduce(
     (freeId, { id = 0 }) => Math.max(freeId, id + 1),
     context.mapStats?.[ID_COUNTER_BY_LIST[listKey]] ?? 1,
@@ -86,7 +86,10 @@ export function createKingdomRecords(
     languages: plans.map(createLanguageRecord),
   };
 
-  for (const [key, listKey] of Object.entries(LIST_BY_STATISTIC) as [CounterKey, RecordListKey][]) {
+  for (const [key, listKey] of Object.entries(LIST_BY_STATISTIC) as [
+    CounterKey,
+    KingdomListKey,
+  ][]) {
     if (records[listKey].length > 0) {
       counters[key] = (mapStats?.[key] ?? 0) + records[listKey].length;
     }

@@ -27,9 +27,9 @@ export const LIST_BY_STATISTIC = {
   clansCreated: 'clans',
 } as const;
 
-export type RecordListKey = keyof typeof ID_COUNTER_BY_LIST;
+export type KingdomListKey = keyof typeof ID_COUNTER_BY_LIST;
 export type CounterKey =
-  (typeof ID_COUNTER_BY_LIST)[RecordListKey] | keyof typeof LIST_BY_STATISTIC;
+  (typeof ID_COUNTER_BY_LIST)[KingdomListKey] | keyof typeof LIST_BY_STATISTIC;
 export type Counters = Partial<Record<CounterKey, number>>;
 
 export interface SaveRecord {
@@ -37,4 +37,4 @@ export interface SaveRecord {
   readonly [field: string]: unknown;
 }
 
-export type AllocateId = (listKey: RecordListKey) => number;
+export type AllocateId = (listKey: KingdomListKey) => number;
