@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-interface DiscardGuard {
+export interface DiscardGuard {
   /** Whether the user tried to leave, and the screen has to ask. */
   isAsking: boolean;
   cancelLeaving: () => void;

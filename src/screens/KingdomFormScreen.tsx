@@ -3,6 +3,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../components/common/Button';
 import { Dialog } from '../components/common/Dialog';
+import { DiscardDialog } from '../components/common/DiscardDialog';
 import { IconButton } from '../components/common/IconButton';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { StackScreen } from '../components/common/StackScreen';
@@ -49,14 +50,14 @@ function KingdomForm({
   const { form, suggestName, selectRace } = useKingdomForm(world, savedKingdom);
   const { control } = form;
   const [name, race, bannerId] = useWatch({ control, name: ['name', 'race', 'bannerId'] });
-  const { isAsking, cancelLeaving, leaveScreen } = useDiscardGuard(form.formState.isDirty);
+  const discardGuard = useDiscardGuard(form.formState.isDirty);
 
   function saveKingdom(details: KingdomDetails): void {
     void updateProjectDetails(project.id, ({ kingdoms }) => ({
       kingdoms: upsertKingdom(kingdoms, { id: kingdomId, ...details }),
     }));
     playHaptic('success');
-    leaveScreen();
+    discardGuard.leaveScreen();
   }
 
   function handleSave(): void {
@@ -67,7 +68,7 @@ function KingdomForm({
   function deleteKingdom(): void {
     setIsDeleting(false);
     void updateProjectDetails(project.id, (current) => removeKingdom(current, kingdomId));
-    leaveScreen();
+    discardGuard.leaveScreen();
   }
 
   return (
@@ -140,14 +141,10 @@ function KingdomForm({
           )}
         />
       </View>
-      {isAsking && (
-        <Dialog
-          title="Discard changes?"
-          message="What you entered for this kingdom is not saved yet."
-          confirmButton={{ label: 'Discard', variant: 'danger', onPress: leaveScreen }}
-          onCancel={cancelLeaving}
-        />
-      )}
+      <DiscardDialog
+        guard={discardGuard}
+        message="What you entered for this kingdom is not saved yet."
+      />
       {isDeleting && savedKingdom && (
         <Dialog
           title="Delete kingdom?"

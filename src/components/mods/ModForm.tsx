@@ -12,7 +12,7 @@ import type { RuleMod } from '../../world/mods/ruleMod';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
-import { Dialog } from '../common/Dialog';
+import { DiscardDialog } from '../common/DiscardDialog';
 import { StackScreen } from '../common/StackScreen';
 import { TextField } from '../common/TextField';
 import { SwitchBrowser } from './SwitchBrowser';
@@ -41,7 +41,7 @@ export function ModForm({
   const name = useController({ control, name: 'name' });
   const laws = useController({ control, name: 'laws' });
   const { isBusy, errorMessage, runAction } = useAsyncAction();
-  const { isAsking, cancelLeaving, leaveScreen } = useDiscardGuard(formState.isDirty);
+  const discardGuard = useDiscardGuard(formState.isDirty);
   const scrollViewRef = useRef<ScrollView>(null);
 
   const changeLaws = laws.field.onChange;
@@ -63,7 +63,7 @@ export function ModForm({
 
   function handleSave(): void {
     runAction(async () => {
-      await handleSubmit((draft) => onSave(draft).then(leaveScreen), handleInvalid)();
+      await handleSubmit((draft) => onSave(draft).then(discardGuard.leaveScreen), handleInvalid)();
     });
   }
 
@@ -106,14 +106,7 @@ export function ModForm({
         </AppText>
         <SwitchBrowser laws={laws.field.value} onChange={handleSwitchChange} />
       </ScrollView>
-      {isAsking && (
-        <Dialog
-          title="Discard changes?"
-          message="Your changes to this mod are not saved yet."
-          confirmButton={{ label: 'Discard', variant: 'danger', onPress: leaveScreen }}
-          onCancel={cancelLeaving}
-        />
-      )}
+      <DiscardDialog guard={discardGuard} message="Your changes to this mod are not saved yet." />
     </StackScreen>
   );
 }
