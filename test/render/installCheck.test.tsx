@@ -41,7 +41,7 @@ it('counts the game’s kingdoms with the new ones', async () => {
 
 it('says what the flood removes from a played world', async () => {
   await openInstall();
-  expect(screen.getByText('2 town buildings are flooded and will be removed.')).toBeOnTheScreen();
+  expect(screen.getByText('2 buildings are flooded and will be removed.')).toBeOnTheScreen();
 });
 
 it('installs a world with a capital on water only after the fix', async () => {

@@ -111,6 +111,13 @@ it('places the capital on the tapped cell after a pinch and a pan', async () => 
   expect((await closeAndLoadProject()).kingdoms).toMatchObject([{ capitalX: 20, capitalY: 30 }]);
 });
 
+it('shows only the population of a kingdom from the game that has no species', async () => {
+  const playedWorld = createPlayedWorld();
+  playedWorld.kingdoms[0].speciesId = '';
+  await openKingdoms({ playedWorld });
+  expect(screen.getByText('40 citizens')).toBeOnTheScreen();
+});
+
 it('refuses the name of a kingdom from the game, and asks before it discards the text', async () => {
   await openKingdoms({ playedWorld: createPlayedWorld() });
   expect(screen.getByText('Orcs · 40 citizens')).toBeOnTheScreen();

@@ -60,7 +60,7 @@ export function KingdomList({ diplomacy, onOpen }: KingdomListProps): ReactEleme
 function describeGameKingdom({ speciesId, population }: GameKingdom): string {
   const raceName = Object.entries(RACE_NAMES).find(([race]) => race === speciesId)?.[1];
   const speciesName = speciesId.replace(/_/g, ' ').replace(/^./, (letter) => letter.toUpperCase());
-  return `${raceName ?? speciesName} · ${formatCount(population, 'citizen')}`;
+  return [raceName ?? speciesName, formatCount(population, 'citizen')].filter(Boolean).join(' · ');
 }
 
 export function GameKingdomList({ kingdoms }: { kingdoms: GameKingdom[] }): ReactElement {

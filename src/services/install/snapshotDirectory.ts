@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { encodeJson } from '../../world/jsonBytes';
+import { decodeJson, encodeJson, joinBytes } from '../../world/jsonBytes';
 import type { FileStorage } from '../appServices';
 import { areBytesEqual, type SlotContent } from './slotContent';
 
@@ -18,17 +18,9 @@ type Header = z.infer<typeof headerSchema>;
 function encodeSnapshot(metadata: unknown, content: SlotContent): Uint8Array {
   const files = Array.from(content, ([name, bytes]) => ({ name, byteCount: bytes.length }));
   const headerBytes = encodeJson({ formatVersion: 1, metadata, files } satisfies Header);
-  const sections = [headerBytes, ...content.values()];
-  const snapshot = new Uint8Array(
-    sections.reduce((byteCount, section) => byteCount + section.length, LENGTH_BYTE_COUNT),
-  );
-  new DataView(snapshot.buffer).setUint32(0, headerBytes.length);
-  let offset = LENGTH_BYTE_COUNT;
-  for (const section of sections) {
-    snapshot.set(section, offset);
-    offset += section.length;
-  }
-  return snapshot;
+  const lengthBytes = new Uint8Array(LENGTH_BYTE_COUNT);
+  new DataView(lengthBytes.buffer).setUint32(0, headerBytes.length);
+  return joinBytes([lengthBytes, headerBytes, ...content.values()]);
 }
 
 function getHeaderEnd({ buffer, byteOffset, byteLength }: Uint8Array): number {
@@ -37,7 +29,7 @@ function getHeaderEnd({ buffer, byteOffset, byteLength }: Uint8Array): number {
 
 function decodeHeader(snapshot: Uint8Array): Header {
   const headerBytes = snapshot.subarray(LENGTH_BYTE_COUNT, getHeaderEnd(snapshot));
-  return headerSchema.parse(JSON.parse(new TextDecoder().decode(headerBytes)));
+  return headerSchema.parse(decodeJson(headerBytes));
 }
 
 /** Keeps copies of slots in the app's storage, one file each, so that none is ever half there. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createUniqueName } from '../project/uniqueName';
 import { findPresetMod, PRESET_MODS } from './presetMods';
 import { ruleModSchema, type RuleMod } from './ruleMod';
-import { listSetSwitches } from './ruleSwitches';
+import { selectKnownSwitches } from './worldRules';
 
 export const MAXIMUM_MOD_NAME_LENGTH = 30;
 const MAXIMUM_MOD_ID_LENGTH = 64;
@@ -35,11 +35,6 @@ export function createUniqueModName(name: string, otherMods: readonly RuleMod[])
   return createUniqueName(name.trim() || 'Mod', listUsedNames(otherMods), MAXIMUM_MOD_NAME_LENGTH);
 }
 
-/** Drops unknown ids and orders the rest, so that equal laws have equal JSON. */
-function normalizeLaws(laws: RuleMod['laws']): RuleMod['laws'] {
-  return Object.fromEntries(listSetSwitches(laws).map(({ id }) => [id, laws[id]]));
-}
-
 /**
  * Returns the element of `customMods` that is identical to `importedMod`, or else a new mod whose
  * id and name are both free.
@@ -49,10 +44,10 @@ export function localizeMod(
   customMods: readonly RuleMod[],
   generateId: () => string,
 ): RuleMod {
-  const laws = normalizeLaws(importedMod.laws);
+  const laws = selectKnownSwitches(importedMod.laws);
   const lawsJson = JSON.stringify(laws);
   const equalMods = customMods.filter(
-    (mod) => JSON.stringify(normalizeLaws(mod.laws)) === lawsJson,
+    (mod) => JSON.stringify(selectKnownSwitches(mod.laws)) === lawsJson,
   );
   // Only a different mod takes a name, so a second import finds the copy that the first renamed.
   const name = createUniqueModName(

@@ -27,12 +27,14 @@ export interface WorldRules {
   readonly laws: SwitchValues;
   /** The entries of `laws` to write into a played world's save. Its other entries stay. */
   readonly changedLaws: SwitchValues;
-  /** Eight slots. When `isAgeCycleChanged`, the world starts in the first, which is not random. */
+  /** Eight slots. When `isAgeCycleChanged`, the first is not random, so a world can start in it. */
   readonly ageCycle: readonly AgeId[];
   /** Whether `ageCycle` is one permanent age. */
   readonly isAgeCyclePaused: boolean;
   /** False when a played world's save keeps all its age fields. Always true without `base`. */
   readonly isAgeCycleChanged: boolean;
+  /** Whether the project has a cycle of its own that differs from that of `base`. */
+  readonly isOwnCycleChosen: boolean;
 }
 
 const FALLBACK_AGE_ID = 'age_hope';
@@ -42,7 +44,11 @@ export const DEFAULT_SWITCH_VALUES: SwitchValues = {
   ...Object.fromEntries(NAMED_AGE_IDS.map((ageId) => [ageId, true])),
 };
 
-const SWITCH_IDS = new Set(Object.keys(DEFAULT_SWITCH_VALUES));
+/** Keeps the values of the 59 switches. They are in a fixed order, so equal laws have equal JSON. */
+export function selectKnownSwitches(laws: SwitchValues): Record<string, boolean> {
+  const switchIds = Object.keys(DEFAULT_SWITCH_VALUES).filter((id) => id in laws);
+  return Object.fromEntries(switchIds.map((id) => [id, laws[id]]));
+}
 
 /** Leaves out the ages that are not in `enabledAgeIds`, and starts with a named age. */
 function restrictAgeCycle(ageCycle: readonly AgeId[], enabledAgeIds: readonly AgeId[]): AgeId[] {
@@ -70,8 +76,7 @@ export function getChosenAgeCycle({
 export function computeWorldRules({ base, mods, ageCycle }: WorldRulesInput): WorldRules {
   const baseLaws = { ...DEFAULT_SWITCH_VALUES, ...base?.laws };
   const chosenCycle = getChosenAgeCycle({ base, ageCycle });
-  const modLaws = Object.entries(mergeModLaws(mods)).filter(([id]) => SWITCH_IDS.has(id));
-  const laws = { ...baseLaws, ...Object.fromEntries(modLaws) };
+  const laws = { ...baseLaws, ...selectKnownSwitches(mergeModLaws(mods)) };
 
   const enabledAgeIds = NAMED_AGE_IDS.filter((ageId) => laws[ageId]);
   const removedAgeIds = NAMED_AGE_IDS.filter((ageId) => baseLaws[ageId] && !laws[ageId]);
@@ -96,5 +101,6 @@ export function computeWorldRules({ base, mods, ageCycle }: WorldRulesInput): Wo
     ageCycle: writtenCycle,
     isAgeCyclePaused: isAgeCyclePermanent(writtenCycle),
     isAgeCycleChanged,
+    isOwnCycleChosen,
   };
 }

@@ -10,7 +10,7 @@ import { matchPalette } from './tileMatching';
 
 /** What stands on land that the editor turned into water, lava or goo. */
 export interface FloodDamage {
-  readonly removedBuildings: ReadonlySet<GameRecord>;
+  readonly floodedBuildings: ReadonlySet<GameRecord>;
   /** Each with its new position, with row 0 at the bottom. */
   readonly movedActors: ReadonlyMap<GameRecord, Position>;
   /** Those with no land within `MAXIMUM_MOVE_DISTANCE`. */
@@ -45,7 +45,7 @@ export function* assessFloodDamage(save: GameSave, grid: PaddedGrid): Task<Flood
   const { buildings, actors_data: actors } = save.records;
   const importedTiles = yield* scaleProgress(matchPalette(save.terrain.palette), 0, 0);
   const moveOffsets = listMoveOffsets();
-  const removedBuildings = new Set<GameRecord>();
+  const floodedBuildings = new Set<GameRecord>();
   const movedActors = new Map<GameRecord, Position>();
   const removedActors = new Set<GameRecord>();
 
@@ -84,12 +84,12 @@ export function* assessFloodDamage(save: GameSave, grid: PaddedGrid): Task<Flood
     buildings
       .slice(startIndex, endIndex)
       .filter(({ mainX, mainY }) => isFlooded(readInteger(mainX), readInteger(mainY)))
-      .forEach((building) => removedBuildings.add(building)),
+      .forEach((building) => floodedBuildings.add(building)),
   );
   const actorTask = runInBatches(actors.length, ACTORS_PER_STEP, (startIndex, endIndex) =>
     actors.slice(startIndex, endIndex).forEach(assessActor),
   );
   yield* scaleProgress(buildingTask, 0, 0.2);
   yield* scaleProgress(actorTask, 0.2, 1);
-  return { removedBuildings, movedActors, removedActors };
+  return { floodedBuildings, movedActors, removedActors };
 }

@@ -36,6 +36,9 @@ export const TILE_INDEX_LIST_KEYS = [
 /** The value of a reference field that names no record. */
 export const NO_ID = -1;
 
+/** Has the words of every such id in the sample saves. */
+const NATURAL_ASSET_ID = /(^|_)(tree|plant|flower|herb|bush|mushroom|wheat|mineral|poop)(_|$)/;
+
 export function isGameRecord(value: unknown): value is GameRecord {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
@@ -60,9 +63,9 @@ export function readRecord(value: unknown): GameRecord {
   return isGameRecord(value) ? value : {};
 }
 
-/** Trees, plants, minerals and ruins are buildings too, without a city. */
-export function isCityBuilding(building: GameRecord): boolean {
-  return readId(building.cityID) !== NO_ID;
+/** The game lists trees, plants and minerals as buildings, with a `cityID` inside a city's zones. */
+export function isNaturalObject(building: GameRecord): boolean {
+  return NATURAL_ASSET_ID.test(readText(building.asset_id));
 }
 
 export function createRecordLists(

@@ -6,11 +6,11 @@ import { MAXIMUM_KINGDOM_NAME_LENGTH } from '../kingdoms/kingdomNames';
 import { ageCycleSchema } from '../mods/ages';
 import { MAXIMUM_MOD_NAME_LENGTH } from '../mods/customMods';
 import { type RuleMod, ruleModSchema } from '../mods/ruleMod';
+import { selectKnownSwitches } from '../mods/worldRules';
 import { projectNameSchema, type WorldProject } from '../project/worldProject';
 import type { Task } from '../task';
 import { encodeHeights } from './heightCoding';
 import { readAdler32 } from './saveCompression';
-import { selectKnownLaws } from './worldLaws';
 
 export const MANIFEST_FILE_NAME = 'terraquill.json';
 
@@ -28,7 +28,7 @@ const manifestModSchema = ruleModSchema.extend({
   id: idSchema,
   name: z.string().trim().min(1).max(MAXIMUM_MOD_NAME_LENGTH),
   preset: z.literal(false),
-  laws: ruleModSchema.shape.laws.transform(selectKnownLaws),
+  laws: ruleModSchema.shape.laws.transform(selectKnownSwitches),
 });
 
 /** The content of terraquill.json: the parts of a project that a game save has no field for. */

@@ -1,7 +1,9 @@
 import type { AgeId } from '../mods/ages';
 import type { WorldRules } from '../mods/worldRules';
 import type { ProjectSummary } from '../project/worldProject';
+import type { GameRecord } from './gameRecords';
 import type { Counters } from './kingdomRecords/recordLists';
+import type { MemberChanges } from './rawJson';
 
 interface AgeFields {
   world_age_id: AgeId;
@@ -30,12 +32,43 @@ function getLifeDna(creationTimestamp: string): number {
 }
 
 /** The fields of a cycle that starts in its first slot. */
-export function createAgeFields({ ageCycle, isAgeCyclePaused }: WorldRules): AgeFields {
+function createAgeFields({ ageCycle, isAgeCyclePaused }: WorldRules): AgeFields {
   return {
     world_age_id: ageCycle[0],
     current_world_ages_duration: FIRST_AGE_YEAR_COUNT * TIME_UNITS_PER_YEAR,
     is_world_ages_paused: isAgeCyclePaused || undefined,
     world_ages_slots: ageCycle,
+  };
+}
+
+/**
+ * Returns the changes to the `mapStats` of a played save. A cycle that the user chose starts anew
+ * at the save's current time. A mod only takes ages out, so the pause stays, and so does the current
+ * age if it is still in the cycle.
+ */
+export function createAgeChanges(mapStats: GameRecord, rules: WorldRules): MemberChanges {
+  if (!rules.isAgeCycleChanged) {
+    return {};
+  }
+  const isPauseKept = !rules.isOwnCycleChosen && mapStats.is_world_ages_paused === true;
+  const ageFields = createAgeFields({
+    ...rules,
+    isAgeCyclePaused: rules.isAgeCyclePaused || isPauseKept,
+  });
+  const slotIndex = rules.ageCycle.findIndex((ageId) => ageId === mapStats.world_age_id);
+  if (!rules.isOwnCycleChosen && slotIndex !== -1) {
+    return {
+      world_ages_slots: ageFields.world_ages_slots,
+      is_world_ages_paused: ageFields.is_world_ages_paused,
+      world_age_slot_index: slotIndex === 0 ? undefined : slotIndex,
+    };
+  }
+  return {
+    ...ageFields,
+    world_age_slot_index: undefined,
+    current_age_progress: undefined,
+    world_age_started_at: mapStats.world_time,
+    same_world_age_started_at: mapStats.world_time,
   };
 }
 

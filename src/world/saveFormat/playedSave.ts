@@ -1,15 +1,15 @@
 import type { RuleMod } from '../mods/ruleMod';
-import { computeWorldRules, type WorldRules } from '../mods/worldRules';
+import { computeWorldRules } from '../mods/worldRules';
 import type { WorldProject } from '../project/worldProject';
 import type { Task } from '../task';
 import type { PaddedGrid } from './chunks';
-import { assessFloodDamage } from './floodDamage';
+import { assessEditDamage } from './editDamage';
 import { createRecordLists, readInteger } from './gameRecords';
 import { type GameSave, parseGameSave } from './gameSave';
 import { createKingdomRecords, type KingdomRecords } from './kingdomRecords/createKingdomRecords';
-import { createAgeFields } from './mapStats';
+import { createAgeChanges } from './mapStats';
 import { readWorldName } from './playedWorldReading';
-import { joinMembers, type MemberChanges, splitMembers } from './rawJson';
+import { joinMembers, splitMembers } from './rawJson';
 import { createRecordChanges } from './recordChanges';
 import type { EncodedSave } from './saveMetadata';
 import { scaleProgress } from './scaleProgress';
@@ -33,19 +33,6 @@ function createNewKingdoms(
   });
 }
 
-/** A changed cycle starts anew at the save's current time. */
-function createAgeChanges({ mapStats }: GameSave, rules: WorldRules): MemberChanges {
-  return rules.isAgeCycleChanged
-    ? {
-        ...createAgeFields(rules),
-        world_age_slot_index: undefined,
-        current_age_progress: undefined,
-        world_age_started_at: mapStats.world_time,
-        same_world_age_started_at: mapStats.world_time,
-      }
-    : {};
-}
-
 /** Writes the project's changes into `sourceSave`. Every other value keeps its bytes. */
 export function* encodePlayedSave(
   project: WorldProject,
@@ -55,7 +42,7 @@ export function* encodePlayedSave(
 ): Task<EncodedSave> {
   const save = yield* scaleProgress(parseGameSave(sourceSave), 0, 0.75);
   const terrainChanges = yield* scaleProgress(createTerrainChanges(save, grid), 0.75, 0.8);
-  const damage = yield* scaleProgress(assessFloodDamage(save, grid), 0.8, 0.85);
+  const damage = yield* scaleProgress(assessEditDamage(save, project, grid), 0.8, 0.85);
   const newKingdoms = createNewKingdoms(project, save, grid.height);
   const { changedLists, records } = yield* scaleProgress(
     createRecordChanges(save, damage, newKingdoms.records),
@@ -69,7 +56,7 @@ export function* encodePlayedSave(
   const isPopulationChanged = damage.removedActors.size > 0 && 'population' in save.mapStats;
   const mapStatsJson = joinMembers(statMembers, {
     ...(project.name === readWorldName(save) ? {} : { name: project.name }),
-    ...createAgeChanges(save, rules),
+    ...createAgeChanges(save.mapStats, rules),
     ...newKingdoms.counters,
     ...(isPopulationChanged ? { population: records.actors_data.length } : {}),
   });

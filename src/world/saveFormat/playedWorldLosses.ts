@@ -2,8 +2,8 @@ import type { WorldProject } from '../project/worldProject';
 import type { Task } from '../task';
 import { findTile } from '../tiles/tileCatalog';
 import { padToChunks } from './chunks';
-import { assessFloodDamage, type FloodDamage } from './floodDamage';
-import { isCityBuilding, readText } from './gameRecords';
+import { assessEditDamage, type EditDamage } from './editDamage';
+import { type GameRecord, isNaturalObject, readText } from './gameRecords';
 import { type GameSave, parseGameSave } from './gameSave';
 import { listRemovedIds } from './recordChanges';
 import { scaleProgress } from './scaleProgress';
@@ -17,24 +17,33 @@ function describeCount(count: number, singularText: string, pluralText: string):
   return count === 0 ? [] : [`${count} ${count === 1 ? singularText : pluralText}`];
 }
 
-function describeFloodDamage({ records }: GameSave, damage: FloodDamage): string[] {
-  const removedIds = listRemovedIds(damage);
-  const cityBuildingCount = [...damage.removedBuildings].filter(isCityBuilding).length;
+/** `cause` completes "1 building is" and "2 buildings are". */
+function describeRemovedBuildings(buildings: ReadonlySet<GameRecord>, cause: string): string[] {
+  const naturalCount = [...buildings].filter(isNaturalObject).length;
+  const ending = `${cause} and will be removed.`;
   return [
     ...describeCount(
-      cityBuildingCount,
-      'town building is flooded and will be removed.',
-      'town buildings are flooded and will be removed.',
+      buildings.size - naturalCount,
+      `building is ${ending}`,
+      `buildings are ${ending}`,
     ),
+    ...describeCount(
+      naturalCount,
+      `tree, plant or rock is ${ending}`,
+      `trees, plants or rocks are ${ending}`,
+    ),
+  ];
+}
+
+function describeDamage({ records }: GameSave, damage: EditDamage): string[] {
+  const removedIds = listRemovedIds(damage);
+  return [
+    ...describeRemovedBuildings(damage.floodedBuildings, 'flooded'),
+    ...describeRemovedBuildings(damage.coveredBuildings, 'in the way of a new town'),
     ...describeCount(
       removedIds.books?.size ?? 0,
-      'book in a flooded building will be removed.',
-      'books in flooded buildings will be removed.',
-    ),
-    ...describeCount(
-      damage.removedBuildings.size - cityBuildingCount,
-      'tree, plant, rock or ruin is flooded and will be removed.',
-      'trees, plants, rocks or ruins are flooded and will be removed.',
+      'book will be lost with its building.',
+      'books will be lost with their buildings.',
     ),
     ...describeCount(
       damage.movedActors.size,
@@ -65,5 +74,5 @@ export function* describePlayedWorldLosses(project: WorldProject): Task<string[]
   if (isResized(save, grid)) {
     return save.terrain.palette.every((tileId) => findTile(tileId)) ? [] : [RESIZE_LOSS];
   }
-  return describeFloodDamage(save, yield* scaleProgress(assessFloodDamage(save, grid), 0.9, 1));
+  return describeDamage(save, yield* scaleProgress(assessEditDamage(save, project, grid), 0.9, 1));
 }

@@ -1,6 +1,7 @@
 import type { Position } from '../kingdoms/kingdomWorld';
 import { getZoneCenter, ZONE_SIDE_LENGTH } from '../kingdoms/zones';
 import { ageCycleSchema } from '../mods/ages';
+import { selectKnownSwitches } from '../mods/worldRules';
 import type { GameKingdom, PlayedWorld } from '../project/playedWorld';
 import { truncateText } from '../project/uniqueName';
 import { MAXIMUM_NAME_LENGTH } from '../project/worldProject';
@@ -14,7 +15,7 @@ import {
   readText,
 } from './gameRecords';
 import type { GameSave } from './gameSave';
-import { readLaws, selectKnownLaws } from './worldLaws';
+import { readLaws } from './worldLaws';
 
 const FALLBACK_WORLD_NAME = 'Imported World';
 const SPACE_OR_CONTROL = /[\s\0-\x1f]+/g;
@@ -69,7 +70,7 @@ export function readPlayedWorld(save: GameSave): PlayedWorld {
     hasRecords: hasPositionedRecords(records),
     kingdoms: listKingdoms(save),
     occupiedZones: [...new Set(zones.map(({ x, y }) => y * columnCount + x))],
-    laws: selectKnownLaws(readLaws(save.lawEntries)),
+    laws: selectKnownSwitches(readLaws(save.lawEntries)),
     ageCycle: ageCycleSchema.safeParse(mapStats.world_ages_slots).data,
   };
 }

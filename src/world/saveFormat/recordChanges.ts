@@ -1,6 +1,6 @@
 import { encodeJson } from '../jsonBytes';
 import type { Task } from '../task';
-import type { FloodDamage } from './floodDamage';
+import type { EditDamage } from './editDamage';
 import {
   createRecordLists,
   type GameRecord,
@@ -39,9 +39,9 @@ const REFERENCES: Partial<Record<RecordListKey, readonly Reference[]>> = {
 type RemovedIds = Partial<Record<RecordListKey, ReadonlySet<unknown>>>;
 
 /** Items go with the actor that carries them, and books with the building that holds them. */
-export function listRemovedIds({ removedActors, removedBuildings }: FloodDamage): RemovedIds {
-  const actors = [...removedActors];
-  const buildings = [...removedBuildings];
+export function listRemovedIds(damage: EditDamage): RemovedIds {
+  const actors = [...damage.removedActors];
+  const buildings = [...damage.floodedBuildings, ...damage.coveredBuildings];
   return {
     actors_data: new Set(actors.map(({ id }) => readId(id))),
     buildings: new Set(buildings.map(({ id }) => readId(id))),
@@ -82,7 +82,7 @@ export interface RecordChanges {
 /** Applies `damage` to the records of `save` and appends `newRecords`. The others keep their bytes. */
 export function* createRecordChanges(
   save: GameSave,
-  damage: FloodDamage,
+  damage: EditDamage,
   newRecords: Partial<RecordLists>,
 ): Task<RecordChanges> {
   const removedIds = listRemovedIds(damage);

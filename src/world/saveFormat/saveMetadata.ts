@@ -1,7 +1,7 @@
 import { RACE_IDS } from '../kingdoms/kingdom';
 import type { GridSize } from '../tileGrid';
 import { CHUNK_SIDE_LENGTH } from './chunks';
-import { type GameRecord, isCityBuilding, type RecordLists } from './gameRecords';
+import { type GameRecord, NO_ID, readId, type RecordLists } from './gameRecords';
 import { joinMembers } from './rawJson';
 
 /** The JSON of a save, and the parts of it that map.meta repeats. */
@@ -40,7 +40,7 @@ function createCounts({ records, deathCount }: EncodedSave): object {
     structures: records.buildings.length,
     mobs: records.actors_data.length - population,
     deaths: deathCount,
-    buildings: records.buildings.filter(isCityBuilding).length,
+    buildings: records.buildings.filter(({ cityID }) => readId(cityID) !== NO_ID).length,
     equipment: records.items.length,
     ...Object.fromEntries(COUNTED_LIST_KEYS.map((key) => [key, records[key].length])),
   };

@@ -14,7 +14,7 @@ export interface LawEntry {
 
 type LawValues = Readonly<Partial<Record<string, boolean>>>;
 
-const SWITCH_IDS: readonly string[] = [...LAWS.map((law) => law.id), ...AGE_IDS];
+const ENTRY_NAMES: readonly string[] = [...LAWS.map((law) => law.id), ...AGE_IDS];
 
 function createLawEntry(name: string, isOn: boolean): LawEntry {
   return isOn ? { name } : { name, boolVal: false };
@@ -22,11 +22,7 @@ function createLawEntry(name: string, isOn: boolean): LawEntry {
 
 /** Returns every law of the game, followed by one switch for each age. */
 export function createLawEntries(laws: LawValues): LawEntry[] {
-  return SWITCH_IDS.map((id) => createLawEntry(id, laws[id] ?? true));
-}
-
-export function selectKnownLaws(laws: Record<string, boolean>): Record<string, boolean> {
-  return Object.fromEntries(Object.entries(laws).filter(([id]) => SWITCH_IDS.includes(id)));
+  return ENTRY_NAMES.map((id) => createLawEntry(id, laws[id] ?? true));
 }
 
 export function readLaws(lawEntries: readonly GameRecord[]): Record<string, boolean> {

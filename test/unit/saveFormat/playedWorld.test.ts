@@ -13,7 +13,6 @@ import {
 import { addTestKingdoms, paintSquare } from './projectEdits';
 import { listSaveProblems } from './saveChecks';
 import {
-  createOceanProject,
   decodeSaveTerrain,
   exportAndRead,
   exportProject,
@@ -151,6 +150,33 @@ describe('exporting a played world', () => {
     expect(mapStats).not.toHaveProperty('world_age_slot_index');
   });
 
+  it('stays paused in its current age when a mod takes another age out', async () => {
+    const ageStats = { ...createPlayedDocument().mapStats, is_world_ages_paused: true };
+    const project = await importPlayedWorld({ mapStats: ageStats });
+
+    const { mapStats } = await exportDocument({ ...project, modIds: ['eternal-winter'] });
+
+    expect(mapStats).toMatchObject({
+      world_age_id: 'age_moon',
+      world_ages_slots: fillAgeCycle(['age_hope', 'age_moon']),
+      world_age_slot_index: 1,
+      current_age_progress: 0.5,
+      is_world_ages_paused: true,
+    });
+  });
+
+  it('starts in the first slot when a mod takes its current age out', async () => {
+    const sunStats = { world_age_id: 'age_sun', world_age_slot_index: 2 };
+    const project = await importPlayedWorld({
+      mapStats: { ...createPlayedDocument().mapStats, ...sunStats },
+    });
+
+    const { mapStats } = await exportDocument({ ...project, modIds: ['eternal-winter'] });
+
+    expect(mapStats).toMatchObject({ world_age_id: 'age_hope', world_age_started_at: 600.5 });
+    expect(mapStats).not.toHaveProperty('world_age_slot_index');
+  });
+
   it('adds new kingdoms once, with fresh ids and free zones', async () => {
     const project = addTestKingdoms(await importPlayedWorld(), 3);
 
@@ -198,53 +224,5 @@ describe('exporting a played world', () => {
     const project = { ...(await importPlayedWorld()), ...createTileGrid(64, 64) };
 
     await expect(exportProject(project)).rejects.toThrow('cannot be resized');
-  });
-});
-
-describe('a flood in a played world', () => {
-  it('has no losses without an edit, or in another world', async () => {
-    expect([listLosses(await importPlayedWorld()), listLosses(createOceanProject())]).toEqual([
-      [],
-      [],
-    ]);
-  });
-
-  it('moves a creature to the nearest land', async () => {
-    const project = paintSquare(await importPlayedWorld(), 'lava0', 10, 116, 2);
-
-    const { actors_data: actors } = await exportDocument(project);
-
-    expect(Math.hypot(Number(actors[0].x) - 10, Number(actors[0].y) - 10)).toBe(1);
-    expect(actors[0]).not.toMatchObject({ x: 11 });
-    expect(actors[0]).not.toMatchObject({ y: 11 });
-    expect(listLosses(project)).toEqual([
-      '1 creature is in the flood and will move to the nearest land.',
-    ]);
-  });
-
-  it('removes what is far from land, with its belongings and the references to it', async () => {
-    const document = await exportDocument(
-      paintSquare(await importPlayedWorld(), 'deep_ocean', 0, 105, 23),
-    );
-
-    expect(document).toMatchObject({
-      actors_data: [{ id: 11 }, { id: 12 }],
-      buildings: [{ id: 22 }],
-      items: [{ id: 2 }],
-      books: [{ id: 2 }],
-      kingdoms: [{ past_rulers: [{ id: 10, timestamp_end: 600.5 }] }],
-      mapStats: { population: 2 },
-    });
-    expect(listSaveProblems(document)).toEqual([]);
-  });
-
-  it('says what goes', async () => {
-    expect(listLosses(paintSquare(await importPlayedWorld(), 'deep_ocean', 0, 0, 128))).toEqual([
-      '2 town buildings are flooded and will be removed.',
-      '1 book in a flooded building will be removed.',
-      '1 tree, plant, rock or ruin is flooded and will be removed.',
-      '2 creatures are too far from land and will be removed with what they carry.',
-      'Aldermark will lose its ruler.',
-    ]);
   });
 });

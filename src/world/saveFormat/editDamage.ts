@@ -1,0 +1,53 @@
+import { getCapital, type KingdomWorld } from '../kingdoms/kingdomWorld';
+import type { Area } from '../kingdoms/townLayout';
+import { TownSurvey } from '../kingdoms/townSurvey';
+import { getZone } from '../kingdoms/zones';
+import type { Task } from '../task';
+import type { PaddedGrid } from './chunks';
+import { assessFloodDamage, type FloodDamage } from './floodDamage';
+import { type GameRecord, readInteger } from './gameRecords';
+import type { GameSave } from './gameSave';
+import { RECORDS_PER_STEP, runInBatches } from './runInBatches';
+import { scaleProgress } from './scaleProgress';
+
+/** The records of a played save that the edits remove or move. */
+export interface EditDamage extends FloodDamage {
+  /** Those on the footprint of a new stockpile or bonfire, where no game-written save has any. */
+  readonly coveredBuildings: ReadonlySet<GameRecord>;
+}
+
+/** A capital without room for a town has no footprints. */
+function listTownFootprints(world: KingdomWorld): Area[] {
+  const survey = new TownSurvey(world);
+  return (world.kingdoms ?? []).flatMap((kingdom) => {
+    const layout = survey.findLayout(getZone(getCapital(kingdom)));
+    return layout ? [layout.stockpile, layout.bonfire] : [];
+  });
+}
+
+function containsCell(area: Area, x: number, y: number): boolean {
+  return x >= area.x && x < area.x + area.width && y >= area.y && y < area.y + area.height;
+}
+
+/** `grid` is the padded terrain of `world`. It must have the size of `save` if that has records. */
+export function* assessEditDamage(
+  save: GameSave,
+  world: KingdomWorld,
+  grid: PaddedGrid,
+): Task<EditDamage> {
+  const floodDamage = yield* scaleProgress(assessFloodDamage(save, grid), 0, 0.8);
+  const footprints = listTownFootprints(world);
+  const { buildings } = save.records;
+  const coveredBuildings = new Set<GameRecord>();
+  const search = runInBatches(buildings.length, RECORDS_PER_STEP, (startIndex, endIndex) => {
+    for (const building of buildings.slice(startIndex, endIndex)) {
+      const x = readInteger(building.mainX);
+      const y = grid.height - 1 - readInteger(building.mainY);
+      if (footprints.some((footprint) => containsCell(footprint, x, y))) {
+        coveredBuildings.add(building);
+      }
+    }
+  });
+  yield* scaleProgress(search, 0.8, 1);
+  return { ...floodDamage, coveredBuildings };
+}
