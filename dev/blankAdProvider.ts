@@ -1,5 +1,6 @@
 import type { AdProvider } from '../src/services/adProvider';
 
+/** Gives a banner with its label and no content. */
 export function createBlankAdProvider(): AdProvider {
-  return { loadAd: () => Promise.resolve(undefined) };
+  return { loadAd: () => Promise.resolve({ title: '', text: '' }) };
 }

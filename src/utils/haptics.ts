@@ -1,4 +1,5 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import { hapticsSetting } from './hapticsSetting';
 
 const FEEDBACK_BY_KIND = {
   selection: () => selectionAsync(),
@@ -7,6 +8,9 @@ const FEEDBACK_BY_KIND = {
 };
 
 export function playHaptic(kind: keyof typeof FEEDBACK_BY_KIND): void {
+  if (!hapticsSetting.isEnabled) {
+    return;
+  }
   // The call rejects on a device without a vibrator, which is no error for the user.
   FEEDBACK_BY_KIND[kind]().catch(() => undefined);
 }

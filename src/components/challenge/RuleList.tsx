@@ -21,7 +21,7 @@ export function RuleList({ rules, checklist }: RuleListProps): ReactElement {
         ? checklist.items.map((item) => <RuleRow key={item.rule.text} item={item} />)
         : rules.map((rule) => (
             <View key={rule.text} style={styles.row}>
-              <RuleSymbol rule={rule} />
+              <RuleSymbol rule={rule} size={26} />
               <AppText variant="itemTitle" style={styles.text}>
                 {rule.text}
               </AppText>

@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import type { ChecklistItem } from '../../world/challenge/checklist';
 import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { describeChecklistItem } from './challengeTexts';
-import { RuleBar, RuleStatusIcon } from './RuleIndicators';
+import { RuleBar } from './RuleBar';
 
 interface RuleRowProps {
   item: ChecklistItem;
@@ -15,7 +16,11 @@ export function RuleRow({ item, trailingControl }: RuleRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <View accessible aria-label={describeChecklistItem(item)} style={styles.status}>
-        <RuleStatusIcon isMet={item.isMet} size={22} />
+        <Icon
+          name={item.isMet ? 'check-circle' : 'circle-outline'}
+          color={item.isMet ? 'success' : 'textSecondary'}
+          size={22}
+        />
         <View style={styles.details}>
           <View style={styles.row}>
             <AppText variant="itemTitle" style={styles.title}>

@@ -8,7 +8,10 @@ import { AppText } from '../common/AppText';
 export function ScoreBreakdown({ verdict }: { verdict: Verdict }): ReactElement {
   const parts = [
     { name: 'Precision', points: verdict.precisionPoints },
-    { name: `Variety · ${formatCount(verdict.terrainCount, 'terrain')}`, points: verdict.varietyPoints },
+    {
+      name: `Variety · ${formatCount(verdict.terrainCount, 'terrain')}`,
+      points: verdict.varietyPoints,
+    },
   ];
   return (
     <View style={styles.list}>

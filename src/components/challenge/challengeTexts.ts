@@ -1,6 +1,9 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { Checklist, ChecklistItem } from '../../world/challenge/checklist';
+import type { ChecklistItem } from '../../world/challenge/checklist';
+
+export const SUBMISSION_DISCLOSURE =
+  'Everyone can see a submitted world and your display name, so the community rules apply.';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const MINUTES_PER_HOUR = 60;
@@ -16,13 +19,6 @@ export function formatCountdown(remainingMilliseconds: number): string {
 /** Formats a YYYY-MM-DD date as "11 Jan" in every time zone. */
 export function formatChallengeDate(date: string): string {
   return format(parseISO(date), 'd MMM');
-}
-
-/** Returns one line for each rule that fails, with the world's current value. */
-export function listFailedRuleTexts({ items }: Checklist): string[] {
-  return items
-    .filter(({ isMet }) => !isMet)
-    .map(({ rule, valueText }) => `${rule.text} (yours: ${valueText})`);
 }
 
 export function describeChecklistItem({ rule, valueText, isMet }: ChecklistItem): string {

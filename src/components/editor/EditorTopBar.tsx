@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEditorStore } from '../../hooks/useAppContext';
 import type { RootNavigation } from '../../navigation/routes';
 import { colors, spacing } from '../../theme/tokens';
+import { ChallengeProgress } from '../challenge/ChallengeProgress';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { SaveFailureBanners } from '../worlds/SaveFailureBanners';
@@ -76,6 +77,7 @@ export function EditorTopBar({
         <View style={styles.row}>
           <View style={styles.status}>
             <CellReadout text={readoutText} />
+            <ChallengeProgress />
             <ModeBadges />
           </View>
           <View style={styles.sideControls}>

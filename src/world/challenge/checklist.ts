@@ -15,6 +15,7 @@ export interface ChecklistItem {
 
 export interface Checklist {
   readonly items: readonly ChecklistItem[];
+  readonly isComplete: boolean;
   readonly verdict: Verdict;
 }
 
@@ -61,5 +62,5 @@ export function createChecklist(
     isMet: verdict.rules[index].isMet,
     ...describeMeasurement(rule, verdict.rules[index], project.modIds),
   }));
-  return { items, verdict };
+  return { items, isComplete: items.every(({ isMet }) => isMet), verdict };
 }

@@ -2,15 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme/tokens';
 import type { ChecklistItem } from '../../world/challenge/checklist';
-import { Icon } from '../common/Icon';
-
-export function RuleStatusIcon({ isMet, size }: { isMet: boolean; size: number }): ReactElement {
-  return isMet ? (
-    <Icon name="check-circle" color="success" size={size} />
-  ) : (
-    <Icon name="circle-outline" color="textSecondary" size={size} />
-  );
-}
 
 /** Decorative: the label of the row or control around it has the value. */
 export function RuleBar({ item: { isMet, progress } }: { item: ChecklistItem }): ReactElement {
