@@ -45,7 +45,7 @@ export function useChallengeSubmission(): ChallengeSubmission {
         throw new RulesFailedError(failedItems);
       }
       const options = createUploadOptions(await createUpload(projectId), { date: challenge.date });
-      return apiClient.callSignedIn((client) => client.POST('/challenge/submit', options));
+      return apiClient.callSignedIn((client) => client.POST('/challenge/submit', { ...options }));
     },
     onSuccess(result) {
       cacheSubmissionResult(queryClient, result);
