@@ -113,7 +113,10 @@ export function createProjectsStore(
         ),
 
       async duplicateProject(projectId) {
-        await get().addProject(await library.openProject(projectId));
+        await get().addProject({
+          ...(await library.openProject(projectId)),
+          publishedId: undefined,
+        });
       },
 
       async deleteProject(projectId) {

@@ -9,15 +9,15 @@ export interface IndexRange {
 
 const CELLS_PER_STRIP = 40_000;
 
-/** Passes the indexes below `count` to `processBatch`, at most `batchSize` in each step. */
-export function* processInBatches(
+/** Passes the indexes below `count` to `processRange`, at most `batchSize` in each step. */
+export function* runInBatches(
   count: number,
   batchSize: number,
-  processBatch: (range: IndexRange) => void,
+  processRange: (start: number, end: number) => void,
 ): Task<void> {
   for (let start = 0; start < count; start += batchSize) {
-    const end = start + batchSize < count ? start + batchSize : count;
-    processBatch({ start, end });
+    const end = Math.min(start + batchSize, count);
+    processRange(start, end);
     yield end / count;
   }
 }
@@ -27,5 +27,7 @@ export function processInStrips(
   { width, height }: GridSize,
   processRows: (rows: IndexRange) => void,
 ): Task<void> {
-  return processInBatches(height, Math.floor(CELLS_PER_STRIP / width), processRows);
+  return runInBatches(height, Math.floor(CELLS_PER_STRIP / width), (start, end) =>
+    processRows({ start, end }),
+  );
 }

@@ -1,5 +1,4 @@
-import { scaleProgress } from '../saveFormat/scaleProgress';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { measureCoastDistance } from './coastDistance';
 import { SIDE_LENGTH_BY_SIZE, type GenParams } from './genParams';

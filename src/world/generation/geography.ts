@@ -1,5 +1,4 @@
-import { scaleProgress } from '../saveFormat/scaleProgress';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import { simulateClimate, type Climate } from './climate';
 import { traceDrainage } from './drainage';
 import type { Field, LandMask } from './field';

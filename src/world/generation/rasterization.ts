@@ -1,5 +1,4 @@
-import { scaleProgress } from '../saveFormat/scaleProgress';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import { createTileGrid, type TileGrid } from '../tileGrid';
 import { processInStrips } from '../batches';
 import { assignTiles } from './biomes';

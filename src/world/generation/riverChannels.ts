@@ -2,7 +2,7 @@ import type { Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { ELEVATION, getDefaultHeight, getMinimumHeight } from '../tiles/elevation';
 import { getTile } from '../tiles/tileCatalog';
-import { processInBatches } from '../batches';
+import { runInBatches } from '../batches';
 import type { RiverSegment } from './riverNetwork';
 
 const RIVER_TILE_INDEX = getTile('shallow_waters').index;
@@ -52,7 +52,7 @@ function carveSegment(grid: TileGrid, { start, end, flow }: RiverSegment): void 
 }
 
 export function carveRivers(grid: TileGrid, segments: readonly RiverSegment[]): Task<void> {
-  return processInBatches(segments.length, SEGMENTS_PER_STEP, ({ start, end }) =>
+  return runInBatches(segments.length, SEGMENTS_PER_STEP, (start, end) =>
     segments.slice(start, end).forEach((segment) => carveSegment(grid, segment)),
   );
 }

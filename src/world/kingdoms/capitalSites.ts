@@ -1,6 +1,5 @@
-import { runInBatches } from '../saveFormat/runInBatches';
-import { scaleProgress } from '../saveFormat/scaleProgress';
-import type { Task } from '../task';
+import { runInBatches } from '../batches';
+import { scaleProgress, type Task } from '../task';
 import { canHoldTown, findAdaptationTrait } from '../tiles/settlement';
 import { TILES } from '../tiles/tileCatalog';
 import type { KingdomWorld, Position } from './kingdomWorld';

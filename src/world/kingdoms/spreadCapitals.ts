@@ -1,6 +1,5 @@
-import { runInBatches } from '../saveFormat/runInBatches';
-import { scaleProgress } from '../saveFormat/scaleProgress';
-import type { Task } from '../task';
+import { runInBatches } from '../batches';
+import { scaleProgress, type Task } from '../task';
 import { areZonesTooClose, listCapitalZones } from './capitalRules';
 import { listSites, type Site } from './capitalSites';
 import { getSquaredDistance, type KingdomWorld, type Position } from './kingdomWorld';

@@ -1,8 +1,7 @@
 import { getPaintedTile, type Paint } from '../editing/paint';
 import { createRandom, type Random } from '../generation/random';
 import { createNoiseField, type NoiseSpectrum } from '../generation/valueNoise';
-import { scaleProgress } from '../saveFormat/scaleProgress';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { ELEVATION, getDefaultHeight } from '../tiles/elevation';
 import { getBiome, getTile, TILES } from '../tiles/tileCatalog';

@@ -1,4 +1,4 @@
-import { processInBatches } from '../batches';
+import { runInBatches } from '../batches';
 import type { Task } from '../task';
 import type { GridSize } from '../tileGrid';
 
@@ -18,5 +18,5 @@ export function processRowsInSteps(
   processCells: (start: number, end: number) => void,
 ): Task<void> {
   const stepLength = width * Math.ceil(CELLS_PER_STEP / width);
-  return processInBatches(width * height, stepLength, ({ start, end }) => processCells(start, end));
+  return runInBatches(width * height, stepLength, processCells);
 }

@@ -1,5 +1,4 @@
-import { scaleProgress } from '../saveFormat/scaleProgress';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import { getMinimumHeight } from '../tiles/elevation';
 import { getBiome, getTile } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';

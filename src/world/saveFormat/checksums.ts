@@ -1,5 +1,5 @@
 import type { Task } from '../task';
-import { runInBatches } from './runInBatches';
+import { runInBatches } from '../batches';
 
 const BYTES_PER_STEP = 128 * 1024;
 const WORD_SIZE = Uint32Array.BYTES_PER_ELEMENT;

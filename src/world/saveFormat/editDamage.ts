@@ -1,14 +1,14 @@
+import { runInBatches } from '../batches';
 import { getCapital, type KingdomWorld } from '../kingdoms/kingdomWorld';
 import type { Area } from '../kingdoms/townLayout';
 import { TownSurvey } from '../kingdoms/townSurvey';
 import { getZone } from '../kingdoms/zones';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import type { PaddedGrid } from './chunks';
 import { assessFloodDamage, type FloodDamage } from './floodDamage';
 import { type GameRecord, readInteger } from './gameRecords';
 import type { GameSave } from './gameSave';
-import { RECORDS_PER_STEP, runInBatches } from './runInBatches';
-import { scaleProgress } from './scaleProgress';
+import { RECORDS_PER_STEP } from './stepSizes';
 
 /** The records of a played save that the edits remove or move. */
 export interface EditDamage extends FloodDamage {

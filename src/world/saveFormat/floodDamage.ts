@@ -1,11 +1,11 @@
+import { runInBatches } from '../batches';
 import { getSquaredDistance, type Position } from '../kingdoms/kingdomWorld';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import { TILES } from '../tiles/tileCatalog';
 import type { PaddedGrid } from './chunks';
 import { type GameRecord, readInteger } from './gameRecords';
 import type { GameSave } from './gameSave';
-import { RECORDS_PER_STEP, runInBatches } from './runInBatches';
-import { scaleProgress } from './scaleProgress';
+import { RECORDS_PER_STEP } from './stepSizes';
 import { matchPalette } from './tileMatching';
 
 /** What stands on land that the editor turned into water, lava or goo. */

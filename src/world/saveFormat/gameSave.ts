@@ -1,4 +1,4 @@
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import {
   createRecordLists,
   type GameRecord,
@@ -11,7 +11,6 @@ import {
 import { assertRecognised } from './importLimits';
 import { parseChild, type RawMembers, splitMembers } from './rawJson';
 import { readSaveJson } from './saveCompression';
-import { scaleProgress } from './scaleProgress';
 import { decodeTerrain } from './terrainDocument';
 import type { PalettedTerrain } from './terrainRuns';
 

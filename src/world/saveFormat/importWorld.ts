@@ -1,7 +1,7 @@
 import { resolveMods } from '../mods/modStack';
 import type { RuleMod } from '../mods/ruleMod';
 import type { ProjectDraft } from '../project/worldProject';
-import { runTask, type Task, type TaskOptions } from '../task';
+import { runTask, scaleProgress, type Task, type TaskOptions } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { removePadding } from './chunks';
 import { parseGameSave } from './gameSave';
@@ -9,7 +9,6 @@ import { assertFileSize } from './importLimits';
 import type { WorldManifest } from './manifest';
 import { applyManifest } from './manifestReading';
 import { readPlayedWorld, readWorldName } from './playedWorldReading';
-import { scaleProgress } from './scaleProgress';
 import { convertToTileGrid } from './tileMatching';
 import { type ArchivedSave, listArchivedSaves } from './worldArchive';
 import { isZipFile } from './zipDirectory';

@@ -1,6 +1,6 @@
 import { toByteArray } from 'base64-js';
 import { decodeJson } from '../jsonBytes';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import type { GridSize, TileGrid } from '../tileGrid';
 import { getElevationOfHeight } from '../tiles/elevation';
 import { DEEP_OCEAN, findTile, TILES } from '../tiles/tileCatalog';
@@ -8,9 +8,8 @@ import { getPaddedSize } from './chunks';
 import type { GameSave } from './gameSave';
 import { decodeHeights } from './heightCoding';
 import { manifestSchema, type WorldManifest } from './manifest';
-import { runInBatches } from './runInBatches';
+import { runInBatches } from '../batches';
 import { readAdler32 } from './saveCompression';
-import { scaleProgress } from './scaleProgress';
 
 const ROWS_PER_STEP = 32;
 const ELEVATION_BY_TILE = Uint8Array.from(TILES, (tile) => tile.elevation);

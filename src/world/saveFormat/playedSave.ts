@@ -1,7 +1,7 @@
 import type { RuleMod } from '../mods/ruleMod';
 import { computeWorldRules } from '../mods/worldRules';
 import type { WorldProject } from '../project/worldProject';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import type { PaddedGrid } from './chunks';
 import { assessEditDamage } from './editDamage';
 import { createRecordLists, readInteger } from './gameRecords';
@@ -12,7 +12,6 @@ import { readWorldName } from './playedWorldReading';
 import { joinMembers, splitMembers } from './rawJson';
 import { createRecordChanges } from './recordChanges';
 import type { EncodedSave } from './saveMetadata';
-import { scaleProgress } from './scaleProgress';
 import { createTerrainChanges } from './terrainChanges';
 import { changeWorldLaws } from './worldLaws';
 

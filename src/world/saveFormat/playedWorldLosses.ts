@@ -1,12 +1,11 @@
 import type { WorldProject } from '../project/worldProject';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import { findTile } from '../tiles/tileCatalog';
 import { padToChunks } from './chunks';
 import { assessEditDamage, type EditDamage } from './editDamage';
 import { type GameRecord, isNaturalObject, readText } from './gameRecords';
 import { type GameSave, parseGameSave } from './gameSave';
 import { listRemovedIds } from './recordChanges';
-import { scaleProgress } from './scaleProgress';
 import { isResized } from './terrainChanges';
 
 const RESIZE_LOSS =

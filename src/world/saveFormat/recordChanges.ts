@@ -1,5 +1,6 @@
+import { runInBatches } from '../batches';
 import { encodeJson } from '../jsonBytes';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import type { EditDamage } from './editDamage';
 import {
   createRecordLists,
@@ -13,8 +14,7 @@ import {
 } from './gameRecords';
 import type { GameSave } from './gameSave';
 import { changeMembers, joinElements, type MemberChanges, splitElements } from './rawJson';
-import { RECORDS_PER_STEP, runInBatches } from './runInBatches';
-import { scaleProgress } from './scaleProgress';
+import { RECORDS_PER_STEP } from './stepSizes';
 
 interface Reference {
   readonly field: string;

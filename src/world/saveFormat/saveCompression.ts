@@ -1,9 +1,8 @@
 import { Deflate, Inflate } from 'pako';
 import { joinBytes } from '../jsonBytes';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import { computeAdler32 } from './checksums';
 import { assertRecognised, assertWithinLimit, MAXIMUM_JSON_BYTE_COUNT } from './importLimits';
-import { scaleProgress } from './scaleProgress';
 
 /*
  * A zlib stream (RFC 1950) is a header, deflate data, and the big-endian Adler-32 of the content.

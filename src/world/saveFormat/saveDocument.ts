@@ -3,7 +3,7 @@ import { DEFAULT_AGE_CYCLE } from '../mods/ages';
 import type { RuleMod } from '../mods/ruleMod';
 import { computeWorldRules } from '../mods/worldRules';
 import type { WorldProject } from '../project/worldProject';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import type { GridSize } from '../tileGrid';
 import { TILES } from '../tiles/tileCatalog';
 import { CHUNK_SIDE_LENGTH, type PaddedGrid } from './chunks';
@@ -11,7 +11,6 @@ import { createRecordLists, type RecordLists, TILE_INDEX_LIST_KEYS } from './gam
 import { createKingdomRecords } from './kingdomRecords/createKingdomRecords';
 import { createMapStats, type MapStats } from './mapStats';
 import type { EncodedSave } from './saveMetadata';
-import { scaleProgress } from './scaleProgress';
 import { encodeTerrainRuns, type TerrainRuns } from './terrainRuns';
 import { createLawEntries, type LawEntry } from './worldLaws';
 

@@ -3,13 +3,12 @@ import { resolveMods } from '../mods/modStack';
 import type { RuleMod } from '../mods/ruleMod';
 import type { WorldProject } from '../project/worldProject';
 import { type PngEncoder, renderGridImage } from '../rgbaImage';
-import { runTask, type Task, type TaskOptions } from '../task';
+import { runTask, scaleProgress, type Task, type TaskOptions } from '../task';
 import { padToChunks } from './chunks';
 import { encodePlayedSave } from './playedSave';
 import { compressSave } from './saveCompression';
 import { encodeNewSave } from './saveDocument';
 import { encodeSaveMetadata } from './saveMetadata';
-import { scaleProgress } from './scaleProgress';
 
 /** The files of one slot directory of the game, by file name. */
 export type SlotFiles = Record<

@@ -1,13 +1,13 @@
-import type { Task } from '../task';
+import { runInBatches } from '../batches';
+import { scaleProgress, type Task } from '../task';
 import type { GridSize } from '../tileGrid';
 import { TILES } from '../tiles/tileCatalog';
 import type { PaddedGrid } from './chunks';
 import { hasPositionedRecords, readInteger, readList, TILE_INDEX_LIST_KEYS } from './gameRecords';
 import type { GameSave } from './gameSave';
 import type { MemberChanges } from './rawJson';
-import { CELLS_PER_STEP, runInBatches } from './runInBatches';
+import { CELLS_PER_STEP } from './stepSizes';
 import { createFrameFields, encodeCatalogTerrain } from './saveDocument';
-import { scaleProgress } from './scaleProgress';
 import { encodeTerrainRuns } from './terrainRuns';
 import { matchPalette } from './tileMatching';
 

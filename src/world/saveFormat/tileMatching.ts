@@ -1,10 +1,10 @@
-import type { Task } from '../task';
+import { runInBatches } from '../batches';
+import { scaleProgress, type Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { getDefaultHeight } from '../tiles/elevation';
 import { findTile, getTile, TILES } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
-import { CELLS_PER_STEP, runInBatches } from './runInBatches';
-import { scaleProgress } from './scaleProgress';
+import { CELLS_PER_STEP } from './stepSizes';
 import type { PalettedTerrain } from './terrainRuns';
 
 const FALLBACK_TILE = getTile('soil_low');

@@ -1,11 +1,10 @@
 import JSZip from 'jszip';
 import { resolveMods } from '../mods/modStack';
 import type { WorldProject } from '../project/worldProject';
-import { runTask, type Task, TaskCancelledError, type TaskOptions } from '../task';
+import { runTask, TaskCancelledError, scaleProgress, type Task, type TaskOptions } from '../task';
 import { encodeJson } from '../jsonBytes';
 import { createManifest, MANIFEST_FILE_NAME } from './manifest';
 import { formatReadme } from './readme';
-import { scaleProgress } from './scaleProgress';
 import { encodeSlotFiles, type SlotFileOptions, snapshotProject } from './slotFiles';
 import { formatSlotDirectoryName, slotSchema } from './slots';
 

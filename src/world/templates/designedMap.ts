@@ -8,8 +8,7 @@ import {
 import { naturaliseSketch } from '../generation/sketch/naturaliseSketch';
 import { createRandom } from '../generation/random';
 import { createOctaves, type NoiseSpectrum } from '../generation/valueNoise';
-import { scaleProgress } from '../saveFormat/scaleProgress';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import { createTileGrid, type TileGrid } from '../tileGrid';
 import { paintStrokes, type Stroke } from './strokes';
 

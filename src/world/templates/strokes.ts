@@ -1,8 +1,7 @@
-import { processInBatches } from '../batches';
+import { runInBatches } from '../batches';
 import type { Field } from '../generation/field';
 import type { Vector } from '../generation/vector';
-import { scaleProgress } from '../saveFormat/scaleProgress';
-import type { Task } from '../task';
+import { scaleProgress, type Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { ELEVATION, getDefaultHeight } from '../tiles/elevation';
 import { getBiome, getTile, TILES } from '../tiles/tileCatalog';
@@ -63,26 +62,30 @@ function paintSegment(
   const spanY = end.y - start.y;
   const squaredLength = spanX * spanX + spanY * spanY || 1;
   const replacements = TILES.map(rule);
-  return processInBatches(bottom - top, Math.ceil(CELLS_PER_STEP / (right - left)), (rows) => {
-    for (let y = top + rows.start; y < top + rows.end; y++) {
-      const offsetY = y + 0.5 - start.y;
-      for (let x = left, index = y * width + left; x < right; x++, index++) {
-        const offsetX = x + 0.5 - start.x;
-        const projection = (offsetX * spanX + offsetY * spanY) / squaredLength;
-        const fraction = projection < 0 ? 0 : projection > 1 ? 1 : projection;
-        const deltaX = offsetX - spanX * fraction;
-        const deltaY = offsetY - spanY * fraction;
-        const limit = radius + noise[index] * roughness;
-        if (limit > 0 && deltaX * deltaX + deltaY * deltaY < limit * limit) {
-          const tile = replacements[tiles[index]];
-          if (tile.elevation !== TILES[tiles[index]].elevation) {
-            heights[index] = getDefaultHeight(tile.elevation);
+  return runInBatches(
+    bottom - top,
+    Math.ceil(CELLS_PER_STEP / (right - left)),
+    (startRow, endRow) => {
+      for (let y = top + startRow; y < top + endRow; y++) {
+        const offsetY = y + 0.5 - start.y;
+        for (let x = left, index = y * width + left; x < right; x++, index++) {
+          const offsetX = x + 0.5 - start.x;
+          const projection = (offsetX * spanX + offsetY * spanY) / squaredLength;
+          const fraction = projection < 0 ? 0 : projection > 1 ? 1 : projection;
+          const deltaX = offsetX - spanX * fraction;
+          const deltaY = offsetY - spanY * fraction;
+          const limit = radius + noise[index] * roughness;
+          if (limit > 0 && deltaX * deltaX + deltaY * deltaY < limit * limit) {
+            const tile = replacements[tiles[index]];
+            if (tile.elevation !== TILES[tiles[index]].elevation) {
+              heights[index] = getDefaultHeight(tile.elevation);
+            }
+            tiles[index] = tile.index;
           }
-          tiles[index] = tile.index;
         }
       }
-    }
-  });
+    },
+  );
 }
 
 /** Paints `strokes` in order. `noise` has one value from -1 to 1 for each cell of `grid`. */

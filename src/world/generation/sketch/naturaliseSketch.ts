@@ -1,6 +1,5 @@
 import { extractGrid } from '../../editing/gridTransforms';
-import { scaleProgress } from '../../saveFormat/scaleProgress';
-import type { Task } from '../../task';
+import { scaleProgress, type Task } from '../../task';
 import type { TileGrid } from '../../tileGrid';
 import { processInStrips } from '../../batches';
 import { measureCoastDistance } from '../coastDistance';
