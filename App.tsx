@@ -10,7 +10,7 @@ import { CrashFallback } from './src/components/common/CrashFallback';
 import { ToastHost } from './src/components/common/ToastHost';
 import { AppContext } from './src/hooks/useAppContext';
 import { useAppFonts } from './src/hooks/useAppFonts';
-import { useQueryTriggers } from './src/hooks/useQueryTriggers';
+import { useNetworkTriggers } from './src/hooks/useNetworkTriggers';
 import { useSaveOnAppStateChange } from './src/hooks/useSaveOnAppStateChange';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { AppServices } from './src/services/appServices';
@@ -23,7 +23,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
   const [context] = useState(() => ({ services, ...createAppStores(services) }));
   const hasFontLoadingEnded = useAppFonts();
   useSaveOnAppStateChange(context.editorStore);
-  useQueryTriggers(services.networkStatus);
+  useNetworkTriggers(services.networkStatus, context.likesStore);
 
   useEffect(() => void context.projectsStore.getState().loadEntries(), [context]);
 

@@ -20,7 +20,8 @@ if (Platform.OS === 'web') {
   void loadCanvasKit().then(() => {
     const { createBrowserServices } =
       require('./browser/browserServices') as typeof import('./browser/browserServices');
-    startApp(createBrowserServices(resolveApiUrl(location.host)));
+    // Playwright stores the address of its own server as `apiUrl`.
+    startApp(createBrowserServices(localStorage.getItem('apiUrl') ?? resolveApiUrl(location.host)));
   });
 } else {
   const { createDeviceServices } =

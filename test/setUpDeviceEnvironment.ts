@@ -1,4 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
+import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () =>
@@ -23,7 +24,7 @@ setUpTests();
 
 // A query's garbage collection timer would keep the process alive for five minutes.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => Number((setTimeout(callback, delay) as NodeJS.Timeout).unref()),
+  setTimeout: (callback, delay) => Number(setTimeout(callback, delay).unref()),
   clearTimeout: (timerId) => clearTimeout(timerId),
   setInterval: (callback, delay) => Number(setInterval(callback, delay)),
   clearInterval: (timerId) => clearInterval(timerId),

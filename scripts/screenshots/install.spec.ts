@@ -27,7 +27,7 @@ test('install', async ({ app, page }) => {
   await app.getWorldCard().tap();
   await app.tapButton('Install');
   await captureScreen(app, 'install-ios');
-  await app.receiveZip('Share');
+  await app.receiveZip('Send zip');
   await captureScreen(app, 'install-ios-shared');
 
   await page.goto('/');

@@ -1,10 +1,13 @@
 import type { AppServices } from '../services/appServices';
+import { encodeJson } from '../world/jsonBytes';
 import { listKingdomProblems } from '../world/kingdoms/kingdomProblems';
+import { resolveMods } from '../world/mods/modStack';
 import type { RuleMod } from '../world/mods/ruleMod';
 import type { WorldProject } from '../world/project/worldProject';
 import { renderGridImage, type RgbaImage } from '../world/rgbaImage';
+import { computeCrc32 } from '../world/saveFormat/checksums';
 import { exportWorldZip } from '../world/saveFormat/worldZip';
-import type { TaskOptions } from '../world/task';
+import { runTaskSync, type TaskOptions } from '../world/task';
 
 const MAXIMUM_ZIP_MEGABYTES = 10;
 const MAXIMUM_THUMBNAIL_SIDE_LENGTH = 1024;
@@ -14,6 +17,8 @@ const MAXIMUM_THUMBNAIL_PIXEL_COUNT = 576 * 576;
 export interface WorldUpload {
   readonly file: Blob;
   readonly thumbnail: Blob;
+  /** Equal for two exports as long as neither the project nor its mods have changed. */
+  readonly revisionKey: string;
 }
 
 /** The world cannot be uploaded as it is. Its `message` is written for users. */
@@ -48,7 +53,10 @@ export async function exportWorldUpload(
       `This world is over ${MAXIMUM_ZIP_MEGABYTES} MB, the most that can be uploaded. You can still send its zip from Install.`,
     );
   }
+  const mods = resolveMods(project.modIds, options.customMods);
+  const modsChecksum = runTaskSync(computeCrc32(encodeJson(mods)));
   return {
+    revisionKey: `${project.id}:${Date.parse(project.updatedAt)}:${modsChecksum}`,
     file: createFormPart({ name: 'world.zip', mimeType: 'application/zip', bytes }),
     thumbnail: createFormPart({
       name: 'thumbnail.png',
@@ -59,7 +67,7 @@ export async function exportWorldUpload(
 }
 
 interface UploadOptions<Fields> {
-  body: Fields & Record<keyof WorldUpload, string>;
+  body: Fields & Record<'file' | 'thumbnail', string>;
   bodySerializer: () => FormData;
 }
 

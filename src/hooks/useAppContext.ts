@@ -5,6 +5,7 @@ import type { AppStores } from '../store/appStores';
 import type { EditorState } from '../store/editorStore';
 import type { ImportState } from '../store/importStore';
 import type { InstallState } from '../store/installStore';
+import type { LikesState } from '../store/likesStore';
 import type { ModsState } from '../store/modsStore';
 import type { ProjectsState } from '../store/projectsStore';
 import type { SettingsState } from '../store/settingsStore';
@@ -31,6 +32,10 @@ export function useServices(): AppServices {
 
 export function useSettingsStore<Value>(selector: (state: SettingsState) => Value): Value {
   return useStore(useAppContext().settingsStore, selector);
+}
+
+export function useLikesStore<Value>(selector: (state: LikesState) => Value): Value {
+  return useStore(useAppContext().likesStore, selector);
 }
 
 export function useToastStore<Value>(selector: (state: ToastState) => Value): Value {

@@ -50,7 +50,8 @@ export function HomeTabs(): ReactElement {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: textStyles.label,
+        // Without letter spacing, four labels fit 360 dp at a font scale of 1.3.
+        tabBarLabelStyle: { ...textStyles.label, letterSpacing: 0 },
         tabBarStyle: { height, paddingTop: spacing.xs },
       }}
     >

@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { AboutScreen } from '../screens/AboutScreen';
 import { AgeCycleScreen } from '../screens/AgeCycleScreen';
 import { BlockedCreatorsScreen } from '../screens/BlockedCreatorsScreen';
+import { CommunityMapScreen } from '../screens/CommunityMapScreen';
 import { CommunityWorldScreen } from '../screens/CommunityWorldScreen';
 import { CreatorScreen } from '../screens/CreatorScreen';
 import { EditorScreen } from '../screens/EditorScreen';
@@ -25,6 +26,8 @@ import { PhotoScreen } from '../screens/PhotoScreen';
 import { PublishScreen } from '../screens/PublishScreen';
 import { RealMapScreen } from '../screens/RealMapScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { ShareWorldScreen } from '../screens/ShareWorldScreen';
+import { SharedWorldScreen } from '../screens/SharedWorldScreen';
 import { TemplatesScreen } from '../screens/TemplatesScreen';
 import { colors } from '../theme/tokens';
 import { HomeTabs } from './HomeTabs';
@@ -77,6 +80,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Publish" component={PublishScreen} />
           <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
           <Stack.Screen name="CommunityWorld" component={CommunityWorldScreen} />
+          <Stack.Screen name="ShareWorld" component={ShareWorldScreen} />
+          <Stack.Screen name="SharedWorld" component={SharedWorldScreen} />
+          <Stack.Screen name="CommunityMap" component={CommunityMapScreen} />
           <Stack.Screen name="Creator" component={CreatorScreen} />
           <Stack.Screen name="Leaderboard" component={LeaderboardScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -4,5 +4,8 @@ import type { RootStackRoutes } from './routes';
 
 export const LINKING: LinkingOptions<RootStackRoutes> = {
   prefixes: ['terraquill://'],
-  config: { initialRouteName: 'Home', screens: { Generator: SEED_LINK_PATH } },
+  config: {
+    initialRouteName: 'Home',
+    screens: { Generator: SEED_LINK_PATH, SharedWorld: 'w/:code' },
+  },
 };

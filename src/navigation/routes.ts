@@ -9,7 +9,7 @@ import type { SeedLinkParams } from '../world/generation/seedLink';
 export type HomeTabRoutes = {
   MyWorlds: undefined;
   Create: undefined;
-  Community: undefined;
+  Community: { search: string } | undefined;
   Challenge: undefined;
 };
 
@@ -24,7 +24,10 @@ export type RootStackRoutes = {
   Install: { projectId: string };
   Publish: { projectId: string };
   EnterCode: undefined;
-  CommunityWorld: { worldId: string } | { code: string };
+  ShareWorld: { projectId: string };
+  CommunityWorld: { worldId: string; downloadedProjectId?: string };
+  SharedWorld: { code: string };
+  CommunityMap: { worldId: string; title: string };
   Creator: { creatorId: string };
   Leaderboard: undefined;
   Settings: undefined;

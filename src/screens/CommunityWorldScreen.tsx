@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
-import { StackScreen } from '../components/common/StackScreen';
+import { WorldDetail } from '../components/community/WorldDetail';
+import type { RootScreenProps } from '../navigation/routes';
 
-export function CommunityWorldScreen(): ReactElement {
-  return <StackScreen title="World">{null}</StackScreen>;
+export function CommunityWorldScreen({ route }: RootScreenProps<'CommunityWorld'>): ReactElement {
+  const { worldId, downloadedProjectId } = route.params;
+  return (
+    <WorldDetail key={worldId} address={{ worldId }} downloadedProjectId={downloadedProjectId} />
+  );
 }

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Banner } from '../components/common/Banner';
 import { Section } from '../components/common/Section';
 import { StackScreen } from '../components/common/StackScreen';
+import { ShareOnlineButton } from '../components/community/ShareOnlineButton';
 import { BackupsButton } from '../components/install/BackupsButton';
 import { CopySteps } from '../components/install/CopySteps';
 import { GameSlotNotices } from '../components/install/GameSlotNotices';
@@ -52,7 +53,16 @@ export function InstallScreen({ route }: RootScreenProps<'Install'>): ReactEleme
   );
 
   return (
-    <StackScreen title="Install" headerAccessory={<BackupsButton />} footer={footer}>
+    <StackScreen
+      title="Install"
+      headerAccessory={
+        <>
+          <BackupsButton />
+          <ShareOnlineButton projectId={projectId} />
+        </>
+      }
+      footer={footer}
+    >
       {/* The card holds the confirmation, so it does not scroll. */}
       <View style={styles.summary}>
         {summary && <InstallSummaryCard summary={summary} check={check} />}

@@ -5,6 +5,7 @@ import type { AppServices } from '../services/appServices';
 import { createEditorStore, type EditorState } from './editorStore';
 import { createImportStore, type ImportState } from './importStore';
 import { createInstallStore, type InstallState } from './installStore';
+import { createLikesStore, type LikesState } from './likesStore';
 import { createModsStore, type ModsState } from './modsStore';
 import { createProjectsStore, type ProjectsState } from './projectsStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
@@ -14,6 +15,7 @@ import { createToolStore, type ToolState } from './toolStore';
 export interface AppStores {
   readonly queryClient: QueryClient;
   readonly settingsStore: StoreApi<SettingsState>;
+  readonly likesStore: StoreApi<LikesState>;
   readonly toastStore: StoreApi<ToastState>;
   readonly projectsStore: StoreApi<ProjectsState>;
   readonly toolStore: StoreApi<ToolState>;
@@ -33,6 +35,7 @@ export function createAppStores(services: AppServices): AppStores {
   const queryClient = createQueryClient(services.apiClient);
   return {
     queryClient,
+    likesStore: createLikesStore({ services, queryClient, toastStore }),
     settingsStore: createSettingsStore(services),
     toastStore,
     projectsStore,

@@ -4,6 +4,7 @@ import {
   type UnavailabilityReason,
 } from '../api/apiErrors';
 import { UploadRefusedError } from '../api/worldUpload';
+import { IMPORT_PROBLEMS, ImportError } from '../world/saveFormat/importLimits';
 import { describeError } from './errorMessages';
 
 export const UNAVAILABILITY_MESSAGES: Record<
@@ -30,6 +31,9 @@ export function describeRequestError(error: unknown): string {
   if (error instanceof ServerUnavailableError) {
     const { title, text } = UNAVAILABILITY_MESSAGES[error.reason];
     return `${title}. ${text}`;
+  }
+  if (error instanceof ImportError) {
+    return `${IMPORT_PROBLEMS[error.problem].title}. Nothing was added to My Worlds.`;
   }
   const hasUserMessage = error instanceof ServerRefusalError || error instanceof UploadRefusedError;
   return hasUserMessage ? error.message : describeError(error);

@@ -76,7 +76,7 @@ export function createFakeApiServer() {
       const recorded = { route, query, headers: request.headers, body: await readBody(request) };
       requests.push(recorded);
       const handler = handlers.get(route) ?? (() => createRefusal(404, 'not_found', 'Not found.'));
-      const result: unknown = await handler(recorded);
+      const result = await handler(recorded);
       if (result instanceof Response) {
         return result;
       }

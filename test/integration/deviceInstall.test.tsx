@@ -192,7 +192,7 @@ it('saves a zip through MediaStore on Android 11, and leaves the game’s direct
 
 it('passes the zip to the share sheet on iOS', async () => {
   await openInstall('ios');
-  await pressControl('button', 'Share');
+  await pressControl('button', 'Send zip');
   await waitForText(/^Send Gaia-save3.zip to a computer/);
   expect(await listZipEntries(jest.mocked(shareAsync).mock.calls[0][0])).toContain(
     'save3/map.wbox',

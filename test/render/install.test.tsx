@@ -32,7 +32,7 @@ it('saves the zip to Downloads on Android', async () => {
 
 it('opens the share sheet on iOS', async () => {
   const { device } = await openInstall({ platformInfo: { os: 'ios' } });
-  await pressControl('button', 'Share');
+  await pressControl('button', 'Send zip');
   await screen.findByText('Open WorldBox and load slot 30.');
   expect(device).toMatchObject({ downloads: [], sharedFiles: [{ name: 'Gaia-save30.zip' }] });
 });
@@ -50,7 +50,7 @@ it('offers the share sheet when the storage permission is denied', async () => {
   const { device } = await openInstall({ downloadsWriter: { saveFile } });
   await pressControl('button', 'Install');
   await screen.findByText(/^Allow storage access/);
-  await pressControl('button', 'Share');
+  await pressControl('button', 'Send zip');
   await waitFor(() => expect(device.sharedFiles).toHaveLength(1));
 });
 
@@ -62,7 +62,7 @@ it('reports a failed share as such', async () => {
       shareFile: () => Promise.reject(new Error('Busy')),
     },
   });
-  await pressControl('button', 'Share');
+  await pressControl('button', 'Send zip');
   expect(await screen.findByText('The zip was not shared')).toBeOnTheScreen();
 });
 

@@ -7,6 +7,7 @@ interface SearchFieldProps {
   /** The field's short visible label and accessible name. */
   label?: string;
   placeholder?: string;
+  autoFocus?: boolean;
   value: string;
   onChangeText: (text: string) => void;
 }

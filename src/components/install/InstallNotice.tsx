@@ -5,7 +5,7 @@ import { findTakenSlot } from '../../store/gameSlotsSlice';
 import { describeFailure, describeSlotState, formatWorldName } from '../../store/installMessages';
 import { Banner } from '../common/Banner';
 
-const ALTERNATIVE_LABELS = { downloads: 'Save zip', 'share-sheet': 'Share' };
+const ALTERNATIVE_LABELS = { downloads: 'Save zip', 'share-sheet': 'Send zip' };
 
 function describeBackup(backup: SlotBackup | undefined): string {
   return backup

@@ -11,8 +11,8 @@ export function ShareButton({ projectId, ...buttonProps }: ShareButtonProps): Re
   return (
     <Button
       {...buttonProps}
-      label="Share"
-      icon="share-variant-outline"
+      label="Send zip"
+      icon="send-outline"
       onPress={() => void deliverZip(projectId, 'share-sheet')}
     />
   );

@@ -69,6 +69,7 @@ export function WorldCard({ entry, currentTime, onOpen, onAction }: WorldCardPro
       <WorldMenu
         ref={menuRef}
         worldName={name}
+        projectId={isReadable ? entry.id : undefined}
         actions={isReadable ? ['rename', 'duplicate', 'delete'] : ['delete']}
         onSelect={onAction}
       />

@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TouchableOpacity } from 'react-native';
 import { Menu, MenuOption, MenuOptions, MenuTrigger } from 'react-native-popup-menu';
-import { colors, opacities, radii, sizes, spacing } from '../../theme/tokens';
+import type { RootNavigation } from '../../navigation/routes';
+import { colors, opacities, radii, sizes, spacing, type ColorName } from '../../theme/tokens';
 import { playHaptic } from '../../utils/haptics';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { Icon, type IconName } from '../common/Icon';
 
 const ACTIONS = {
   rename: { label: 'Rename', icon: 'pencil-outline', color: 'textPrimary' },
@@ -12,17 +14,50 @@ const ACTIONS = {
   delete: { label: 'Delete', icon: 'trash-can-outline', color: 'danger' },
 } as const;
 
+const UPLOAD_ROUTES = [
+  { route: 'ShareWorld', label: 'Share', icon: 'share-variant-outline', color: 'textPrimary' },
+  { route: 'Publish', label: 'Publish', icon: 'earth', color: 'textPrimary' },
+] as const;
+
 export type WorldAction = keyof typeof ACTIONS;
 
 interface WorldMenuProps {
   ref: Ref<Menu>;
   worldName: string;
+  /** Present for a readable world, which can also be shared and published. */
+  projectId?: string;
   actions: readonly WorldAction[];
   onSelect: (action: WorldAction) => void;
 }
 
+function renderOption(
+  { label, icon, color }: { label: string; icon: IconName; color: ColorName },
+  onSelect: () => void,
+): ReactElement {
+  return (
+    <MenuOption
+      key={label}
+      accessibilityRole="menuitem"
+      accessibilityLabel={label}
+      onSelect={onSelect}
+    >
+      <Icon name={icon} color={color} size={20} />
+      <AppText variant="bodyStrong" color={color}>
+        {label}
+      </AppText>
+    </MenuOption>
+  );
+}
+
 /** The button in a card's corner and the menu that it, or a long press on the card, opens. */
-export function WorldMenu({ ref, worldName, actions, onSelect }: WorldMenuProps): ReactElement {
+export function WorldMenu({
+  ref,
+  worldName,
+  projectId,
+  actions,
+  onSelect,
+}: WorldMenuProps): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
   return (
     <Menu ref={ref} onOpen={() => playHaptic('selection')} style={styles.menu}>
       <MenuTrigger
@@ -36,22 +71,11 @@ export function WorldMenu({ ref, worldName, actions, onSelect }: WorldMenuProps)
         <AppText variant="label" color="textSecondary" numberOfLines={2} style={styles.title}>
           {worldName}
         </AppText>
-        {actions.map((action) => {
-          const { label, icon, color } = ACTIONS[action];
-          return (
-            <MenuOption
-              key={action}
-              accessibilityRole="menuitem"
-              accessibilityLabel={label}
-              onSelect={() => onSelect(action)}
-            >
-              <Icon name={icon} color={color} size={20} />
-              <AppText variant="bodyStrong" color={color}>
-                {label}
-              </AppText>
-            </MenuOption>
-          );
-        })}
+        {projectId !== undefined &&
+          UPLOAD_ROUTES.map(({ route, ...appearance }) =>
+            renderOption(appearance, () => navigation.navigate(route, { projectId })),
+          )}
+        {actions.map((action) => renderOption(ACTIONS[action], () => onSelect(action)))}
       </MenuOptions>
     </Menu>
   );

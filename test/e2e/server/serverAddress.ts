@@ -3,7 +3,7 @@ const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 4173);
 export const PREVIEW_ORIGINS = ['127.0.0.1', 'localhost'].map(
   (host) => `http://${host}:${PREVIEW_PORT}`,
 );
-export const SERVER_PORT = Number(process.env.E2E_SERVER_PORT ?? PREVIEW_PORT + 1);
+export const SERVER_PORT = Number(process.env.E2E_SERVER_PORT ?? PREVIEW_PORT + 100);
 export const SERVER_URL = `http://127.0.0.1:${SERVER_PORT}`;
 
 /** The entry of Playwright's `webServer` list that runs the real server. */

@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, ScrollView } from 'react-native';
+import { ServerRefusalError } from '../../api/apiErrors';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { playHaptic } from '../../utils/haptics';
+import type { ProjectSummary } from '../../world/project/worldProject';
+import { Button } from '../common/Button';
+import { Dialog } from '../common/Dialog';
+import { RetryBanner } from '../common/RetryBanner';
+import { StackScreen } from '../common/StackScreen';
+import { useInstallCheck } from '../install/useInstallCheck';
+import { EarlierPublication } from './EarlierPublication';
+import { PublishFields } from './PublishFields';
+import { publishFormSchema, splitTags, type PublishFormValues } from './publishFormSchema';
+import { screenStyles } from './screenStyles';
+import { UploadProgress } from './UploadProgress';
+import { UploadSummary } from './UploadSummary';
+import type { Publication } from './usePublishWorld';
+
+interface PublishFormProps {
+  summary: ProjectSummary;
+  publication: Publication;
+}
+
+function findRefusedField(error: unknown): 'title' | 'tags' | undefined {
+  const field = error instanceof ServerRefusalError ? error.field : undefined;
+  return field === 'title' || field === 'tags' ? field : undefined;
+}
+
+export function PublishForm({ summary, publication }: PublishFormProps): ReactElement {
+  const check = useInstallCheck(summary.id);
+  const { control, handleSubmit, setError, formState } = useForm<PublishFormValues>({
+    resolver: zodResolver(publishFormSchema),
+    defaultValues: { title: summary.name, tags: '', acceptsRules: false },
+  });
+  const { isPending, error } = publication;
+  const hasTypedText = Boolean(formState.dirtyFields.title) || Boolean(formState.dirtyFields.tags);
+  const { isAsking, cancelLeaving, leaveScreen } = useDiscardGuard(hasTypedText || isPending);
+
+  function showFieldError(refusal: Error): void {
+    const field = findRefusedField(refusal);
+    if (field) {
+      setError(field, { message: refusal.message });
+    }
+  }
+
+  function publishWorld({ title, tags }: PublishFormValues): void {
+    publication.mutate(
+      { visibility: 'listed', title, tags: splitTags(tags).join(','), acceptsRules: 'true' },
+      { onError: showFieldError },
+    );
+  }
+
+  function submitForm(): void {
+    // The keyboard would cover the error of the rules checkbox.
+    Keyboard.dismiss();
+    void handleSubmit(publishWorld, () => playHaptic('refusal'))();
+  }
+
+  const footer = (
+    <>
+      {!findRefusedField(error) && <RetryBanner error={error} onRetry={submitForm} />}
+      {isPending && <UploadProgress exportProgress={publication.progress} />}
+      <Button
+        label="Publish"
+        icon="earth"
+        isBusy={isPending}
+        disabled={!check.isPassed}
+        onPress={submitForm}
+      />
+    </>
+  );
+
+  return (
+    <StackScreen title="Publish" footer={footer}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenStyles.content}>
+        <UploadSummary summary={summary} check={check} />
+        {summary.publishedId && !isPending && <EarlierPublication worldId={summary.publishedId} />}
+        <PublishFields control={control} />
+      </ScrollView>
+      {/* A request cannot be taken back, so the question waits for its result. */}
+      {isAsking && !isPending && (
+        <Dialog
+          title="Leave without publishing?"
+          message="The title and tags that you typed are not kept."
+          confirmButton={{ label: 'Leave', variant: 'danger', onPress: leaveScreen }}
+          onCancel={cancelLeaving}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { CommunityWorld } from '../../api/apiTypes';
+import { colors, radii, spacing } from '../../theme/tokens';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { getWorldBadge } from './communityLabels';
+
+interface WorldPictureProps {
+  world: CommunityWorld;
+  aspectRatio: number;
+  hasBadge: boolean;
+}
+
+export function WorldPicture({ world, aspectRatio, hasBadge }: WorldPictureProps): ReactElement {
+  const badge = hasBadge ? getWorldBadge(world) : undefined;
+  const isListed = world.visibility === 'listed';
+  const badgeColor = isListed ? 'accent' : 'textPrimary';
+  return (
+    <View style={[styles.frame, { aspectRatio }]}>
+      {/* It shows until the image has loaded, and stays if that fails. */}
+      <Icon name="map-outline" color="textSecondary" size={32} />
+      <Image
+        source={world.thumbUrl}
+        recyclingKey={world.id}
+        alt=""
+        style={StyleSheet.absoluteFill}
+      />
+      {badge && (
+        <View style={styles.badge}>
+          <Icon name={isListed ? 'star' : 'link-variant'} color={badgeColor} size={12} />
+          <AppText variant="label" color={badgeColor}>
+            {badge}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceRaised,
+  },
+  badge: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.badge,
+    backgroundColor: colors.surfaceOverlay,
+  },
+});
