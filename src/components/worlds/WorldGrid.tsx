@@ -5,6 +5,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { ProjectEntry } from '../../services/projects/projectRepository';
 import { sizes, spacing } from '../../theme/tokens';
 import { ColumnGrid } from '../common/ColumnGrid';
+import { ListCell } from '../common/ListCell';
 import { WorldCard, WorldCardSkeleton } from './WorldCard';
 import type { WorldAction } from './WorldMenu';
 
@@ -36,6 +37,7 @@ export function WorldGrid({ entries, onOpen, onAction }: WorldGridProps): ReactE
     <FlashList
       ref={listRef}
       data={entries}
+      CellRendererComponent={ListCell}
       numColumns={columnCount}
       keyExtractor={(entry) => entry.id}
       maintainVisibleContentPosition={{ disabled: true }}
