@@ -27,6 +27,7 @@ test('entering', async ({ app, page }) => {
   await captureScreen(app, 'challenge-editor-refused');
   await app.tapButton('Close');
   await app.tapButton('Back');
+  await page.getByText('2 days').scrollIntoViewIfNeeded();
   await captureScreen(app, 'challenge-continue');
   await app.tapButton('Submit');
   await captureScreen(app, 'challenge-refused');

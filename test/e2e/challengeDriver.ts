@@ -32,12 +32,11 @@ export async function openChecklist(app: AppDriver) {
   await app.tapButton(/^Challenge\. /);
 }
 
-/** Draws a box over the whole height of a map that is as wide as the screen. */
-async function paintColumns(app: AppDriver, startPercent: number, endPercent: number) {
+/** Draws a box over the left `percent` of a map that is as wide as the screen. */
+async function paintLeftColumns(app: AppDriver, percent: number) {
   const { width = 0 } = app.page.viewportSize() ?? {};
   const { y = 0 } = (await app.getButton(/^(Hide|Show) palette$/).boundingBox()) ?? {};
-  const getX = (percent: number) => ((width - 1) * percent) / 100;
-  await app.dragFinger({ x: getX(startPercent), y: y - 2 }, { x: getX(endPercent), y: 1 });
+  await app.dragFinger({ x: 0, y: y - 2 }, { x: ((width - 1) * percent) / 100, y: 1 });
 }
 
 async function pressShortcut(app: AppDriver, rule: ChallengeRule) {
@@ -56,14 +55,15 @@ export async function meetRules(app: AppDriver, rules: ChallengeRule[]) {
   await app.tapButton('Show whole map');
   await app.selectOption('Shapes');
   await app.selectOption('Box');
-  await paintColumns(app, 0, 100);
-  let startPercent = 0;
+  await paintLeftColumns(app, 100);
+  let remainingPercent = rules
+    .filter(({ type }) => type === 'minPercentTile')
+    .reduce((sum, { value }) => sum + value + MARGIN_PERCENT, 0);
   for (const rule of rules.filter(({ type }) => type !== 'maxPercentTile')) {
     await pressShortcut(app, rule);
     if (rule.type === 'minPercentTile') {
-      const endPercent = startPercent + rule.value + MARGIN_PERCENT;
-      await paintColumns(app, startPercent, endPercent);
-      startPercent = endPercent;
+      await paintLeftColumns(app, remainingPercent);
+      remainingPercent -= rule.value + MARGIN_PERCENT;
     } else {
       await (rule.type === 'kingdomCount'
         ? placeKingdoms(app, rule.value)

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { COMMUNITY_QUERY_KEY, ME_QUERY_KEY } from '../../api/queryClient';
-import { useServices, useToastStore } from '../../hooks/useAppContext';
+import { useServices } from '../../hooks/useAppContext';
 import { describeRequestError } from '../../store/requestMessages';
 import { playHaptic } from '../../utils/haptics';
 import { Dialog } from '../common/Dialog';
@@ -17,7 +17,6 @@ interface DisplayNameDialogProps {
 export function DisplayNameDialog({ displayName, onClose }: DisplayNameDialogProps): ReactElement {
   const { apiClient } = useServices();
   const queryClient = useQueryClient();
-  const showToast = useToastStore((state) => state.showToast);
   const [nameText, setNameText] = useState(displayName);
   const newName = nameText.trim();
   const { mutate, reset, isPending, error } = useMutation({
@@ -30,7 +29,7 @@ export function DisplayNameDialog({ displayName, onClose }: DisplayNameDialogPro
       await queryClient.cancelQueries({ queryKey: ME_QUERY_KEY });
       queryClient.setQueryData(ME_QUERY_KEY, me);
       void queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY });
-      showToast({ tone: 'success', text: `Others now see you as ${me.creatorName}` });
+      playHaptic('success');
     },
     onError: () => playHaptic('refusal'),
   });

@@ -22,13 +22,13 @@ export function PreferenceList(): ReactElement {
     <RowList>
       <Toggle
         title="Haptics"
-        caption="Short vibrations as you choose and confirm"
+        caption="Short vibrations as you tap"
         isOn={isHapticsEnabled}
         onChange={(isOn) => handleChange({ isHapticsEnabled: isOn })}
       />
       <Toggle
         title="Allow ads"
-        caption="One banner above the tabs, for staff picks and the daily challenge. No tracking."
+        caption="One banner for staff picks and the daily challenge. No tracking."
         isOn={hasAdConsent}
         onChange={(isOn) => handleChange({ hasAdConsent: isOn })}
       />

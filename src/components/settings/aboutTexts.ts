@@ -10,6 +10,6 @@ export const PRIVACY_PARAGRAPHS: readonly string[] = [
 ];
 
 export const LICENCE_PARAGRAPHS: readonly string[] = [
-  'Exo 2: © 2013 The Exo 2 Project Authors. Orbitron: © 2018 The Orbitron Project Authors. Space Mono: © 2016 The Space Mono Project Authors. All three fonts are under the SIL Open Font License 1.1 (https://openfontlicense.org).',
-  'Icons: Material Design Icons by Pictogrammers, under the Apache License 2.0 (https://www.apache.org/licenses/LICENSE-2.0).',
+  'Exo 2: © 2013 The Exo 2 Project Authors. Orbitron: © 2018 The Orbitron Project Authors. Space Mono: © 2016 The Space Mono Project Authors. All three fonts are under the SIL Open Font License 1.1 (openfontlicense.org).',
+  'Icons: Material Design Icons by Pictogrammers, under the Apache License 2.0 (apache.org/licenses/LICENSE-2.0).',
 ];
