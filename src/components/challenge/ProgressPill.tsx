@@ -26,17 +26,18 @@ export function ProgressPill({ items, statusText, onPress }: ProgressPillProps):
       {items ? (
         items.map((item) => (
           <View key={item.rule.text} style={styles.column}>
-            <View style={styles.value}>
-              {item.isMet ? (
-                <Icon name="check-circle" color="success" size={SYMBOL_SIZE} />
-              ) : (
-                <RuleSymbol rule={item.rule} size={SYMBOL_SIZE} />
-              )}
+            <View style={styles.line}>
+              <RuleSymbol rule={item.rule} size={SYMBOL_SIZE} />
               <AppText variant="caption" numberOfLines={1} style={styles.text}>
                 {item.valueText}
               </AppText>
             </View>
-            <RuleBar item={item} />
+            <View style={styles.line}>
+              <View style={styles.bar}>
+                <RuleBar item={item} />
+              </View>
+              {item.isMet && <Icon name="check-circle" color="success" size={SYMBOL_SIZE} />}
+            </View>
           </View>
         ))
       ) : (
@@ -68,7 +69,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceOverlay,
   },
   widePill: { width: '100%' },
-  column: { flex: 1, gap: spacing.xs, paddingVertical: spacing.xs },
-  value: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  column: { flex: 1, paddingVertical: spacing.xs },
+  bar: { flex: 1 },
+  line: { minHeight: SYMBOL_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },
 });

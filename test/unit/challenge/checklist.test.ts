@@ -1,9 +1,11 @@
 import { createChallengeDraft } from '../../../src/world/challenge/challengeDraft';
 import type { ChallengeRule } from '../../../src/world/challenge/challengeRules';
 import { createChecklist } from '../../../src/world/challenge/checklist';
+import { findCountedPaint } from '../../../src/world/challenge/rulePaints';
 import { addKingdoms } from '../../../src/world/kingdoms/placeKingdoms';
 import type { WorldProject } from '../../../src/world/project/worldProject';
 import { runTaskSync } from '../../../src/world/task';
+import { getTile } from '../../../src/world/tiles/tileCatalog';
 import {
   createKingdomRule,
   createModRule,
@@ -12,7 +14,6 @@ import {
 } from '../../fakes/testChallenges';
 import { createIdGenerator, createKingdom, createLandProject } from '../../fakes/testKingdoms';
 import { createTestProject } from '../../fakes/testWorlds';
-import { getTile } from '../../../src/world/tiles/tileCatalog';
 
 const QUARTER_CELL_COUNT = (64 * 64) / 4;
 
@@ -89,3 +90,11 @@ test.each(['2027-01-11', '2027-02-12', '2027-03-13', '2027-04-14'])(
     expect(addKingdoms(draft, 8, createIdGenerator()).kingdoms).toHaveLength(8);
   },
 );
+
+test('each terrain has a paint that counts for its rule', () => {
+  const terrainsWithoutPaint = SCORING.terrains.filter(
+    ({ id }) => !findCountedPaint(createPercentRule('minPercentTile', id, 10)),
+  );
+
+  expect(terrainsWithoutPaint).toEqual([]);
+});
