@@ -107,7 +107,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
-  installButton: { flexShrink: 1, paddingHorizontal: spacing.sm + 2 },
+  // The width gives the padding, which a large font can then take up on a narrow phone.
+  installButton: { flexShrink: 1, minWidth: 96, paddingHorizontal: 2 },
   status: { flex: 1, gap: spacing.xs, pointerEvents: 'box-none' },
   sideControls: { gap: spacing.sm, pointerEvents: 'box-none' },
 });
