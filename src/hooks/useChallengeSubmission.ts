@@ -44,7 +44,9 @@ export function useChallengeSubmission(): ChallengeSubmission {
       if (failedItems.length > 0) {
         throw new RulesFailedError(failedItems);
       }
-      const options = createUploadOptions(await createUpload(projectId), { date: challenge.date });
+      // The zip becomes public, and the project's own name has passed no word filter.
+      const upload = await createUpload(projectId, { name: `Challenge ${challenge.date}` });
+      const options = createUploadOptions(upload, { date: challenge.date });
       return apiClient.callSignedIn((client) => client.POST('/challenge/submit', { ...options }));
     },
     onSuccess(result) {
