@@ -43,6 +43,6 @@ export function createAppStores(services: AppServices): AppStores {
     editorStore,
     modsStore,
     importStore: createImportStore({ services, projectsStore, modsStore }),
-    installStore: createInstallStore({ services, library, editorStore, modsStore }),
+    installStore: createInstallStore({ services, library, modsStore }),
   };
 }

@@ -14,7 +14,6 @@ import {
 } from '../services/install/worldDelivery';
 import type { ProjectLibrary } from '../services/projects/projectLibrary';
 import { SLOTS } from '../world/saveFormat/slots';
-import type { EditorState } from './editorStore';
 import { createGameSlotsSlice, findTakenSlot, type GameSlotsSlice } from './gameSlotsSlice';
 import type { ModsState } from './modsStore';
 
@@ -54,7 +53,6 @@ export interface InstallState extends GameSlotsSlice {
 interface InstallDependencies {
   services: AppServices;
   library: ProjectLibrary;
-  editorStore: StoreApi<EditorState>;
   modsStore: StoreApi<ModsState>;
 }
 

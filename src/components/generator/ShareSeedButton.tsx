@@ -16,9 +16,7 @@ export function ShareSeedButton({ seed, params }: ShareSeedButtonProps): ReactEl
 
   function shareLink(link: string): void {
     shareSheet
-      .shareText?.(
-        `Open this link in Terraquill, or paste it as the seed, to get my world:\n${link}`,
-      )
+      .shareText(`Open this link in Terraquill, or paste it as the seed, to get my world:\n${link}`)
       .catch(() => showToast({ tone: 'danger', text: 'The seed was not shared. Try again.' }));
   }
 

@@ -20,7 +20,7 @@ export interface SlotFileOptions {
   exportTime: Date;
   encodePng: PngEncoder;
   /** Every custom mod that `modIds` may name. */
-  customMods?: readonly RuleMod[];
+  customMods: readonly RuleMod[];
 }
 
 const SMALL_PREVIEW_SIZE = { width: 32, height: 32 };
@@ -35,7 +35,7 @@ function assertExportable(project: WorldProject): void {
 /** Throws for a project that has `listKingdomProblems`. */
 export function* encodeSlotFiles(
   project: WorldProject,
-  { exportTime, encodePng, customMods = [] }: SlotFileOptions,
+  { exportTime, encodePng, customMods }: SlotFileOptions,
 ): Task<SlotFiles> {
   assertExportable(project);
   const grid = padToChunks(project);

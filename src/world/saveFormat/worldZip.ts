@@ -16,7 +16,7 @@ function* createArchive(project: WorldProject, options: WorldZipOptions): Task<J
   const directoryName = formatSlotDirectoryName(slotSchema.parse(options.slot));
   const slotFiles = yield* scaleProgress(encodeSlotFiles(project, options), 0, 0.8);
   yield 0.8;
-  const mods = resolveMods(project.modIds, options.customMods ?? []);
+  const mods = resolveMods(project.modIds, options.customMods);
   const manifest = yield* scaleProgress(
     createManifest(project, mods, slotFiles['map.wbox']),
     0.8,
