@@ -13,13 +13,18 @@ export class ApiClient {
     this.session = new ApiSession(dependencies);
   }
 
+  /** For files, which are the same for every viewer: never sends the token. */
+  callAnonymous<Data>(call: ApiCall<Data>): Promise<Data> {
+    return sendCall(this.dependencies, call);
+  }
+
   /** For browsing: sends the token if there is one, and never creates an account. */
   async callPublic<Data>(call: ApiCall<Data>): Promise<Data> {
     try {
       return await this.sendWithRenewal(call, await this.session.findToken());
     } catch (error) {
       if (hasErrorCode(error, 'account_deleted')) {
-        return sendCall(this.dependencies, call);
+        return this.callAnonymous(call);
       }
       throw error;
     }

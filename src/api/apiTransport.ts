@@ -4,11 +4,19 @@ import type { ApiSchemas } from './apiTypes';
 import type { paths } from './schema.generated';
 
 const REQUEST_TIMEOUT_MILLISECONDS = 10_000;
+/** At this rate the largest upload ends within the 300 s that Node's HTTP server allows a request. */
+const MINIMUM_BYTES_PER_MILLISECOND = 40;
+
+/** An option of a call that sends or receives a file. openapi-fetch copies it to the `Request`. */
+export interface TransferOption {
+  /** Extends the call's timeout in proportion. */
+  transferByteCount: number;
+}
 
 export interface ApiTransport {
   /** Absent when the build has no server address. */
   readonly baseUrl: string | undefined;
-  readonly fetch: (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
+  readonly fetch: (request: Request, init: RequestInit) => Promise<Response>;
 }
 
 interface CallResult<Data> {
@@ -21,6 +29,14 @@ interface CallResult<Data> {
 /** Makes one call with `client`. It runs again for a retry, because a request is sent only once. */
 export type ApiCall<Data> = (client: Client<paths>) => Promise<CallResult<Data>>;
 
+function getTimeoutMilliseconds({
+  transferByteCount = 0,
+}: Request & Partial<TransferOption>): number {
+  return (
+    REQUEST_TIMEOUT_MILLISECONDS + Math.ceil(transferByteCount / MINIMUM_BYTES_PER_MILLISECOND)
+  );
+}
+
 /** Rejects with `ServerUnavailableError` or `ServerRefusalError`. The timeout covers the body. */
 export async function sendCall<Data>(
   { baseUrl, fetch }: ApiTransport,
@@ -30,14 +46,18 @@ export async function sendCall<Data>(
   if (!baseUrl) {
     throw new ServerUnavailableError('not-configured');
   }
-  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MILLISECONDS);
+  let signal: AbortSignal | undefined;
   const client = createClient<paths>({
     baseUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
-    fetch: (request) => fetch(request, { signal }),
+    fetch(request) {
+      signal = AbortSignal.timeout(getTimeoutMilliseconds(request));
+      // A redirect could take the token to another origin.
+      return fetch(request, { signal, redirect: token ? 'error' : 'follow' });
+    },
   });
   const { data, error, response } = await call(client).catch((cause: unknown) => {
-    throw new ServerUnavailableError(signal.aborted ? 'timeout' : 'offline', { cause });
+    throw new ServerUnavailableError(signal?.aborted ? 'timeout' : 'offline', { cause });
   });
   if (response.ok) {
     return data as Data;

@@ -5,3 +5,4 @@ export type Me = ApiSchemas['Me'];
 export type CommunityWorld = ApiSchemas['CommunityWorld'];
 export type Creator = ApiSchemas['Creator'];
 export type ReportReason = ApiSchemas['ReportReason'];
+export type WorldFile = Pick<CommunityWorld, 'id' | 'fileByteLength'>;

@@ -1,6 +1,7 @@
 import type { InfiniteData, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
 import type { ApiClient } from './apiClient';
-import type { ApiSchemas, CommunityWorld, Creator } from './apiTypes';
+import type { TransferOption } from './apiTransport';
+import type { ApiSchemas, CommunityWorld, Creator, WorldFile } from './apiTypes';
 import { COMMUNITY_QUERY_KEY } from './queryClient';
 
 export const WORLD_LIST_KEY = [...COMMUNITY_QUERY_KEY, 'worldList'];
@@ -83,9 +84,21 @@ export function createCreatorQuery(apiClient: ApiClient, id: string): UseQueryOp
   };
 }
 
-export async function fetchWorldZip(apiClient: ApiClient, id: string): Promise<Uint8Array> {
-  const buffer = await apiClient.callPublic((client) =>
-    client.GET('/worlds/{id}/file', { params: { path: { id } }, parseAs: 'arrayBuffer' }),
-  );
+export async function fetchWorldZip(
+  apiClient: ApiClient,
+  { id, fileByteLength }: WorldFile,
+): Promise<Uint8Array> {
+  const buffer = await apiClient.callAnonymous(async (client) => {
+    const result = await client.GET('/worlds/{id}/file', {
+      params: { path: { id } },
+      parseAs: 'arrayBuffer',
+      ...({ transferByteCount: fileByteLength } satisfies TransferOption),
+    });
+    // On Android, Expo's `fetch` resolves an interrupted body with the bytes that have arrived.
+    if (result.response.ok && result.data?.byteLength !== fileByteLength) {
+      throw new Error(`Expected ${fileByteLength} bytes, received ${result.data?.byteLength ?? 0}`);
+    }
+    return result;
+  });
   return new Uint8Array(buffer);
 }

@@ -8,6 +8,7 @@ import { renderGridImage, type RgbaImage } from '../world/rgbaImage';
 import { computeCrc32 } from '../world/saveFormat/checksums';
 import { exportWorldZip } from '../world/saveFormat/worldZip';
 import { runTaskSync, type TaskOptions } from '../world/task';
+import type { TransferOption } from './apiTransport';
 
 const MAXIMUM_ZIP_MEGABYTES = 10;
 const MAXIMUM_THUMBNAIL_SIDE_LENGTH = 1024;
@@ -17,6 +18,8 @@ const MAXIMUM_THUMBNAIL_PIXEL_COUNT = 576 * 576;
 export interface WorldUpload {
   readonly file: Blob;
   readonly thumbnail: Blob;
+  /** The size of both files. */
+  readonly byteCount: number;
   /** Equal for two exports as long as neither the project nor its mods have changed. */
   readonly revisionKey: string;
 }
@@ -55,18 +58,20 @@ export async function exportWorldUpload(
   }
   const mods = resolveMods(project.modIds, options.customMods);
   const modsChecksum = runTaskSync(computeCrc32(encodeJson(mods)));
+  const thumbnailBytes = encodePng(renderThumbnail(project));
   return {
+    byteCount: bytes.length + thumbnailBytes.length,
     revisionKey: `${project.id}:${Date.parse(project.updatedAt)}:${modsChecksum}`,
     file: createFormPart({ name: 'world.zip', mimeType: 'application/zip', bytes }),
     thumbnail: createFormPart({
       name: 'thumbnail.png',
       mimeType: 'image/png',
-      bytes: encodePng(renderThumbnail(project)),
+      bytes: thumbnailBytes,
     }),
   };
 }
 
-interface UploadOptions<Fields> {
+interface UploadOptions<Fields> extends TransferOption {
   body: Fields & Record<'file' | 'thumbnail', string>;
   bodySerializer: () => FormData;
 }
@@ -77,6 +82,7 @@ export function createUploadOptions<const Fields extends Record<string, string>>
   fields: Fields,
 ): UploadOptions<Fields> {
   return {
+    transferByteCount: upload.byteCount,
     // The generated types describe a binary field as a string. Only the serializer's form is sent.
     body: { ...fields, file: '', thumbnail: '' },
     bodySerializer() {

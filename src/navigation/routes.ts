@@ -27,7 +27,7 @@ export type RootStackRoutes = {
   ShareWorld: { projectId: string };
   CommunityWorld: { worldId: string; downloadedProjectId?: string };
   SharedWorld: { code: string };
-  CommunityMap: { worldId: string; title: string };
+  CommunityMap: { worldId: string; title: string; fileByteLength: number };
   Creator: { creatorId: string };
   Leaderboard: undefined;
   Settings: undefined;

@@ -15,12 +15,13 @@ import { listSaveCandidates } from '../world/saveFormat/importWorld';
 
 /** Draws the world's own tiles, which stay sharp at a zoom that would blur its thumbnail. */
 export function CommunityMapScreen({ route }: RootScreenProps<'CommunityMap'>): ReactElement {
-  const { worldId, title } = route.params;
+  const { worldId, title, fileByteLength } = route.params;
   const { apiClient } = useServices();
   const query = useQuery({
     queryKey: ['worldMap', worldId],
     async queryFn({ signal }) {
-      const [candidate] = await listSaveCandidates(await fetchWorldZip(apiClient, worldId));
+      const zipBytes = await fetchWorldZip(apiClient, { id: worldId, fileByteLength });
+      const [candidate] = await listSaveCandidates(zipBytes);
       return (await candidate.readWorld({ signal })).draft;
     },
     // A published file never changes, and its grid is too large to keep after the screen closes.

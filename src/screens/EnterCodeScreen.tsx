@@ -32,7 +32,7 @@ export function EnterCodeScreen({ navigation }: RootScreenProps<'EnterCode'>): R
     async mutationFn(code: string) {
       const world = await fetchWorld(apiClient, { code });
       cacheWorld(queryClient, world);
-      return { worldId: world.id, downloadedProjectId: await downloadWorld(world.id) };
+      return { worldId: world.id, downloadedProjectId: await downloadWorld(world) };
     },
     onError: () => playHaptic('refusal'),
   });

@@ -46,8 +46,9 @@ async function createSharingServer() {
     encodePng: encodePngOnNode,
     exportTime: FIXED_TIME,
   });
-  serveWorlds(server, [WORLD]);
-  server.setRoute('GET /codes/ABCDEF', () => WORLD);
+  const world = { ...WORLD, fileByteLength: zipBytes.length };
+  serveWorlds(server, [world]);
+  server.setRoute('GET /codes/ABCDEF', () => world);
   server.setRoute('GET /worlds/Keys/file', () => new Response(new Uint8Array(zipBytes)));
   return server;
 }

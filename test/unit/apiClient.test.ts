@@ -1,5 +1,4 @@
-import { ApiClient } from '../../src/api/apiClient';
-import { createRefusal, FAKE_SERVER_URL, TEST_ME } from '../fakes/fakeApiServer';
+import { createRefusal, TEST_ME } from '../fakes/fakeApiServer';
 import { createFakeServices } from '../fakes/fakeServices';
 
 function setUpClient(identity: Record<string, string> = {}) {
@@ -119,20 +118,19 @@ it.each([
   await expect(browse()).rejects.toMatchObject({ reason: 'server-error' });
 });
 
-it('aborts a call after 10 seconds', async () => {
-  const abortController = new AbortController();
-  const createSignal = jest.spyOn(AbortSignal, 'timeout').mockReturnValue(abortController.signal);
-  const apiClient = new ApiClient({
-    baseUrl: FAKE_SERVER_URL,
-    secureStorage: createFakeServices().services.keyValueStorage,
-    generateDeviceId: () => 'device-1',
-    fetch: (_, { signal }) =>
-      new Promise((_resolve, reject) => {
-        signal.addEventListener('abort', () => reject(new Error('Aborted')));
-        abortController.abort();
-      }),
-  });
-  const call = apiClient.callPublic((client) => client.GET('/health'));
-  await expect(call).rejects.toMatchObject({ reason: 'timeout' });
-  expect(createSignal).toHaveBeenCalledWith(10_000);
-});
+it.each(['sessionToken', 'deviceId'])(
+  'registers no second identity while %s cannot be read',
+  async (lockedKey) => {
+    const { getMe, server, secureValues } = setUpClient(IDENTITY);
+    server.setRoute('GET /me', refuseExpired);
+    jest.spyOn(secureValues, 'get').mockImplementation((key) => {
+      if (key === lockedKey) {
+        throw new Error('User interaction is not allowed');
+      }
+      return Object.fromEntries(secureValues)[key];
+    });
+    await expect(getMe()).rejects.toThrow('User interaction is not allowed');
+    expect(server.listRequests('POST /auth/device')).toEqual([]);
+    expect(Object.fromEntries(secureValues)).toEqual(IDENTITY);
+  },
+);

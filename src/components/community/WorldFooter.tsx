@@ -29,7 +29,7 @@ export function WorldFooter({ world, downloadedProjectId }: WorldFooterProps): R
   const setLike = useLikesStore((state) => state.setLike);
   const { likes, isLiked, isWaitingForServer } = useLikeState(world);
   const downloadWorld = useDownloadWorld();
-  const download = useMutation({ mutationFn: () => downloadWorld(world.id) });
+  const download = useMutation({ mutationFn: () => downloadWorld(world) });
   const projectId = download.data ?? downloadedProjectId;
 
   function toggleLike(): void {

@@ -30,7 +30,11 @@ export function WorldOverview({ world }: { world: CommunityWorld }): ReactElemen
       <TouchableCard
         label="Zoom into the map"
         onPress={() =>
-          navigation.navigate('CommunityMap', { worldId: world.id, title: world.title })
+          navigation.navigate('CommunityMap', {
+            worldId: world.id,
+            title: world.title,
+            fileByteLength: world.fileByteLength,
+          })
         }
       >
         <WorldPicture
