@@ -153,9 +153,14 @@ it('opens a link in the running app, and zooms without storing a project', async
   expect(await repository.listProjects()).toEqual([]);
 });
 
-it('opens the link that started the app, above Home', async () => {
-  jest.mocked(Linking).getInitialURL.mockResolvedValueOnce('terraquill://w/ABCDEF');
-  await renderApp({ server: await createSharingServer(), firstHeading: 'Keys' });
+it('opens the link that started the app above Home, also when it is reported late', async () => {
+  const server = await createSharingServer();
+  jest
+    .mocked(Linking)
+    .getInitialURL.mockImplementationOnce(
+      () => new Promise((resolve) => setTimeout(resolve, 300, 'terraquill://w/ABCDEF')),
+    );
+  await renderApp({ server, firstHeading: 'Keys' });
   await pressControl('button', 'Download');
   await screen.findByText('Saved in My Worlds');
   await pressControl('button', 'Back');
