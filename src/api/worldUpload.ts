@@ -10,6 +10,7 @@ import { exportWorldZip } from '../world/saveFormat/worldZip';
 import { runTaskSync, type TaskOptions } from '../world/task';
 import type { TransferOption } from './apiTransport';
 
+const DEFAULT_WORLD_NAME = 'Shared world';
 const MAXIMUM_ZIP_MEGABYTES = 10;
 const MAXIMUM_THUMBNAIL_SIDE_LENGTH = 1024;
 /** Three bytes for each of these pixels stay under the server's limit of 1 MB. */
@@ -40,17 +41,28 @@ function renderThumbnail(project: WorldProject): RgbaImage {
   });
 }
 
+export interface WorldUploadOptions extends TaskOptions {
+  /** The world's name inside the zip. The project's own name is never uploaded unasked. */
+  name?: string;
+}
+
+/** The zip has no typed text that the upload screens do not announce, such as the seed. */
 export async function exportWorldUpload(
   { clock, encodePng, createFormPart }: AppServices,
   project: WorldProject,
-  options: TaskOptions & { customMods: readonly RuleMod[] },
+  {
+    name = DEFAULT_WORLD_NAME,
+    ...options
+  }: WorldUploadOptions & { customMods: readonly RuleMod[] },
 ): Promise<WorldUpload> {
   const problem = listKingdomProblems(project).at(0);
   if (problem) {
     throw new UploadRefusedError(`${problem.message} Fix it in Kingdoms, then try again.`);
   }
-  const exportTime = clock.getCurrentTime();
-  const bytes = await exportWorldZip(project, { ...options, encodePng, exportTime, slot: 1 });
+  const bytes = await exportWorldZip(
+    { ...project, name, seed: undefined },
+    { ...options, encodePng, exportTime: clock.getCurrentTime(), slot: 1, isAnonymous: true },
+  );
   if (bytes.length > MAXIMUM_ZIP_MEGABYTES * 1_000_000) {
     throw new UploadRefusedError(
       `This world is over ${MAXIMUM_ZIP_MEGABYTES} MB, the most that can be uploaded. You can still send its zip from Install.`,

@@ -51,8 +51,8 @@ export function ShareWorldScreen({
         {summary && <UploadSummary summary={summary} check={check} />}
         <Section title="With friends">
           <AppText>
-            Upload a copy of this world and get a six-letter code and a link. It stays out of the
-            Community lists, and you can take it down from your creator page.
+            Upload a copy of this world, under its name, and get a six-letter code and a link. It
+            stays out of the Community lists, and you can take it down from your creator page.
           </AppText>
         </Section>
         <Section title="With everyone">

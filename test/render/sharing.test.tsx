@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { encodePngOnNode } from '../../scripts/nodePngEncoder';
 import type { WorldProject } from '../../src/world/project/worldProject';
@@ -33,6 +33,11 @@ async function openUpload(menuItem: 'Publish' | 'Share', overrides: Partial<Worl
   return { ...app, project, server, listUploads: () => server.listRequests('POST /worlds') };
 }
 
+async function readUploadedName(file: unknown) {
+  const [save] = await listSaveCandidates(new Uint8Array(await (file as Blob).arrayBuffer()));
+  return (await save.readWorld()).draft.name;
+}
+
 async function acceptRulesAndPublish() {
   await pressControl('checkbox', 'I accept the community rules');
   await pressControl('button', 'Publish');
@@ -63,8 +68,7 @@ it('publishes under the title, records the id and sends the link', async () => {
 
   const [{ body }] = listUploads();
   expect(body).toMatchObject({ title: 'Pirate Keys', tags: 'ocean,islands', acceptsRules: 'true' });
-  const [save] = await listSaveCandidates(new Uint8Array(await (body?.file as Blob).arrayBuffer()));
-  expect((await save.readWorld()).draft.name).toBe('Pirate Keys');
+  expect(await readUploadedName(body?.file)).toBe('Pirate Keys');
   expect((await repository.loadProject(project.id)).project).toMatchObject({
     name: project.name,
     publishedId: 'Keys',
@@ -105,6 +109,22 @@ it('keeps the form after a refused title, and asks before leaving', async () => 
   expect(await screen.findByText('Leave without publishing?')).toBeOnTheScreen();
 });
 
+it.each([
+  ['success', WORLD, 'Keys is on your creator page'],
+  ['failure', createRefusal(429, 'rate_limited', 'Wait.'), 'Your world was not uploaded. Wait.'],
+])('reports the %s of an upload whose screen was left', async (_, response, expectedText) => {
+  const { server, listUploads } = await openUpload('Publish');
+  let sendResponse: (response: unknown) => void;
+  server.setRoute('POST /worlds', () => new Promise((resolve) => (sendResponse = resolve)));
+  await acceptRulesAndPublish();
+  await waitFor(() => expect(listUploads()).toHaveLength(1));
+  await pressControl('button', 'Back');
+  await screen.findByText('Leave while it uploads?');
+  await pressControl('button', 'Leave');
+  await act(() => Promise.resolve(sendResponse(response)));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 it('shares a world unlisted, also when its name is refused as a title', async () => {
   const { server, listUploads } = await openUpload('Share');
   server.setRoute('POST /worlds', ({ body }) =>
@@ -115,6 +135,7 @@ it('shares a world unlisted, also when its name is refused as a title', async ()
   await pressControl('button', 'Get a code');
   await screen.findByText('Only people with the code can open it.');
   expect(listUploads().map(({ body }) => body?.visibility)).toEqual(['unlisted', 'unlisted']);
+  expect(await readUploadedName(listUploads()[1].body?.file)).toBe('Shared world');
 });
 
 it('uploads a world with a kingdom problem only after its fix', async () => {

@@ -1,9 +1,13 @@
+import JSZip from 'jszip';
+import { inflateSync } from 'node:zlib';
 import { PNG } from 'pngjs';
 import { exportWorldUpload, UploadRefusedError } from '../../src/api/worldUpload';
 import type { RuleMod } from '../../src/world/mods/ruleMod';
 import type { WorldProject } from '../../src/world/project/worldProject';
+import { listSaveCandidates } from '../../src/world/saveFormat/importWorld';
 import { createTileGrid } from '../../src/world/tileGrid';
 import { createFakeServices, FIXED_TIME } from '../fakes/fakeServices';
+import { createPlayedDocument, createPlayedSaveFile, FRAGILE_JSON } from '../fakes/playedSaves';
 import { createKingdom } from '../fakes/testKingdoms';
 import { createTestProject } from '../fakes/testWorlds';
 
@@ -20,6 +24,36 @@ function exportUpload(overrides: Partial<WorldProject> = {}, customMods: RuleMod
   const project = createTestProject({ modIds: ['frost'], ...overrides });
   return exportWorldUpload(services, project, { customMods });
 }
+
+/** Returns the text of every entry of the uploaded zip, with the save inflated. */
+async function readUploadedText(overrides: Partial<WorldProject>) {
+  const { file } = await exportUpload(overrides);
+  const entries = (await JSZip.loadAsync(await file.arrayBuffer())).file(/./);
+  const texts = entries.map(async (entry) => {
+    const bytes = await entry.async('nodebuffer');
+    return (entry.name.endsWith('.wbox') ? inflateSync(bytes) : bytes).toString();
+  });
+  return (await Promise.all(texts)).join();
+}
+
+it('uploads neither the name nor the seed of a project', async () => {
+  const text = await readUploadedText({ name: 'Private name', seed: 'Private seed' });
+  expect(text).toContain('Shared world');
+  expect(text).not.toContain('Private');
+});
+
+it('uploads a played save without its name, description and player name', async () => {
+  const mapStats = {
+    ...createPlayedDocument().mapStats,
+    name: 'Private name',
+    description: 'Private notes',
+    player_name: 'Private person',
+  };
+  const [candidate] = await listSaveCandidates(createPlayedSaveFile({ mapStats }));
+  const text = await readUploadedText((await candidate.readWorld()).draft);
+  expect(text).toContain(FRAGILE_JSON);
+  expect(text).not.toContain('Private');
+});
 
 it('changes the revision key with the project or its mods, and not otherwise', async () => {
   const uploads = [

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, ScrollView } from 'react-native';
-import { ServerRefusalError } from '../../api/apiErrors';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { playHaptic } from '../../utils/haptics';
 import type { ProjectSummary } from '../../world/project/worldProject';
@@ -17,16 +16,22 @@ import { publishFormSchema, splitTags, type PublishFormValues } from './publishF
 import { screenStyles } from './screenStyles';
 import { UploadProgress } from './UploadProgress';
 import { UploadSummary } from './UploadSummary';
-import type { Publication } from './usePublishWorld';
+import { findRefusedField, type Publication } from './usePublishWorld';
+
+const LEAVE_QUESTIONS = {
+  editing: {
+    title: 'Leave without publishing?',
+    message: 'The title and tags that you typed are not kept.',
+  },
+  uploading: {
+    title: 'Leave while it uploads?',
+    message: 'Publishing goes on while Terraquill is open, and a message tells you how it went.',
+  },
+};
 
 interface PublishFormProps {
   summary: ProjectSummary;
   publication: Publication;
-}
-
-function findRefusedField(error: unknown): 'title' | 'tags' | undefined {
-  const field = error instanceof ServerRefusalError ? error.field : undefined;
-  return field === 'title' || field === 'tags' ? field : undefined;
 }
 
 export function PublishForm({ summary, publication }: PublishFormProps): ReactElement {
@@ -80,11 +85,9 @@ export function PublishForm({ summary, publication }: PublishFormProps): ReactEl
         {summary.publishedId && !isPending && <EarlierPublication worldId={summary.publishedId} />}
         <PublishFields control={control} />
       </ScrollView>
-      {/* A request cannot be taken back, so the question waits for its result. */}
-      {isAsking && !isPending && (
+      {isAsking && (
         <Dialog
-          title="Leave without publishing?"
-          message="The title and tags that you typed are not kept."
+          {...LEAVE_QUESTIONS[isPending ? 'uploading' : 'editing']}
           confirmButton={{ label: 'Leave', variant: 'danger', onPress: leaveScreen }}
           onCancel={cancelLeaving}
         />

@@ -22,6 +22,8 @@ export interface MapStats extends AgeFields, Counters {
   life_dna: number;
 }
 
+export const DEFAULT_PLAYER_NAME = 'The Calm';
+
 const TIME_UNITS_PER_YEAR = 60;
 /** The game draws 30 to 40 years for the two cold ages, and 35 to 55 for the others. */
 const FIRST_AGE_YEAR_COUNT = 40;
@@ -80,7 +82,7 @@ export function createMapStats(
   return {
     name: project.name,
     description: 'Made with Terraquill',
-    player_name: 'The Calm',
+    player_name: DEFAULT_PLAYER_NAME,
     player_mood: 'serene',
     custom_data: {},
     ...createAgeFields(rules),

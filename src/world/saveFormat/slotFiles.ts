@@ -4,6 +4,7 @@ import type { RuleMod } from '../mods/ruleMod';
 import type { WorldProject } from '../project/worldProject';
 import { type PngEncoder, renderGridImage } from '../rgbaImage';
 import { runTask, scaleProgress, type Task, type TaskOptions } from '../task';
+import { anonymizeSave } from './anonymizeSave';
 import { padToChunks } from './chunks';
 import { encodePlayedSave } from './playedSave';
 import { compressSave } from './saveCompression';
@@ -21,6 +22,8 @@ export interface SlotFileOptions {
   encodePng: PngEncoder;
   /** Every custom mod that `modIds` may name. */
   customMods: readonly RuleMod[];
+  /** Leaves out the player's name and the description of a played save. */
+  isAnonymous?: boolean;
 }
 
 const SMALL_PREVIEW_SIZE = { width: 32, height: 32 };
@@ -35,7 +38,7 @@ function assertExportable(project: WorldProject): void {
 /** Throws for a project that has `listKingdomProblems`. */
 export function* encodeSlotFiles(
   project: WorldProject,
-  { exportTime, encodePng, customMods }: SlotFileOptions,
+  { exportTime, encodePng, customMods, isAnonymous }: SlotFileOptions,
 ): Task<SlotFiles> {
   assertExportable(project);
   const grid = padToChunks(project);
@@ -43,7 +46,11 @@ export function* encodeSlotFiles(
   const saveTask = project.sourceSave
     ? encodePlayedSave(project, project.sourceSave, grid, mods)
     : encodeNewSave(project, grid, mods);
-  const save = yield* scaleProgress(saveTask, 0, 0.35);
+  const fullSave = yield* scaleProgress(saveTask, 0, 0.35);
+  const save =
+    isAnonymous && project.sourceSave
+      ? yield* scaleProgress(anonymizeSave(fullSave), 0.35, 0.35)
+      : fullSave;
   yield 0.35;
   const saveBytes = yield* scaleProgress(compressSave(save.jsonBytes), 0.35, 0.9);
   yield 0.9;
