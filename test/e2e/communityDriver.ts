@@ -27,3 +27,12 @@ export async function enterCode(app: AppDriver, code: string) {
   await app.page.getByRole('textbox', { name: 'Code' }).fill(code);
   await app.tapButton('Download world');
 }
+
+/** Goes from a Home tab to the result of publishing a new world, and returns the code. */
+export async function publishOcean(app: AppDriver, title: string) {
+  await app.createOcean(64, 64);
+  await app.tapButton(/^Back/);
+  await app.selectTab('My Worlds');
+  await app.selectMenuAction('', 'Publish');
+  return submitPublishForm(app, title);
+}
