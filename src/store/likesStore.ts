@@ -105,9 +105,14 @@ export function createLikesStore({
     }
   }
 
-  // A query that succeeds shows that a server that was down is back.
+  // A query or a mutation that succeeds shows that a server that was down is back.
   queryClient.getQueryCache().subscribe((event) => {
     if (event.type === 'updated' && event.action.type === 'success' && !event.action.manual) {
+      void sendQueue();
+    }
+  });
+  queryClient.getMutationCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success') {
       void sendQueue();
     }
   });

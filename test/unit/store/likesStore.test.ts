@@ -1,3 +1,4 @@
+import { MutationObserver } from '@tanstack/react-query';
 import * as fc from 'fast-check';
 import { createAppStores } from '../../../src/store/appStores';
 import { createRefusal } from '../../fakes/fakeApiServer';
@@ -65,6 +66,13 @@ it('keeps a like while registration is rate limited', async () => {
 it('sends the queue once another request has reached the server', async () => {
   const app = await queueLikesOffline(['a']);
   await app.queryClient.query({ queryKey: ['test'], queryFn: () => 1 });
+  await new Promise((resolve) => setTimeout(resolve, 50));
+  expect(app.listLikeRoutes()).toEqual(['POST /worlds/a/like']);
+});
+
+it('sends the queue after a mutation succeeds', async () => {
+  const app = await queueLikesOffline(['a']);
+  await new MutationObserver(app.queryClient, { mutationFn: () => Promise.resolve() }).mutate();
   await new Promise((resolve) => setTimeout(resolve, 50));
   expect(app.listLikeRoutes()).toEqual(['POST /worlds/a/like']);
 });
