@@ -9,7 +9,7 @@ const MINIMUM_BYTES_PER_MILLISECOND = 40;
 
 /** An option of a call that sends or receives a file. openapi-fetch copies it to the `Request`. */
 export interface TransferOption {
-  /** Extends the call's timeout in proportion. */
+  /** A large count extends the call's timeout in proportion. */
   transferByteCount: number;
 }
 
@@ -32,8 +32,9 @@ export type ApiCall<Data> = (client: Client<paths>) => Promise<CallResult<Data>>
 function getTimeoutMilliseconds({
   transferByteCount = 0,
 }: Request & Partial<TransferOption>): number {
-  return (
-    REQUEST_TIMEOUT_MILLISECONDS + Math.ceil(transferByteCount / MINIMUM_BYTES_PER_MILLISECOND)
+  return Math.max(
+    REQUEST_TIMEOUT_MILLISECONDS,
+    Math.ceil(transferByteCount / MINIMUM_BYTES_PER_MILLISECOND),
   );
 }
 
