@@ -2,24 +2,12 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CommunityWorld } from '../../api/apiTypes';
-import { useServices, useToastStore } from '../../hooks/useAppContext';
+import { useToastStore } from '../../hooks/useAppContext';
 import { spacing, textStyles } from '../../theme/tokens';
 import { addPathBreakPoints } from '../../utils/formatting';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { RowList } from '../common/RowList';
-
-/** Returns a function that opens the share sheet with the world's link and code. */
-export function useShareLink(): (world: CommunityWorld) => void {
-  const { shareSheet } = useServices();
-  const showToast = useToastStore((state) => state.showToast);
-  return ({ title, code, shareUrl }) =>
-    void shareSheet
-      .shareText(
-        `${shareUrl}\nGet “${title}” in Terraquill with this link, or with the code ${code}.`,
-      )
-      .catch(() => showToast({ tone: 'danger', text: 'The link was not shared. Try copying it.' }));
-}
 
 export function ShareCodeCard({ world }: { world: CommunityWorld }): ReactElement {
   const showToast = useToastStore((state) => state.showToast);

@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText';
 import { ProgressBar } from '../common/ProgressBar';
 
 /** The part of the bar that the export fills. The rest stands for the request. */
-const EXPORT_SHARE = 0.8;
+const EXPORT_FRACTION = 0.8;
 
 export function UploadProgress({ exportProgress }: { exportProgress: number }): ReactElement {
   const label = exportProgress < 1 ? 'Packing the world' : 'Uploading';
@@ -14,7 +14,7 @@ export function UploadProgress({ exportProgress }: { exportProgress: number }): 
       <AppText variant="caption" color="textSecondary">
         {label}…
       </AppText>
-      <ProgressBar label={label} progress={exportProgress * EXPORT_SHARE} />
+      <ProgressBar label={label} progress={exportProgress * EXPORT_FRACTION} />
     </View>
   );
 }

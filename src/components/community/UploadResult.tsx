@@ -12,7 +12,8 @@ import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { StackScreen } from '../common/StackScreen';
 import { screenStyles } from './screenStyles';
-import { ShareCodeCard, useShareLink } from './ShareCodeCard';
+import { ShareCodeCard } from './ShareCodeCard';
+import { useShareLink } from './useShareLink';
 import { WorldPicture } from './WorldPicture';
 
 export function UploadResult({ world }: { world: CommunityWorld }): ReactElement {
