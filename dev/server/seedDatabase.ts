@@ -16,7 +16,7 @@ await runCommand(async () => {
   await createDatabaseIfMissing(config.databaseUrl);
   await runMigrations(config.databaseUrl, 'up', logger);
 
-  const dependencies = openDependencies(config, logger);
+  const dependencies = await openDependencies(config, logger);
   await seedCommunity(dependencies);
   await dependencies.close();
   console.log(`Seeded ${formatDatabaseAddress(config.databaseUrl)}`);

@@ -3,6 +3,17 @@ import type { RateLimitName } from './http/operation.js';
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
 
+export interface S3Config {
+  bucket: string;
+  region: string;
+  /** Undefined for Amazon S3. */
+  endpoint?: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+export type FileStoreConfig = { type: 'disk'; directory: string } | ({ type: 's3' } & S3Config);
+
 export interface Config {
   databaseUrl: string;
   host: string;
@@ -11,7 +22,7 @@ export interface Config {
   /** The origin at which clients reach the server. */
   publicUrl: string;
   tokenSecret: string;
-  filesDirectory: string;
+  fileStore: FileStoreConfig;
   corsOrigins: string[];
   trustedProxies: string[];
   hourlyRateLimits: Record<RateLimitName, number>;
@@ -66,7 +77,6 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
   PUBLIC_URL: z.string(PUBLIC_URL_ERROR).refine(isOrigin, PUBLIC_URL_ERROR),
   TOKEN_SECRET: z.string(TOKEN_SECRET_ERROR).refine(isPlausibleSecret, TOKEN_SECRET_ERROR),
-  FILES_DIRECTORY: z.string('must be the path of a directory').min(1, 'must not be empty'),
   CORS_ORIGINS: z
     .string()
     .transform(splitList)
@@ -90,9 +100,42 @@ const environmentSchema = z.object({
   SHUTDOWN_TIMEOUT_MS: createIntegerSchema(1, 600_000).default(10_000),
 });
 
+const requiredTextSchema = z.string('must be set').min(1, 'must not be empty');
+
+const fileStoreSchema = z.discriminatedUnion(
+  'FILE_STORE',
+  [
+    z.object({ FILE_STORE: z.literal('disk').optional(), FILES_DIRECTORY: requiredTextSchema }),
+    z.object({
+      FILE_STORE: z.literal('s3'),
+      S3_BUCKET: requiredTextSchema,
+      S3_REGION: requiredTextSchema,
+      S3_ENDPOINT: z
+        .url({ protocol: /^https?$/, error: 'must be an HTTP or HTTPS URL' })
+        .optional(),
+      S3_ACCESS_KEY_ID: requiredTextSchema,
+      S3_SECRET_ACCESS_KEY: requiredTextSchema,
+    }),
+  ],
+  'must be disk or s3',
+);
+
+function getFileStoreConfig(data: z.output<typeof fileStoreSchema>): FileStoreConfig {
+  return data.FILE_STORE === 's3'
+    ? {
+        type: 's3',
+        bucket: data.S3_BUCKET,
+        region: data.S3_REGION,
+        endpoint: data.S3_ENDPOINT,
+        accessKeyId: data.S3_ACCESS_KEY_ID,
+        secretAccessKey: data.S3_SECRET_ACCESS_KEY,
+      }
+    : { type: 'disk', directory: data.FILES_DIRECTORY };
+}
+
 /** Throws a one-line error that names each invalid variable but not its possibly secret value. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const { data, error } = environmentSchema.safeParse(environment);
+  const { data, error } = environmentSchema.and(fileStoreSchema).safeParse(environment);
   if (error) {
     const descriptions = error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
     throw new Error(`Invalid configuration: ${descriptions.join('; ')}`);
@@ -104,7 +147,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     logLevel: data.LOG_LEVEL,
     publicUrl: data.PUBLIC_URL,
     tokenSecret: data.TOKEN_SECRET,
-    filesDirectory: data.FILES_DIRECTORY,
+    fileStore: getFileStoreConfig(data),
     corsOrigins: data.CORS_ORIGINS,
     trustedProxies: data.TRUSTED_PROXIES,
     hourlyRateLimits: {

@@ -3,6 +3,7 @@ import type { ChallengeRepository } from './challenge/repository.js';
 import type { Config } from './config.js';
 import type { CreatorRepository } from './creators/repository.js';
 import type { FileStore } from './files/fileStore.js';
+import type { UnreferencedFileRepository } from './files/repository.js';
 import type { HealthRepository } from './health/repository.js';
 import type { ModerationRepository } from './moderation/repository.js';
 import type { WorldRepository } from './worlds/repository.js';
@@ -13,6 +14,7 @@ export interface Repositories {
   worldRepository: WorldRepository;
   moderationRepository: ModerationRepository;
   challengeRepository: ChallengeRepository;
+  unreferencedFileRepository: UnreferencedFileRepository;
 }
 
 export interface AppDependencies extends Repositories {

@@ -8,7 +8,7 @@ const REQUIRED_CONFIG = {
   databaseUrl: DATABASE_URL,
   publicUrl: REQUIRED.PUBLIC_URL,
   tokenSecret: REQUIRED.TOKEN_SECRET,
-  filesDirectory: REQUIRED.FILES_DIRECTORY,
+  fileStore: { type: 'disk', directory: REQUIRED.FILES_DIRECTORY },
 };
 
 describe('parseConfig', () => {
@@ -52,6 +52,32 @@ describe('parseConfig', () => {
     });
   });
 
+  it('selects an object store, which needs no FILES_DIRECTORY', () => {
+    const { fileStore } = parseConfig({
+      ...REQUIRED,
+      FILES_DIRECTORY: undefined,
+      FILE_STORE: 's3',
+      S3_BUCKET: 'worlds',
+      S3_REGION: 'eu-west-1',
+      S3_ACCESS_KEY_ID: 'id',
+      S3_SECRET_ACCESS_KEY: 'secret',
+    });
+
+    expect(fileStore).toEqual({
+      type: 's3',
+      bucket: 'worlds',
+      region: 'eu-west-1',
+      accessKeyId: 'id',
+      secretAccessKey: 'secret',
+    });
+  });
+
+  it('names the missing settings of an object store', () => {
+    expect(() => parseConfig({ ...REQUIRED, FILE_STORE: 's3' })).toThrow(
+      /S3_BUCKET .+; S3_REGION /,
+    );
+  });
+
   it('accepts the URL of a Unix socket', () => {
     const databaseUrl = 'postgresql:///terraquill?host=/var/run/postgresql';
 
@@ -79,6 +105,7 @@ describe('parseConfig', () => {
     ['TOKEN_SECRET', 'secret'],
     ['TOKEN_SECRET', 'changeme'.repeat(8)],
     ['FILES_DIRECTORY', undefined],
+    ['FILE_STORE', 'ftp'],
     ['TRUSTED_PROXIES', 'true'],
     ['UPLOADS_PER_HOUR', '0'],
     ['SHUTDOWN_TIMEOUT_MS', '0'],

@@ -18,6 +18,10 @@ describe('public text', () => {
       expect(titleSchema.safeParse(title).success).toBe(false);
     },
   );
+
+  it('keeps at most four combining marks on a letter', () => {
+    expect(titleSchema.parse(`Sx${'\u0301'.repeat(30)}a`)).toBe(`Sx${'\u0301'.repeat(4)}a`);
+  });
 });
 
 describe('share codes', () => {

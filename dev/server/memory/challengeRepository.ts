@@ -40,7 +40,7 @@ export function createChallengeRepository(tables: MemoryTables): Synchronous<Cha
       if (previousWorld?.status !== 'visible') {
         return { outcome: 'inserted' };
       }
-      worlds.delete(previousWorld.id);
+      tables.deleteWorld(previousWorld.id);
       return { outcome: 'inserted', deletedWorldId: previousWorld.id };
     },
 

@@ -49,7 +49,7 @@ export function createCreatorRepository(tables: MemoryTables): Synchronous<Creat
         world.likerIds.delete(creatorId);
         world.reportsByReporterId.delete(creatorId);
         if (world.creatorId === creatorId) {
-          worlds.delete(world.id);
+          tables.deleteWorld(world.id);
           deletedWorldIds.push(world.id);
         }
       }

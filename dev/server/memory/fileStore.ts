@@ -1,11 +1,11 @@
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import type { FileStore } from '../../../server/src/files/fileStore.js';
 
 export function createMemoryFileStore(files = new Map<string, Buffer>()): FileStore {
   return {
-    async writeFile(key, content) {
-      files.set(key, await buffer(content));
+    writeFile(key, content) {
+      files.set(key, content);
+      return Promise.resolve();
     },
 
     openFile(key) {

@@ -3,6 +3,7 @@ import { createChallengeRepository } from './challengeRepository.js';
 import { createCreatorRepository } from './creatorRepository.js';
 import { createModerationRepository } from './moderationRepository.js';
 import { MemoryTables, type Synchronous } from './tables.js';
+import { createUnreferencedFileRepository } from './unreferencedFileRepository.js';
 import { createWorldRepository } from './worldRepository.js';
 
 /** Makes each method return a promise of its result, or of its error. */
@@ -24,5 +25,6 @@ export function createMemoryRepositories(): Repositories {
     worldRepository: promisifyMethods(createWorldRepository(tables)),
     moderationRepository: promisifyMethods(createModerationRepository(tables)),
     challengeRepository: promisifyMethods(createChallengeRepository(tables)),
+    unreferencedFileRepository: promisifyMethods(createUnreferencedFileRepository(tables)),
   };
 }

@@ -24,6 +24,8 @@ export interface WorldRow extends NewWorld {
 export class MemoryTables {
   readonly creators = new Map<string, CreatorRow>();
   readonly worlds = new Map<string, WorldRow>();
+  /** The end of each reservation by world id, or null for files that are due for deletion. */
+  readonly unreferencedFiles = new Map<string, Date | null>();
   private lastSequenceNumber = 0;
 
   takeSequenceNumber(): number {
@@ -62,6 +64,10 @@ export class MemoryTables {
     if (this.findWorldByCode(world.code)) {
       return false;
     }
+    if (!this.unreferencedFiles.get(world.id)) {
+      throw new Error(`The files of world ${world.id} are not reserved`);
+    }
+    this.unreferencedFiles.delete(world.id);
     this.worlds.set(world.id, {
       ...world,
       sequenceNumber: this.takeSequenceNumber(),
@@ -70,6 +76,12 @@ export class MemoryTables {
       reportsByReporterId: new Map(),
     });
     return true;
+  }
+
+  deleteWorld(worldId: string): void {
+    if (this.worlds.delete(worldId)) {
+      this.unreferencedFiles.set(worldId, null);
+    }
   }
 }
 

@@ -1,12 +1,11 @@
-import type { Cursor } from '../../../server/src/worlds/cursor.js';
-import type { World, WorldQuery, WorldRepository } from '../../../server/src/worlds/repository.js';
+import { getCursor } from '../../../server/src/worlds/cursor.js';
+import type {
+  Cursor,
+  World,
+  WorldQuery,
+  WorldRepository,
+} from '../../../server/src/worlds/repository.js';
 import type { MemoryTables, Synchronous, WorldRow } from './tables.js';
-
-function getCursor(row: WorldRow, order: WorldQuery['order']): Cursor {
-  const { sequenceNumber, likerIds, staffPickNumber = 0 } = row;
-  const sortValues = { new: sequenceNumber, top: likerIds.size, staff: staffPickNumber };
-  return { sortValue: sortValues[order], sequenceNumber };
-}
 
 /** Negative if `first` precedes `second` in a list. */
 function compareCursors(first: Cursor, second: Cursor): number {
@@ -14,13 +13,12 @@ function compareCursors(first: Cursor, second: Cursor): number {
 }
 
 function matchesQuery(row: WorldRow, query: WorldQuery): boolean {
-  const { order, creatorId = row.creatorId, includesUnlisted, searchTerms = [], cursor } = query;
+  const { order, creatorId = row.creatorId, includesUnlisted, searchTerms = [] } = query;
   return (
     (includesUnlisted ? row.visibility !== 'challenge' : row.visibility === 'listed') &&
     (order !== 'staff' || row.staffPickNumber !== undefined) &&
     row.creatorId === creatorId &&
-    searchTerms.every((term) => row.searchText.includes(term)) &&
-    (!cursor || compareCursors(cursor, getCursor(row, order)) < 0)
+    searchTerms.every((term) => row.searchText.includes(term))
   );
 }
 
@@ -40,11 +38,12 @@ export function createWorldRepository(tables: MemoryTables): Synchronous<WorldRe
       kingdomCount: row.kingdomCount,
       modNames: row.modNames,
       fileByteLength: row.fileByteLength,
-      createdAt: row.createdAt,
+      createdAtMs: row.createdAt.getTime(),
       creatorDisplayName: tables.creators.get(row.creatorId)?.creator.displayName ?? null,
       likes: row.likerIds.size,
       isLiked: row.likerIds.has(viewerId),
-      staffPick: row.staffPickNumber !== undefined,
+      staffPickNumber: row.staffPickNumber ?? null,
+      sequenceNumber: row.sequenceNumber,
     };
   }
 
@@ -69,15 +68,15 @@ export function createWorldRepository(tables: MemoryTables): Synchronous<WorldRe
       return row && tables.isVisible(row, viewerId) ? convertRow(row, viewerId) : undefined;
     },
 
-    listWorlds: (query) =>
-      listRows()
-        .filter((row) => tables.isVisible(row, query.viewerId) && matchesQuery(row, query))
-        .map((row) => ({
-          world: convertRow(row, query.viewerId),
-          cursor: getCursor(row, query.order),
-        }))
-        .sort((first, second) => compareCursors(first.cursor, second.cursor))
-        .slice(0, query.limit),
+    listWorlds(query) {
+      const { viewerId, order, cursor, limit } = query;
+      return listRows()
+        .filter((row) => tables.isVisible(row, viewerId) && matchesQuery(row, query))
+        .map((row) => convertRow(row, viewerId))
+        .filter((world) => !cursor || compareCursors(cursor, getCursor(world, order)) < 0)
+        .sort((first, second) => compareCursors(getCursor(first, order), getCursor(second, order)))
+        .slice(0, limit);
+    },
 
     getCreatorTotals(creatorId) {
       const rows = listRows().filter(
@@ -91,7 +90,7 @@ export function createWorldRepository(tables: MemoryTables): Synchronous<WorldRe
     },
 
     deleteWorld(worldId) {
-      tables.worlds.delete(worldId);
+      tables.deleteWorld(worldId);
     },
 
     setLike(worldId, creatorId, isLiked) {

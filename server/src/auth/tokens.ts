@@ -1,16 +1,33 @@
+import { webcrypto } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../http/ApiError.js';
 
 const ALGORITHM = 'HS256';
 const TOKEN_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
-export function signToken(creatorId: string, secret: string, currentTime: Date): Promise<string> {
+const keysBySecret = new Map<string, Promise<webcrypto.CryptoKey>>();
+
+/** Given the bytes of the secret, jose would import them as a key for every request. */
+function getKey(secret: string): Promise<webcrypto.CryptoKey> {
+  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+  const key =
+    keysBySecret.get(secret) ??
+    webcrypto.subtle.importKey('raw', Buffer.from(secret), algorithm, false, ['sign', 'verify']);
+  keysBySecret.set(secret, key);
+  return key;
+}
+
+export async function signToken(
+  creatorId: string,
+  secret: string,
+  currentTime: Date,
+): Promise<string> {
   return new SignJWT()
     .setProtectedHeader({ alg: ALGORITHM })
     .setSubject(creatorId)
     .setIssuedAt(currentTime)
     .setExpirationTime(new Date(currentTime.getTime() + TOKEN_LIFETIME_MS))
-    .sign(Buffer.from(secret));
+    .sign(await getKey(secret));
 }
 
 /** Reads a token with a valid signature, expired or not. Throws `token_invalid` for any other. */
@@ -20,7 +37,7 @@ export async function verifyToken(
   currentTime: Date,
 ): Promise<{ creatorId: string; isExpired: boolean }> {
   try {
-    const { payload } = await jwtVerify(token, Buffer.from(secret), {
+    const { payload } = await jwtVerify(token, await getKey(secret), {
       algorithms: [ALGORITHM],
       requiredClaims: ['sub', 'exp'],
       currentDate: currentTime,

@@ -1,7 +1,7 @@
 import type { Pool, PoolClient } from 'pg';
 import { MAXIMUM_BLOCK_COUNT } from '../creators/repository.js';
 import { runCreatorTransaction } from '../database/transaction.js';
-import { insertWorldRow } from '../worlds/postgresQueries.js';
+import { insertWorldRow } from '../worlds/insertWorldRow.js';
 import type { ChallengeRepository, NewEntry, RankedEntry, SaveEntryResult } from './repository.js';
 
 /**
@@ -11,6 +11,11 @@ import type { ChallengeRepository, NewEntry, RankedEntry, SaveEntryResult } from
 const RANKED_ENTRIES = `challenge_entries WHERE date = $1 AND world_id IS NOT NULL
   AND NOT EXISTS (SELECT FROM worlds WHERE id = world_id AND status <> 'visible')
   AND NOT EXISTS (SELECT FROM creators WHERE id = creator_id AND is_banned)`;
+
+/** The entries of the date $1 that come before `own_entry`, with a rank or not. */
+const PRECEDING_ENTRIES = `challenge_entries WHERE date = $1 AND world_id IS NOT NULL
+  AND score >= own_entry.score
+  AND (score > own_entry.score OR sequence_number < own_entry.sequence_number)`;
 
 const ENTRY_COLUMNS = `score, creator_id AS "creatorId", world_id AS "worldId",
   (SELECT display_name FROM creators WHERE id = creator_id) AS "creatorDisplayName"`;
@@ -70,18 +75,23 @@ export function createPostgresChallengeRepository(pool: Pool): ChallengeReposito
            FROM ${RANKED_ENTRIES} ORDER BY score DESC, sequence_number LIMIT $4
          ) AS top_entries
          WHERE creator_id NOT IN (SELECT blocked_id FROM blocks WHERE blocks.creator_id = $3)
-         ORDER BY rank LIMIT $2`,
+         ORDER BY score DESC, sequence_number LIMIT $2`,
         [date, limit, viewerId, limit + MAXIMUM_BLOCK_COUNT],
       );
       return rows;
     },
 
     async findRankedEntry(date, creatorId): Promise<RankedEntry | undefined> {
+      // Subtracting the few entries without a rank is faster than testing each entry.
       const { rows } = await pool.query<RankedEntry>(
-        `SELECT ${ENTRY_COLUMNS}, (
-           SELECT count(*)::integer + 1 FROM ${RANKED_ENTRIES} AND score >= own_entry.score
-             AND (score > own_entry.score OR sequence_number < own_entry.sequence_number)
-         ) AS rank
+        `SELECT ${ENTRY_COLUMNS}, (1 + (SELECT count(*) FROM ${PRECEDING_ENTRIES}) - (
+           SELECT count(*) FROM (
+             SELECT creator_id FROM ${PRECEDING_ENTRIES} AND world_id = ANY (ARRAY(
+               SELECT id FROM worlds WHERE status <> 'visible' AND visibility = 'challenge'))
+             UNION SELECT creator_id FROM ${PRECEDING_ENTRIES} AND creator_id = ANY (ARRAY(
+               SELECT id FROM creators WHERE is_banned))
+           ) AS unranked_entries
+         ))::integer AS rank
          FROM (SELECT * FROM ${RANKED_ENTRIES} AND creator_id = $2) AS own_entry`,
         [date, creatorId],
       );

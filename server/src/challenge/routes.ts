@@ -66,7 +66,7 @@ export function addChallengeRoutes(router: ApiRouter, dependencies: AppDependenc
     async function saveEntry(world: NewWorld): Promise<InsertOutcome> {
       const result = await challengeRepository.saveEntry({ date, score: verdict.score, world });
       if (result.deletedWorldId) {
-        await deleteWorldFiles(dependencies, result.deletedWorldId);
+        await deleteWorldFiles(dependencies, [result.deletedWorldId]);
       }
       return result.outcome;
     }

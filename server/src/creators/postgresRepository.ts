@@ -1,4 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
+import { prepareQuery } from '../database/prepareQuery.js';
 import { getOnlyRow } from '../database/rows.js';
 import { runCreatorTransaction } from '../database/transaction.js';
 import {
@@ -54,8 +55,7 @@ export function createPostgresCreatorRepository(pool: Pool): CreatorRepository {
 
     async findCreator(creatorId): Promise<Creator | undefined> {
       const { rows } = await pool.query<Creator>(
-        `SELECT ${CREATOR_COLUMNS} FROM creators WHERE id = $1`,
-        [creatorId],
+        prepareQuery(`SELECT ${CREATOR_COLUMNS} FROM creators WHERE id = $1`, [creatorId]),
       );
       return rows[0];
     },

@@ -27,9 +27,7 @@ export function addCreatorRoutes(router: ApiRouter, dependencies: AppDependencie
   });
 
   router.addRoute(deleteMeOperation, async ({ caller }) => {
-    for (const worldId of await creatorRepository.deleteCreator(caller.id)) {
-      await deleteWorldFiles(dependencies, worldId);
-    }
+    await deleteWorldFiles(dependencies, await creatorRepository.deleteCreator(caller.id));
   });
 
   router.addRoute(getCreatorOperation, async ({ caller, params }) => {

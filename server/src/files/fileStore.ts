@@ -7,7 +7,7 @@ export interface StoredFile {
 
 /** Immutable files under keys that the server generates. A key is a relative path. */
 export interface FileStore {
-  writeFile(key: string, content: Readable): Promise<void>;
+  writeFile(key: string, content: Buffer): Promise<void>;
   /** Resolves to undefined if no file has `key`. */
   openFile(key: string): Promise<StoredFile | undefined>;
   /** Does nothing if no file has `key`. */

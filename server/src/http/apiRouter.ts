@@ -1,4 +1,4 @@
-import { json, Router, type RequestHandler, type Response } from 'express';
+import { Router, type RequestHandler, type Response } from 'express';
 import type { z } from 'zod';
 import { authorize } from '../auth/authorize.js';
 import type { Creator } from '../creators/repository.js';
@@ -7,6 +7,7 @@ import { receiveUpload } from '../uploads/receiveUpload.js';
 import type { CallerLocals, Operation } from './operation.js';
 import { parseInput } from './parseInput.js';
 import { createRateLimiters } from './rateLimiters.js';
+import { receiveJson } from './receiveJson.js';
 
 interface CallerByAccess {
   public: undefined;
@@ -34,7 +35,6 @@ export interface ApiRouter {
 export function createApiRouter(dependencies: AppDependencies): ApiRouter {
   const router = Router();
   const rateLimiters = createRateLimiters(dependencies.config.hourlyRateLimits);
-  const parseJsonBody = json({ limit: '4kb' });
 
   function addRoute<Route extends Operation>(operation: Route, handler: Handler<Route>): void {
     const { method, access, rateLimit, isUpload, input } = operation;
@@ -47,9 +47,6 @@ export function createApiRouter(dependencies: AppDependencies): ApiRouter {
     if (rateLimit) {
       route[method](rateLimiters[rateLimit]);
     }
-    if (input.shape.body && !isUpload) {
-      route[method](parseJsonBody);
-    }
     route[method](async (request, response: Response<unknown, CallerLocals>) => {
       const callHandler = (body: unknown): Promise<unknown> => {
         const { caller } = response.locals;
@@ -57,7 +54,7 @@ export function createApiRouter(dependencies: AppDependencies): ApiRouter {
       };
       const result = await (isUpload
         ? receiveUpload(request, response, callHandler)
-        : callHandler(request.body));
+        : callHandler(input.shape.body && (await receiveJson(request, response))));
       if (!operation.response.mediaType) {
         response.status(operation.response.status).json(result);
       }

@@ -12,9 +12,6 @@ function convertToApiError(error: unknown): ApiError {
   }
   // Express marks an undecodable path or JSON body with a status. Such an error can quote the body.
   const status = error instanceof Error && 'status' in error ? error.status : undefined;
-  if (status === 413) {
-    return new ApiError('too_large', 'That request is too large.');
-  }
   if (status === 400 || status === 415) {
     return error instanceof URIError
       ? new ApiError('not_found', NOT_FOUND_MESSAGE)

@@ -1,3 +1,4 @@
+import type { Request, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp, type HttpLogger } from 'pino-http';
 
@@ -6,7 +7,11 @@ export function createRequestLogger(logger: Logger): HttpLogger {
     logger,
     customLogLevel: (_request, response, error) =>
       error || response.statusCode >= 500 ? 'error' : 'info',
-    // The response headers are mostly helmet's constants and would double the size of each entry.
-    serializers: { res: ({ statusCode }: { statusCode: number }) => ({ statusCode }) },
+    // Headers are left out: those of a request hold credentials, and those of a response are constant.
+    wrapSerializers: false,
+    serializers: {
+      req: ({ method, originalUrl, ip }: Request) => ({ method, url: originalUrl, ip }),
+      res: ({ statusCode }: Response) => ({ statusCode }),
+    },
   });
 }

@@ -3,22 +3,31 @@ import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { ApiError, INVALID_REQUEST_MESSAGE } from '../http/ApiError.js';
+import { limitBody } from '../http/limitBody.js';
 import {
   createLimitError,
   MAXIMUM_THUMBNAIL_BYTE_LENGTH,
   MAXIMUM_ZIP_BYTE_LENGTH,
 } from './limits.js';
 import { UploadedFile } from './schemas.js';
+import { createTemporaryFileName } from './temporaryFiles.js';
 
 const FORM_OVERHEAD_BYTE_LENGTH = 32 * 1024;
-const MAXIMUM_REQUEST_BYTE_LENGTH =
-  MAXIMUM_ZIP_BYTE_LENGTH + MAXIMUM_THUMBNAIL_BYTE_LENGTH + FORM_OVERHEAD_BYTE_LENGTH;
+const BODY_LIMIT = {
+  maximumByteLength:
+    MAXIMUM_ZIP_BYTE_LENGTH + MAXIMUM_THUMBNAIL_BYTE_LENGTH + FORM_OVERHEAD_BYTE_LENGTH,
+  createError: (): ApiError => createLimitError('zip'),
+};
 
 // The files go to the system's temporary directory under random names, so slow or numerous uploads
 // take no memory. Multer removes them itself when it fails.
 const parseForm = promisify(
   multer({
-    storage: multer.diskStorage({}),
+    storage: multer.diskStorage({
+      filename: (_request, _file, callback) => {
+        callback(null, createTemporaryFileName());
+      },
+    }),
     limits: {
       fileSize: MAXIMUM_ZIP_BYTE_LENGTH,
       fieldSize: 2048,
@@ -45,15 +54,11 @@ export async function receiveUpload<Result>(
   response: Response,
   handleForm: (form: object) => Promise<Result>,
 ): Promise<Result> {
-  // Multer reads an oversized body to its end before it reports the error.
-  if (Number(request.get('Content-Length')) > MAXIMUM_REQUEST_BYTE_LENGTH) {
-    throw createLimitError('zip');
-  }
-  try {
-    await parseForm(request, response);
-  } catch (error) {
-    throw convertFormError(error);
-  }
+  await limitBody(request, response, BODY_LIMIT, () =>
+    parseForm(request, response).catch((error: unknown) => {
+      throw convertFormError(error);
+    }),
+  );
 
   const files = Object.values(
     (request.files ?? {}) as Record<string, Express.Multer.File[]>,

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { createLimitError, MAXIMUM_SIDE_LENGTH } from './limits.js';
 import { scanJson, START_OF_OBJECT, type JsonItem, type JsonPath } from './scanJson.js';
@@ -6,6 +7,8 @@ import { scanJson, START_OF_OBJECT, type JsonItem, type JsonPath } from './scanJ
 const CHUNK_SIDE_LENGTH = 64;
 /** Of the tile ids and of the laws. The unmodified game has about a hundred of each. */
 const MAXIMUM_LIST_LENGTH = 4096;
+/** The rows that are counted between two turns of the event loop. */
+const ROWS_PER_SLICE = 16;
 const JUDGED_KEYS = new Set<unknown>([
   'width',
   'height',
@@ -81,13 +84,17 @@ function collectField(fields: SaveFields, path: JsonPath, item: JsonItem): void 
   }
 }
 
-function countTiles(fields: SaveFields, width: number, height: number): Map<string, number> {
+async function countTiles(
+  fields: SaveFields,
+  width: number,
+  height: number,
+): Promise<Map<string, number>> {
   const { tileMap, tileArray, tileAmounts } = fields;
   if (tileArray.length !== height || tileAmounts.length !== height) {
     throw new Error(`tileArray and tileAmounts do not have ${height} rows each`);
   }
   const tileCounts = new Map<string, number>();
-  tileArray.forEach((tileIndexes, rowIndex) => {
+  for (const [rowIndex, tileIndexes] of tileArray.entries()) {
     const runLengths = tileAmounts[rowIndex] ?? [];
     let rowLength = 0;
     tileIndexes.forEach((tileIndex, runIndex) => {
@@ -102,7 +109,10 @@ function countTiles(fields: SaveFields, width: number, height: number): Map<stri
     if (rowLength !== width || runLengths.length !== tileIndexes.length) {
       throw new Error(`Row ${rowIndex} does not have ${width} tiles`);
     }
-  });
+    if (rowIndex % ROWS_PER_SLICE === 0) {
+      await setImmediate();
+    }
+  }
   return tileCounts;
 }
 
@@ -137,7 +147,7 @@ export async function readSaveSummary(json: Readable): Promise<SaveSummary> {
   return {
     width,
     height,
-    tileCounts: countTiles(fields, width, height),
+    tileCounts: await countTiles(fields, width, height),
     kingdomCount: fields.kingdomCount,
     // An entry without boolVal is on.
     laws: new Map(fields.lawEntries.map(({ name, boolVal }) => [String(name), boolVal !== false])),

@@ -1,9 +1,12 @@
 import type { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { getManyValues, none } from 'stream-chain/defs.js';
 import { jsonParser, type Token, type TokenSource } from 'stream-json/core/parser.js';
 
 /** A longer string is truncated. Joining one that has millions of escapes would take gigabytes. */
 const MAXIMUM_STRING_LENGTH = 128;
+/** The bytes between two turns of the event loop; about a millisecond of the densest JSON. */
+const SLICE_BYTE_LENGTH = 4096;
 const PARSER_OPTIONS = {
   streamValues: false,
   streamStrings: true,
@@ -22,7 +25,7 @@ export type JsonItem =
 /**
  * Calls `visit` for each scalar and for the start of each container in a stream of JSON, and rejects
  * if it is malformed. Unlike JSON.parse, it builds nothing and yields to the event loop between
- * chunks. `visit` must not keep `path`, which is changed in place.
+ * slices. `visit` must not keep `path`, which is changed in place.
  */
 export async function scanJson(
   stream: Readable,
@@ -77,7 +80,12 @@ export async function scanJson(
   // TextDecoder drops a byte order mark and joins the characters that span chunks.
   const decoder = new TextDecoder();
   for await (const chunk of stream as AsyncIterable<Buffer>) {
-    handleText(decoder.decode(chunk, { stream: true }));
+    for (let offset = 0; offset < chunk.length; offset += SLICE_BYTE_LENGTH) {
+      handleText(
+        decoder.decode(chunk.subarray(offset, offset + SLICE_BYTE_LENGTH), { stream: true }),
+      );
+      await setImmediate();
+    }
   }
   handleText(none);
 }

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import type { Cursor, World, WorldQuery } from './repository.js';
 
-/** The sort key of a world in a list. Lists are in descending order of both fields. */
-export interface Cursor {
-  sortValue: number;
-  sequenceNumber: number;
+export function getCursor(
+  { sequenceNumber, likes, staffPickNumber }: World,
+  order: WorldQuery['order'],
+): Cursor {
+  const sortValues = { new: sequenceNumber, top: likes, staff: staffPickNumber ?? 0 };
+  return { sortValue: sortValues[order], sequenceNumber };
 }
 
 export function formatCursor({ sortValue, sequenceNumber }: Cursor): string {

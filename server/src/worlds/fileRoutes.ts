@@ -11,22 +11,18 @@ export function addWorldFileRoutes(router: ApiRouter, dependencies: AppDependenc
 
   async function sendFile(id: string, fileType: WorldFileType, response: Response): Promise<void> {
     const world = await getVisibleWorld(worldRepository, id);
+    // A file never changes, but a cache must revalidate it, because its world can become hidden.
+    response.set({ ETag: `"${world.id}"`, 'Cross-Origin-Resource-Policy': 'cross-origin' });
+    if (response.req.fresh) {
+      response.set('Cache-Control', 'no-cache').status(304).end();
+      return;
+    }
+
     const file = await fileStore.openFile(getWorldFileKey(world.id, fileType));
     if (!file) {
       rejectUnknownWorld();
     }
-
-    // A file never changes, but a cache must revalidate it, because its world can become hidden.
-    response.set({
-      'Cache-Control': 'no-cache',
-      ETag: `"${world.id}"`,
-      'Cross-Origin-Resource-Policy': 'cross-origin',
-    });
-    if (response.req.fresh) {
-      file.content.destroy();
-      response.status(304).end();
-      return;
-    }
+    response.set('Cache-Control', 'no-cache');
     if (fileType === 'zip') {
       response.attachment(`terraquill-${world.code}.zip`);
     }

@@ -1,15 +1,32 @@
-import type { Pool, PoolClient } from 'pg';
+import type { Pool, PoolClient, QueryConfig } from 'pg';
 import { getOnlyRow } from '../database/rows.js';
 import { runCreatorTransaction } from '../database/transaction.js';
-import type { Cursor } from './cursor.js';
-import { buildFindQuery, buildListQuery, insertWorldRow } from './postgresQueries.js';
+import { insertWorldRow } from './insertWorldRow.js';
+import {
+  buildFindQuery,
+  buildIndexSearchQuery,
+  buildListQuery,
+  buildWindowSearchQuery,
+} from './postgresQueries.js';
 import type {
   CreatorTotals,
   InsertOutcome,
   World,
-  WorldListItem,
+  WorldQuery,
   WorldRepository,
 } from './repository.js';
+
+async function selectWorlds(pool: Pool, query: QueryConfig): Promise<World[]> {
+  return getOnlyRow(await pool.query<{ worlds: World[] }>(query)).worlds;
+}
+
+async function selectPage(pool: Pool, query: WorldQuery): Promise<World[]> {
+  if (!query.searchTerms?.length) {
+    return selectWorlds(pool, buildListQuery(query));
+  }
+  const rows = await selectWorlds(pool, buildWindowSearchQuery(query));
+  return rows.length === query.limit ? rows : selectWorlds(pool, buildIndexSearchQuery(query));
+}
 
 async function selectIdByIdempotencyKey(
   database: Pool | PoolClient,
@@ -39,14 +56,11 @@ export function createPostgresWorldRepository(pool: Pool): WorldRepository {
     },
 
     async findWorld(selector, viewerId): Promise<World | undefined> {
-      const { rows } = await pool.query<World>(buildFindQuery(selector, viewerId));
-      return rows[0];
+      const [world] = await selectWorlds(pool, buildFindQuery(selector, viewerId));
+      return world;
     },
 
-    async listWorlds(query): Promise<WorldListItem[]> {
-      const { rows } = await pool.query<World & { cursor: Cursor }>(buildListQuery(query));
-      return rows.map(({ cursor, ...world }) => ({ world, cursor }));
-    },
+    listWorlds: (query) => selectPage(pool, query),
 
     async getCreatorTotals(creatorId): Promise<CreatorTotals> {
       const result = await pool.query<CreatorTotals>(

@@ -1,4 +1,3 @@
-import type { Cursor } from './cursor.js';
 import type { Visibility } from './worldSchema.js';
 
 export interface NewWorld {
@@ -20,14 +19,27 @@ export interface NewWorld {
 }
 
 /** A world as one viewer sees it. */
-export interface World extends Omit<NewWorld, 'idempotencyKey' | 'searchText' | 'rulesAcceptedAt'> {
+export interface World extends Omit<
+  NewWorld,
+  'idempotencyKey' | 'searchText' | 'rulesAcceptedAt' | 'createdAt'
+> {
+  createdAtMs: number;
   creatorDisplayName: string | null;
   likes: number;
   isLiked: boolean;
-  staffPick: boolean;
+  /** The order in which staff picked the worlds; null for the others. */
+  staffPickNumber: number | null;
+  /** The order of publication. */
+  sequenceNumber: number;
 }
 
 export type WorldSelector = { id: string } | { code: string };
+
+/** The sort key of a world in a list. Lists are in descending order of both fields. */
+export interface Cursor {
+  sortValue: number;
+  sequenceNumber: number;
+}
 
 export interface WorldQuery {
   /** `staff` also leaves out the worlds that staff have not picked. */
@@ -39,11 +51,6 @@ export interface WorldQuery {
   searchTerms?: string[];
   cursor?: Cursor;
   limit: number;
-}
-
-export interface WorldListItem {
-  world: World;
-  cursor: Cursor;
 }
 
 export interface CreatorTotals {
@@ -63,7 +70,7 @@ export interface WorldRepository {
   insertWorld(world: NewWorld): Promise<InsertOutcome>;
   findIdByIdempotencyKey(creatorId: string, idempotencyKey: string): Promise<string | undefined>;
   findWorld(selector: WorldSelector, viewerId?: string): Promise<World | undefined>;
-  listWorlds(query: WorldQuery): Promise<WorldListItem[]>;
+  listWorlds(query: WorldQuery): Promise<World[]>;
   /** Counts the creator's listed worlds that are not hidden, and their likes. */
   getCreatorTotals(creatorId: string): Promise<CreatorTotals>;
   deleteWorld(worldId: string): Promise<void>;

@@ -3,7 +3,7 @@ import type { AppDependencies } from '../dependencies.js';
 import { ApiError } from '../http/ApiError.js';
 import type { ApiRouter } from '../http/apiRouter.js';
 import { checkUpload } from '../uploads/checkUpload.js';
-import { formatCursor } from './cursor.js';
+import { formatCursor, getCursor } from './cursor.js';
 import { describeWorld } from './describeWorld.js';
 import { publishWorldOperation } from './publishSchemas.js';
 import type { WorldQuery } from './repository.js';
@@ -36,8 +36,9 @@ export function addWorldRoutes(router: ApiRouter, dependencies: AppDependencies)
     const pageRows = rows.slice(0, query.limit);
     const lastRow = pageRows.at(-1);
     return {
-      worlds: pageRows.map(({ world }) => describeWorld(world, config.publicUrl, query.viewerId)),
-      nextCursor: lastRow && rows.length > query.limit ? formatCursor(lastRow.cursor) : null,
+      worlds: pageRows.map((world) => describeWorld(world, config.publicUrl, query.viewerId)),
+      nextCursor:
+        lastRow && rows.length > query.limit ? formatCursor(getCursor(lastRow, query.order)) : null,
     };
   }
 
@@ -50,8 +51,17 @@ export function addWorldRoutes(router: ApiRouter, dependencies: AppDependencies)
   );
 
   router.addRoute(listCreatorWorldsOperation, async ({ caller, params, query }) => {
-    const creator = await getVisibleCreator(creatorRepository, params.id, caller?.id);
-    return getPage({ ...query, order: 'new', creatorId: creator.id, viewerId: caller?.id });
+    const page = await getPage({
+      ...query,
+      order: 'new',
+      creatorId: params.id,
+      viewerId: caller?.id,
+    });
+    // A visible world implies a visible creator.
+    if (page.worlds.length === 0) {
+      await getVisibleCreator(creatorRepository, params.id, caller?.id);
+    }
+    return page;
   });
 
   router.addRoute(getWorldOperation, ({ caller, params }) => getWorld(params.id, caller?.id));
@@ -81,7 +91,7 @@ export function addWorldRoutes(router: ApiRouter, dependencies: AppDependencies)
       throw new ApiError('forbidden', 'You can only remove your own worlds.');
     }
     await worldRepository.deleteWorld(world.id);
-    await deleteWorldFiles(dependencies, world.id);
+    await deleteWorldFiles(dependencies, [world.id]);
   });
 
   for (const operation of [likeWorldOperation, unlikeWorldOperation]) {

@@ -1,4 +1,7 @@
+import pLimit from 'p-limit';
 import type { AppDependencies } from '../dependencies.js';
+
+const DELETION_CONCURRENCY = 4;
 
 export const WORLD_FILE_TYPES = ['zip', 'png'] as const;
 export type WorldFileType = (typeof WORLD_FILE_TYPES)[number];
@@ -8,15 +11,27 @@ export function getWorldFileKey(worldId: string, fileType: WorldFileType): strin
   return `worlds/${worldId.slice(0, 2)}/${worldId}.${fileType}`;
 }
 
-/** Deletes the files of a world that has no row. A failure is logged: no route serves the file. */
+/**
+ * Deletes the files of those `worldIds` that have no world. It logs a failure instead of rejecting,
+ * because the periodic cleanup tries again.
+ */
 export async function deleteWorldFiles(
-  { fileStore, logger }: AppDependencies,
-  worldId: string,
+  { fileStore, unreferencedFileRepository: repository, logger }: AppDependencies,
+  worldIds: string[],
 ): Promise<void> {
-  for (const fileType of WORLD_FILE_TYPES) {
-    const key = getWorldFileKey(worldId, fileType);
-    await fileStore.deleteFile(key).catch((error: unknown) => {
-      logger.error({ err: error, key }, 'Could not delete the file of a deleted world');
-    });
+  async function deleteFiles(worldId: string): Promise<void> {
+    for (const fileType of WORLD_FILE_TYPES) {
+      await fileStore.deleteFile(getWorldFileKey(worldId, fileType));
+    }
+    await repository.deleteRecord(worldId);
+  }
+
+  try {
+    await pLimit(DELETION_CONCURRENCY).map(
+      await repository.cancelReservations(worldIds),
+      deleteFiles,
+    );
+  } catch (error) {
+    logger.error({ err: error }, 'Could not delete unreferenced files');
   }
 }

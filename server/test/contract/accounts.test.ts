@@ -3,8 +3,8 @@ import { UnsecuredJWT } from 'jose';
 import { describe, expect, it } from 'vitest';
 import openApiDocument from '../../openapi.json' with { type: 'json' };
 import { signToken } from '../../src/auth/tokens.js';
-import { describeContract, START_TIME, type Session } from '../support/api.js';
-import { ApiClient, expectError } from '../support/apiClient.js';
+import { describeContract, START_TIME } from '../support/api.js';
+import { ApiClient, expectError, type Session } from '../support/apiClient.js';
 
 const TIME_AFTER_TOKEN_EXPIRY = '2027-04-10T12:00:00Z';
 

@@ -71,10 +71,23 @@ describeContract((startApi) => {
       expect(await search(' cean  ile\0')).toEqual(['Île Perdue']);
       expect(await search('il pe')).toEqual(['Île Perdue']);
       expect(await search('島')).toEqual(['日本の島々']);
+      expect(await search('島々 日本')).toEqual(['日本の島々']);
       expect(await search('%')).toEqual(['100% Ocean']);
       for (const text of ['_', '\\', "' OR 1=1 --"]) {
         expect(await search(text)).toEqual([]);
       }
+    });
+
+    it.each([
+      ['new', ['Five', 'Four']],
+      ['top', ['Four', 'Five']],
+    ])('pages a search in the %s tab', async (tab, expectedPages) => {
+      const api = await startApi();
+      await publishFiveWorlds(api);
+
+      expect(await listPages(api.guest, `/worlds?tab=${tab}&search=f&limit=1`)).toEqual(
+        expectedPages,
+      );
     });
 
     it.each(['tab=old', 'cursor=abc', 'limit=51', 'tab=new&tab=top'])(

@@ -195,6 +195,23 @@ describeContract((startApi) => {
       expect(leaderboard.ownEntry).toMatchObject({ rank: 53 });
     });
 
+    it('counts no hidden or banned entry in the rank of a caller below the top', async () => {
+      const api = await startApi();
+      const rivals = await api.registerMany(4);
+      const results = await Promise.all(rivals.map((rival) => rival.submitEntry()));
+      const caller = await api.register();
+      const { leaderboard } = await caller.submitEntry();
+      // The second rival is both hidden and banned.
+      for (const index of [0, 1]) {
+        await api.moderate('hide', String(results[index]?.leaderboard.ownEntry?.worldId));
+        await api.moderate('ban', String(rivals[index + 1]?.id));
+      }
+
+      expect(
+        await api.dependencies.challengeRepository.findRankedEntry(leaderboard.date, caller.id),
+      ).toMatchObject({ rank: 2 });
+    });
+
     it('drops an entry whose world is hidden', async () => {
       const api = await startApi();
       const [leader, follower] = [await api.register(), await api.register()];

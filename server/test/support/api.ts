@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
@@ -14,7 +13,7 @@ import {
 } from '../../scripts/databaseAdministration.js';
 import { createApp } from '../../src/app.js';
 import type { Config } from '../../src/config.js';
-import type { Me } from '../../src/creators/schemas.js';
+import { deleteAbandonedFiles } from '../../src/files/cleanup.js';
 import { createLogger } from '../../src/logger.js';
 import { createModerationCommand } from '../../src/moderation/command.js';
 import { openDependencies } from '../../src/openDependencies.js';
@@ -25,11 +24,6 @@ import { generateDatabaseUrl } from './database.js';
 import { listenOnLoopback } from './listen.js';
 
 export const START_TIME = '2027-03-10T12:00:00.000Z';
-
-export interface Session {
-  token: string;
-  me: Me;
-}
 
 /** Makes a new directory the temporary one of the current test, so that stray uploads show. */
 async function isolateTemporaryDirectory(): Promise<string> {
@@ -44,11 +38,15 @@ async function isolateTemporaryDirectory(): Promise<string> {
 async function startApi(databaseUrl: string | undefined, configOverrides: Partial<Config> = {}) {
   const directory = await isolateTemporaryDirectory();
   const { logger, getLog } = createMemoryLogger();
-  const config = createTestConfig({ databaseUrl, filesDirectory: directory, ...configOverrides });
+  const config = createTestConfig({
+    databaseUrl,
+    fileStore: { type: 'disk', directory },
+    ...configOverrides,
+  });
   const memoryFiles = new Map<string, Buffer>();
   let currentTime = new Date(START_TIME);
   const dependencies = {
-    ...openDependencies(config, logger),
+    ...(await openDependencies(config, logger)),
     ...(!databaseUrl && {
       ...createMemoryRepositories(),
       fileStore: createMemoryFileStore(memoryFiles),
@@ -57,16 +55,13 @@ async function startApi(databaseUrl: string | undefined, configOverrides: Partia
   };
   onTestFinished(dependencies.close);
   if (databaseUrl) {
-    await executeSql(databaseUrl, 'DELETE FROM creators');
+    await executeSql(databaseUrl, 'DELETE FROM creators; DELETE FROM unreferenced_files');
   }
 
   const port = await listenOnLoopback(createServer(createApp(dependencies)));
   const guest = new ApiClient(`http://127.0.0.1:${port}`);
 
-  async function register(deviceId: string = randomUUID()): Promise<ApiClient> {
-    const { token, me } = await guest.call<Session>('POST /auth/device', { deviceId });
-    return new ApiClient(guest.baseUrl, token, me.id);
-  }
+  const register = (deviceId?: string) => guest.register(deviceId);
 
   return {
     dependencies,
@@ -78,6 +73,12 @@ async function startApi(databaseUrl: string | undefined, configOverrides: Partia
     setTime(time: string) {
       currentTime = new Date(time);
     },
+    /** Runs the cleanup a day later, when every reservation has expired. */
+    deleteAbandonedFilesLater: () =>
+      deleteAbandonedFiles({
+        ...dependencies,
+        getCurrentTime: () => new Date(currentTime.getTime() + 86_400_000),
+      }),
     /** Lists stored files and leftover uploads alike. */
     async listFiles() {
       const entries = await readdir(directory, { recursive: true, withFileTypes: true });

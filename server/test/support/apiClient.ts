@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import type { Challenge, ChallengeResult, Leaderboard } from '../../src/challenge/schemas.js';
+import type { Me } from '../../src/creators/schemas.js';
 import type { ErrorCode, ErrorResponse } from '../../src/http/schemas.js';
 import type { CommunityWorld, WorldPage } from '../../src/worlds/worldSchema.js';
 import { expectDocumentedResponse } from './openApi.js';
@@ -11,6 +12,11 @@ interface ApiResponse<Body = unknown> {
   headers: Headers;
   /** Parsed JSON, or else a Buffer. */
   body: Body;
+}
+
+export interface Session {
+  token: string;
+  me: Me;
 }
 
 export type FormFields = Record<string, string | Buffer | undefined>;
@@ -69,6 +75,11 @@ export class ApiClient {
 
   async getStatus(request: string, body?: object): Promise<number> {
     return (await this.send(request, body)).status;
+  }
+
+  async register(deviceId: string = randomUUID()): Promise<ApiClient> {
+    const { token, me } = await this.call<Session>('POST /auth/device', { deviceId });
+    return new ApiClient(this.baseUrl, token, me.id);
   }
 
   sendWorld(fields: FormFields = {}, idempotencyKey: string = randomUUID()) {

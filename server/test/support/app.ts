@@ -26,7 +26,10 @@ export async function startApp({
   corsOrigins = [],
 }: { databaseUrl?: string; corsOrigins?: string[] } = {}) {
   const { logger, getLog } = createMemoryLogger();
-  const dependencies = openDependencies(createTestConfig({ databaseUrl, corsOrigins }), logger);
+  const dependencies = await openDependencies(
+    createTestConfig({ databaseUrl, corsOrigins }),
+    logger,
+  );
   onTestFinished(dependencies.close);
   const client = await createHttpClient(createApp(dependencies));
   return { client, getLog };

@@ -8,6 +8,7 @@ import { parseConfig, type Config } from '../../src/config.js';
 export const REQUIRED_ENVIRONMENT = {
   PUBLIC_URL: 'https://terraquill.test',
   TOKEN_SECRET: randomBytes(32).toString('base64'),
+  FILE_STORE: 'disk',
   FILES_DIRECTORY: path.join(tmpdir(), 'terraquill-test-unused'),
 };
 

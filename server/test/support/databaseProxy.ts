@@ -5,25 +5,51 @@ import { onTestFinished } from 'vitest';
 import { createTestDatabase } from './database.js';
 import { listenOnLoopback } from './listen.js';
 
-/** Creates a test database behind a TCP proxy that simulates network faults. */
-export async function startDatabaseProxy() {
-  const url = new URL(await createTestDatabase());
+interface CommitInterception {
+  forwardCommit: () => void;
+  /** Closes the server's side only, so that PostgreSQL still has the transaction. */
+  disconnectClient: () => void;
+}
+
+/** Puts `databaseUrl`, or else a new test database, behind a TCP proxy that simulates network faults. */
+export async function startDatabaseProxy(databaseUrl?: string) {
+  const url = new URL(databaseUrl ?? (await createTestDatabase()));
   const { host, port } = new Client(url.href);
   const clientSockets = new Set<Socket>();
   let isPaused = false;
+  let commitInterceptor: ((interception: CommitInterception) => void) | undefined;
 
-  const server = createServer((clientSocket) => {
-    const databaseSocket = connect(port, host);
+  const server = createServer({ noDelay: true }, (clientSocket) => {
+    const databaseSocket = connect({ port, host, noDelay: true });
     clientSockets.add(clientSocket);
     if (isPaused) {
       clientSocket.cork();
     }
-    clientSocket.pipe(databaseSocket).pipe(clientSocket);
+    databaseSocket.pipe(clientSocket);
+    let isDetached = false;
+    clientSocket.on('data', (chunk: Buffer) => {
+      const interceptor = chunk.includes('COMMIT') ? commitInterceptor : undefined;
+      if (!interceptor) {
+        databaseSocket.write(chunk);
+        return;
+      }
+      commitInterceptor = undefined;
+      databaseSocket.unpipe(clientSocket).resume();
+      interceptor({
+        forwardCommit: () => databaseSocket.end(chunk),
+        disconnectClient() {
+          isDetached = true;
+          clientSocket.destroy();
+        },
+      });
+    });
     databaseSocket.on('error', () => clientSocket.destroy());
     clientSocket.on('error', () => databaseSocket.destroy());
     clientSocket.on('close', () => {
       clientSockets.delete(clientSocket);
-      databaseSocket.destroy();
+      if (!isDetached) {
+        databaseSocket.end();
+      }
     });
   });
   const proxyPort = await listenOnLoopback(server);
@@ -60,6 +86,19 @@ export async function startDatabaseProxy() {
     await once(server, 'connection');
   }
 
+  /** Holds back the next COMMIT. The reply to it never reaches the server. */
+  function interceptCommit() {
+    return new Promise<CommitInterception>((resolve) => (commitInterceptor = resolve));
+  }
+
   onTestFinished(stop);
-  return { databaseUrl: url.href, stop, restart, pause, resume, waitForConnection };
+  return {
+    databaseUrl: url.href,
+    stop,
+    restart,
+    pause,
+    resume,
+    waitForConnection,
+    interceptCommit,
+  };
 }

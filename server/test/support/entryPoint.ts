@@ -36,6 +36,7 @@ export function spawnEntryPoint(
   const closed = once(childProcess, 'close');
 
   return {
+    processId: childProcess.pid,
     getOutput: () => output,
     sendSignal: (signal: NodeJS.Signals) => childProcess.kill(signal),
     async waitForOutput(expectedText: string) {
@@ -57,5 +58,6 @@ export async function startServerProcess(environment: NodeJS.ProcessEnv) {
   const serverProcess = spawnEntryPoint('src/main.ts', environment);
   await serverProcess.waitForOutput('Server listening');
   const port = Number(/"port":(\d+)/.exec(serverProcess.getOutput())?.[1]);
-  return { ...serverProcess, client: supertest(`http://127.0.0.1:${port}`) };
+  const baseUrl = `http://127.0.0.1:${port}`;
+  return { ...serverProcess, baseUrl, client: supertest(baseUrl) };
 }

@@ -18,7 +18,7 @@ const logger = createLogger('error', process.stderr);
 
 async function deleteData(): Promise<void> {
   await dropDatabase(config.databaseUrl);
-  await rm(config.filesDirectory, { recursive: true, force: true });
+  await rm(config.fileStore.directory, { recursive: true, force: true });
 }
 
 // Holding the port first proves that no other run is using the data that is deleted next.
@@ -29,7 +29,7 @@ await createDatabaseIfMissing(config.databaseUrl);
 await runMigrations(config.databaseUrl, 'up', logger);
 
 const dependencies = {
-  ...openDependencies(config, logger),
+  ...(await openDependencies(config, logger)),
   // A fixed clock also fixes the day's rules.
   getCurrentTime: () => new Date(process.env.E2E_SERVER_TIME ?? Date.now()),
 };
