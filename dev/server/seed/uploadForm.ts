@@ -14,6 +14,7 @@ export async function createUploadForm(
     slot: 1,
     exportTime,
     encodePng: encodePngOnNode,
+    customMods: [],
   });
   const thumbnailBytes = encodePngOnNode(renderGridImage(draft));
 
