@@ -5,7 +5,7 @@ export function getCommunityCard(app: AppDriver, title: string) {
   return app.getButton(new RegExp(`^${title}, by `));
 }
 
-export async function readShareCode({ page }: AppDriver) {
+async function readShareCode({ page }: AppDriver) {
   return page.getByTestId('share-code').filter({ visible: true }).innerText();
 }
 

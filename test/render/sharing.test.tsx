@@ -121,7 +121,7 @@ it.each([
   await pressControl('button', 'Back');
   await screen.findByText('Leave while it uploads?');
   await pressControl('button', 'Leave');
-  await act(() => Promise.resolve(sendResponse(response)));
+  act(() => sendResponse(response));
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
