@@ -7,7 +7,7 @@ import { createIdGenerator, createLandProject, fillArea } from '../fakes/testKin
 
 const TOP_ENTRIES = Array.from({ length: 7 }, (_, index) => createEntry(index + 1));
 
-export const SUBMISSION_RESULT: ApiSchemas['ChallengeResult'] = {
+const SUBMISSION_RESULT: ApiSchemas['ChallengeResult'] = {
   verdict: { rules: [], precisionPoints: 600, terrainCount: 2, varietyPoints: 40, score: 640 },
   isBest: true,
   streak: { count: 3, lastDate: TODAY },
