@@ -8,7 +8,9 @@ export function useChecklistLoader(): (
   projectId: string,
 ) => Promise<Checklist> {
   const library = useProjectsStore((state) => state.library);
-  const loadMods = useModsStore((state) => state.loadMods);
-  return async (challenge, projectId) =>
-    createChecklist(challenge, await library.openProject(projectId), await loadMods());
+  const loadModsForStack = useModsStore((state) => state.loadModsForStack);
+  return async (challenge, projectId) => {
+    const project = await library.openProject(projectId);
+    return createChecklist(challenge, project, await loadModsForStack(project.modIds));
+  };
 }

@@ -15,19 +15,17 @@ export function useThumbnail(summary: ProjectSummary): Thumbnail {
     if (!isFocused) {
       return;
     }
-    let isCurrent = true;
+    const abortController = new AbortController();
     function storeThumbnail(thumbnail: Thumbnail): void {
-      if (isCurrent) {
+      if (!abortController.signal.aborted) {
         setResult({ projectId: summary.id, thumbnail });
       }
     }
-    library.getThumbnailUri(summary).then(
+    library.getThumbnailUri(summary, abortController.signal).then(
       (uri) => storeThumbnail({ status: 'ready', uri }),
       () => storeThumbnail({ status: 'failed' }),
     );
-    return () => {
-      isCurrent = false;
-    };
+    return () => abortController.abort();
   }, [library, summary, isFocused]);
 
   // A list recycles its cells, so the last result can belong to another project.

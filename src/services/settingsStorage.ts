@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from './appServices';
+import { parseStoredJson } from './storedJson';
 
 const STORAGE_KEY = 'settings';
 const STORAGE_VERSION = 1;
@@ -14,10 +15,10 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = { hasAdConsent: false, isHapticsEnabled: true };
 
-/** Rejects when the stored value is damaged or has an unknown version. */
+/** A damaged value or an unknown version gives the defaults. Rejects when the read itself fails. */
 export async function readSettings(storage: KeyValueStorage): Promise<Settings> {
   const json = await storage.getItem(STORAGE_KEY);
-  return json === null ? DEFAULT_SETTINGS : storedSettingsSchema.parse(JSON.parse(json)).settings;
+  return parseStoredJson(storedSettingsSchema, json)?.settings ?? DEFAULT_SETTINGS;
 }
 
 export function writeSettings(storage: KeyValueStorage, settings: Settings): Promise<void> {

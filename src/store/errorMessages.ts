@@ -30,5 +30,5 @@ export function describeError(error: unknown): string {
   if (error instanceof NewerModsVersionError) {
     return 'Your mods were saved by a newer Terraquill. Update the app.';
   }
-  return 'The phone did not respond. This is often temporary.';
+  return 'The phone did not respond. Try again, or restart the app.';
 }

@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { hasErrorCode, ServerRefusalError } from '../api/apiErrors';
 import { updateCachedWorld } from '../api/communityCache';
 import type { AppServices } from '../services/appServices';
+import { parseStoredJson } from '../services/storedJson';
 import type { ToastState } from './toastStore';
 
 const STORAGE_KEY = 'like-queue';
@@ -28,6 +29,10 @@ interface LikesDependencies {
   toastStore: StoreApi<ToastState>;
 }
 
+function appendLike(queue: QueuedLike[], like: QueuedLike): QueuedLike[] {
+  return [...queue.filter(({ worldId }) => worldId !== like.worldId), like];
+}
+
 export function createLikesStore({
   services: { apiClient, keyValueStorage },
   queryClient,
@@ -40,28 +45,35 @@ export function createLikesStore({
     queue: [],
     isWaitingForServer: false,
     async setLike(worldId, isLiked) {
-      await updateQueue((queue) => [
-        ...queue.filter((like) => like.worldId !== worldId),
-        { worldId, isLiked },
-      ]);
+      await updateQueue((queue) => appendLike(queue, { worldId, isLiked }));
       await sendQueue();
     },
     sendQueue,
   }));
 
-  const storedQueueLoad = keyValueStorage
-    .getItem(STORAGE_KEY)
-    .then((json) => store.setState({ queue: queueSchema.parse(JSON.parse(json ?? '[]')) }))
-    // An unreadable queue counts as empty, and the next like replaces it.
-    .catch(() => undefined);
+  let isStoredQueueLoaded = false;
+
+  /** After a failed read the queue works from memory, and the next call reads again. */
+  function loadStoredQueue(): Promise<void> {
+    return runStorageOperation(async () => {
+      if (!isStoredQueueLoaded) {
+        const storedQueue =
+          parseStoredJson(queueSchema, await keyValueStorage.getItem(STORAGE_KEY)) ?? [];
+        isStoredQueueLoaded = true;
+        store.setState(({ queue }) => ({ queue: queue.reduce(appendLike, storedQueue) }));
+      }
+    }).catch(() => undefined);
+  }
 
   async function updateQueue(update: (queue: QueuedLike[]) => QueuedLike[]): Promise<void> {
-    await storedQueueLoad;
+    await loadStoredQueue();
     const queue = update(store.getState().queue);
     store.setState({ queue });
-    await runStorageOperation(() => keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(queue)))
-      // With full storage the queue still works from memory until the app closes.
-      .catch(() => undefined);
+    if (isStoredQueueLoaded) {
+      await runStorageOperation(() => keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(queue)))
+        // With full storage the queue still works from memory until the app closes.
+        .catch(() => undefined);
+    }
   }
 
   /** Resolves with whether the server has given its verdict on `like`. */
@@ -86,7 +98,7 @@ export function createLikesStore({
   }
 
   async function sendQueuedLikes(): Promise<void> {
-    await storedQueueLoad;
+    await loadStoredQueue();
     while (store.getState().queue.length > 0) {
       const [like] = store.getState().queue;
       const hasVerdict = await sendLike(like);
@@ -118,5 +130,6 @@ export function createLikesStore({
   });
   // Sending the likes of a deleted account would register a new one.
   apiClient.subscribeToIdentity((event) => event === 'deleted' && void updateQueue(() => []));
+  void loadStoredQueue();
   return store;
 }

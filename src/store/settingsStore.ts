@@ -22,11 +22,15 @@ export function createSettingsStore({ keyValueStorage }: AppServices): StoreApi<
       set({ settings });
     }
 
-    const initialRead = readSettings(keyValueStorage).then(applySettings, () => undefined);
+    const loadSettings = (): Promise<void> => readSettings(keyValueStorage).then(applySettings);
+    let settingsLoad = loadSettings();
+    settingsLoad.catch(() => undefined);
     return {
       settings: DEFAULT_SETTINGS,
       async updateSettings(changes) {
-        await initialRead;
+        // After a failed read, a write would replace the other stored settings with their defaults.
+        settingsLoad = settingsLoad.catch(loadSettings);
+        await settingsLoad;
         const settings = { ...get().settings, ...changes };
         applySettings(settings);
         await writeSettings(keyValueStorage, settings);

@@ -4,6 +4,7 @@ import {
   type ProjectSummary,
   type WorldProject,
 } from '../../world/project/worldProject';
+import { TaskCancelledError } from '../../world/task';
 import type { AppServices } from '../appServices';
 import { AutosaveQueue } from './autosaveQueue';
 import { ProjectRepository, type ProjectEntry } from './projectRepository';
@@ -73,11 +74,16 @@ export class ProjectLibrary {
     });
   }
 
-  async getThumbnailUri(summary: ProjectSummary): Promise<string> {
+  /** Rejects without drawing when `signal` is aborted before the job's turn, as after a fast scroll. */
+  async getThumbnailUri(summary: ProjectSummary, signal?: AbortSignal): Promise<string> {
     const drawThumbnail = async (): Promise<string> =>
       (await this.thumbnailCache.findThumbnailUri(summary)) ??
       this.thumbnailCache.writeThumbnail(await this.loadProject(summary.id));
-    return this.runThumbnailJob(() => this.runExclusively(drawThumbnail));
+    return this.runThumbnailJob(() =>
+      signal?.aborted
+        ? Promise.reject(new TaskCancelledError())
+        : this.runExclusively(drawThumbnail),
+    );
   }
 
   /** After a failed save, the latest revision is the one in memory. */

@@ -106,3 +106,13 @@ describe('a thumbnail', () => {
     expect(await readThumbnail(projectId)).toMatchObject({ width: 576, height: 32 });
   });
 });
+
+it('draws no thumbnail for a request that was withdrawn while it waited', async () => {
+  const { getProjectsState, loadStoredProject, firstId, device } = await createStoreHarness();
+  const summary = await loadStoredProject(firstId);
+  const abortController = new AbortController();
+  const request = getProjectsState().library.getThumbnailUri(summary, abortController.signal);
+  abortController.abort();
+  await request.catch(() => undefined);
+  expect([...device.files.keys()].filter((path) => path.endsWith('.png'))).toEqual([]);
+});
