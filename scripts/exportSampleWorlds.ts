@@ -11,7 +11,7 @@ import {
   SLIDER_MAXIMUM,
   THEME_IDS,
 } from '../src/world/generation/genParams';
-import { createRandom, pickInteger, pickItem } from '../src/world/generation/random';
+import { createRandom, pickInteger, pickItem } from '../src/world/random';
 import { removePadding } from '../src/world/saveFormat/chunks';
 import { SLOT_COUNT } from '../src/world/saveFormat/slots';
 import { runTaskSync } from '../src/world/task';

@@ -10,6 +10,7 @@ import {
 } from '../src/world/generation/genParams';
 import { renderGridImage } from '../src/world/rgbaImage';
 import { runTaskSync } from '../src/world/task';
+import { createPng } from './nodePngEncoder';
 
 const SETTING_NAMES = ['layout', 'theme', 'size', 'seed', ...SLIDER_IDS] as const;
 const DEFAULT_SETTINGS = { ...DEFAULT_GEN_PARAMS, seed: 'river42' };
@@ -36,9 +37,7 @@ function listCombinations(options: Options): Settings[] {
 function renderWorld(settings: Settings, sidePixels: number): PNG {
   const task = generateWorld(seedSchema.parse(settings.seed), genParamsSchema.parse(settings));
   const size = { width: sidePixels, height: sidePixels };
-  const png = new PNG(size);
-  png.data.set(renderGridImage(runTaskSync(task), size).pixels);
-  return png;
+  return createPng(renderGridImage(runTaskSync(task), size));
 }
 
 function writeContactSheet(outputPath: string, options: Options): void {

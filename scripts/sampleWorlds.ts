@@ -1,4 +1,3 @@
-import { pickInteger, pickItem, type Random } from '../src/world/generation/random';
 import { findCapitalProblem } from '../src/world/kingdoms/capitalRules';
 import {
   type Kingdom,
@@ -12,14 +11,15 @@ import {
   type KingdomPair,
   setRelation,
 } from '../src/world/kingdoms/relations';
-import { AGE_IDS, AGE_SLOT_COUNT, NAMED_AGE_IDS } from '../src/world/mods/ages';
-import { LAWS } from '../src/world/mods/laws';
+import { AGE_IDS, AGE_SLOT_COUNT } from '../src/world/mods/ages';
 import { PRESET_MODS } from '../src/world/mods/presetMods';
 import type { RuleMod } from '../src/world/mods/ruleMod';
+import { DEFAULT_SWITCH_VALUES } from '../src/world/mods/worldRules';
 import type { ProjectDraft } from '../src/world/project/worldProject';
+import { pickInteger, pickItem, type Random } from '../src/world/random';
 
 const CAPITAL_ATTEMPT_COUNT = 500;
-const SWITCH_IDS = [...LAWS.map((law) => law.id), ...NAMED_AGE_IDS];
+const SWITCH_IDS = Object.keys(DEFAULT_SWITCH_VALUES);
 
 /** Taps random cells as a user would, so that capitals also lie on coasts and at the map's edge. */
 function pickKingdoms(draft: ProjectDraft, random: Random): Kingdom[] {

@@ -66,14 +66,14 @@ const RULES_BY_CLIMATE = CLIMATE_CODES.map((code) =>
 /** The tree line moves one degree of latitude south with this much altitude. */
 const METRES_PER_DEGREE = 130;
 
-interface Site {
+interface BiomeConditions {
   readonly climate: number;
   readonly landCover: number;
   readonly latitude: number;
   readonly altitude: number;
 }
 
-export function chooseBiome({ climate, landCover, latitude, altitude }: Site): BiomeId {
+export function chooseBiome({ climate, landCover, latitude, altitude }: BiomeConditions): BiomeId {
   const equivalentLatitude = latitude + altitude / METRES_PER_DEGREE;
   const rule = RULES_BY_CLIMATE[climate - 1].find(
     (candidate) =>

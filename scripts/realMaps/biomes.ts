@@ -1,4 +1,4 @@
-import { createRandom } from '../../src/world/generation/random';
+import { createRandom } from '../../src/world/random';
 import { BIOME_IDS } from './biomeRules';
 import { COVER } from './coastline';
 import { mergeSmallComponents } from './connectedComponents';
@@ -14,8 +14,8 @@ const FLOODPLAIN_WIDTH = 1.5;
 
 /** Seeded noise around 1 that roughens the straight borders of climate zones. */
 function createBorderNoise(frame: MapFrame, biomeId: string): Field {
-  const getRandom = createRandom(biomeId, 'border');
-  const whiteNoise = createField(frame, () => getRandom() - 0.5);
+  const random = createRandom(biomeId, 'border');
+  const whiteNoise = createField(frame, () => random() - 0.5);
   return blurField(frame, whiteNoise, 2).map((noise) => Math.exp(BORDER_ROUGHNESS * noise));
 }
 

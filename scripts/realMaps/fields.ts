@@ -1,3 +1,5 @@
+import { clamp, interpolate } from '../../src/world/arithmetic';
+import { sumValues } from '../../src/world/numberArrays';
 import type { GridSize } from '../../src/world/tileGrid';
 
 /** One number per cell, in row-major order. */
@@ -7,24 +9,20 @@ export function createField(size: GridSize, getValue: (index: number) => number)
   return new Float32Array(size.width * size.height).map((_, index) => getValue(index));
 }
 
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
 /** Interpolates linearly between `[input, output]` points, and is constant beyond the outer ones. */
 export function evaluateCurve(
   points: readonly (readonly [input: number, output: number])[],
   input: number,
 ): number {
-  const found = points.findIndex(([pointInput]) => pointInput > input);
-  const upperIndex = found === -1 ? points.length - 1 : Math.max(1, found);
+  const nextPointIndex = points.findIndex(([pointInput]) => pointInput > input);
+  const upperIndex = nextPointIndex === -1 ? points.length - 1 : Math.max(1, nextPointIndex);
   const [[input0, output0], [input1, output1]] = [points[upperIndex - 1], points[upperIndex]];
-  return output0 + (output1 - output0) * clampValue((input - input0) / (input1 - input0), 0, 1);
+  return interpolate(output0, output1, clamp((input - input0) / (input1 - input0), 0, 1));
 }
 
 /** Returns the value of the cell at `x`, `y`, or of the nearest cell inside the grid. */
 export function readCell({ width, height }: GridSize, field: Field, x: number, y: number): number {
-  return field[clampValue(y, 0, height - 1) * width + clampValue(x, 0, width - 1)];
+  return field[clamp(y, 0, height - 1) * width + clamp(x, 0, width - 1)];
 }
 
 /** A Gaussian blur whose standard deviation is `sigma` cells. */
@@ -33,7 +31,7 @@ export function blurField(size: GridSize, field: Field, sigma: number): Field {
   const weights = Array.from({ length: 2 * radius + 1 }, (_, index) =>
     Math.exp(-((index - radius) ** 2) / (2 * sigma ** 2)),
   );
-  const totalWeight = weights.reduce((sum, weight) => sum + weight);
+  const totalWeight = sumValues(weights);
   const blurAxis = (source: Field, stepX: number, stepY: number): Field =>
     createField(size, (index) => {
       const x = index % size.width;

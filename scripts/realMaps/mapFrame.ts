@@ -5,7 +5,9 @@ import {
   geoStereographic,
   type GeoProjection,
 } from 'd3-geo';
+import { clamp } from '../../src/world/arithmetic';
 import type { SizeId } from '../../src/world/generation/genParams';
+import type { Point } from '../../src/world/geometry';
 import { getRealMapSize, type RegionId } from '../../src/world/realMaps/regions';
 import type { GridSize } from '../../src/world/tileGrid';
 import type { Coordinates } from './earthData';
@@ -38,11 +40,6 @@ export interface MapFrame extends GridSize {
   readonly cellKilometres: number;
 }
 
-export interface Cell {
-  readonly x: number;
-  readonly y: number;
-}
-
 export function createMapFrame(regionId: RegionId, size: SizeId): MapFrame {
   const { width, height } = getRealMapSize(regionId, size);
   const [createProjection, [longitude, latitude], widthKilometres] = FRAME_DEFINITIONS[regionId];
@@ -57,13 +54,13 @@ export function createMapFrame(regionId: RegionId, size: SizeId): MapFrame {
 }
 
 /** Returns the cell that contains `coordinates`, or undefined if they are outside the map. */
-export function locateCell(frame: MapFrame, coordinates: Coordinates): Cell | undefined {
+export function locateCell(frame: MapFrame, coordinates: Coordinates): Point | undefined {
   const [x, y] = frame.projection(coordinates) ?? [NaN, NaN];
   // The poles and the meridian of the planet's edge project onto the border, give or take rounding.
   const isWithin = (position: number, length: number): boolean =>
     position > -1e-6 && position < length + 1e-6;
   const getIndex = (position: number, length: number): number =>
-    Math.max(0, Math.min(length - 1, Math.floor(position)));
+    clamp(Math.floor(position), 0, length - 1);
   return isWithin(x, frame.width) && isWithin(y, frame.height)
     ? { x: getIndex(x, frame.width), y: getIndex(y, frame.height) }
     : undefined;

@@ -1,5 +1,5 @@
 import type { GridSize } from '../../src/world/tileGrid';
-import { ELEVATION } from '../../src/world/tiles/elevation';
+import { isSoilElevation } from '../../src/world/tiles/elevation';
 import { TILES } from '../../src/world/tiles/tileCatalog';
 import type { Tile } from '../../src/world/tiles/tileTypes';
 import { mergeSmallComponents } from './connectedComponents';
@@ -9,17 +9,18 @@ interface MergePass {
   readonly canReplace: (own: Tile, other: Tile) => boolean;
 }
 
-function isSoil({ elevation }: Tile): boolean {
-  return elevation === ELEVATION.lowSoil || elevation === ELEVATION.highSoil;
-}
-
 /** No pass moves the coastline or turns the shallow water along it into deep ocean. */
 const MERGE_PASSES: readonly MergePass[] = [
-  { minimumArea: 12, canReplace: (own, other) => isSoil(own) && isSoil(other) },
+  {
+    minimumArea: 12,
+    canReplace: (own, other) => isSoilElevation(own.elevation) && isSoilElevation(other.elevation),
+  },
   {
     minimumArea: 4,
     canReplace: (own, other) =>
-      !isSoil(own) && own.isLand === other.isLand && Math.abs(own.elevation - other.elevation) <= 1,
+      !isSoilElevation(own.elevation) &&
+      own.isLand === other.isLand &&
+      Math.abs(own.elevation - other.elevation) <= 1,
   },
   { minimumArea: 2, canReplace: (own, other) => own.isLand && other.isLand },
 ];

@@ -6,7 +6,7 @@ const DIRECTION_SIGMA = 4;
 
 /** Returns the angle of the contour lines at each cell, from the structure tensor of `field`. */
 function measureRidgeAngles(size: GridSize, field: Field): Field {
-  const differentiate = (stepX: number, stepY: number): Field =>
+  const computeGradient = (stepX: number, stepY: number): Field =>
     createField(size, (index) => {
       const x = index % size.width;
       const y = Math.floor(index / size.width);
@@ -14,8 +14,8 @@ function measureRidgeAngles(size: GridSize, field: Field): Field {
         readCell(size, field, x + stepX, y + stepY) - readCell(size, field, x - stepX, y - stepY)
       );
     });
-  const slopeX = differentiate(1, 0);
-  const slopeY = differentiate(0, 1);
+  const slopeX = computeGradient(1, 0);
+  const slopeY = computeGradient(0, 1);
   const [cosines, sines] = [
     slopeX.map((slope, index) => slope ** 2 - slopeY[index] ** 2),
     slopeX.map((slope, index) => 2 * slope * slopeY[index]),

@@ -33,8 +33,8 @@ function fillLand(
   return reached;
 }
 
-/** Tells whether water at `index` would leave two large parts of a landmass unconnected. */
-export function dividesLand(size: GridSize, cover: Uint8Array, index: number): boolean {
+/** Returns whether water at `index` would leave two large parts of a landmass unconnected. */
+export function wouldDivideLand(size: GridSize, cover: Uint8Array, index: number): boolean {
   const banks = listNeighbors(size, index).filter((neighbor) => cover[neighbor] === COVER.land);
   const parts: Set<number>[] = [];
   for (const bank of banks) {
@@ -88,7 +88,7 @@ export function growRivers(
       if (outlet === undefined || !pendingCells.delete(index) || cover[index] !== COVER.land) {
         continue;
       }
-      if (!dividesLand(size, cover, index)) {
+      if (!wouldDivideLand(size, cover, index)) {
         cover[index] = COVER.river;
         drainage.set(index, outlet);
         queue.push(...neighbors);
@@ -97,7 +97,7 @@ export function growRivers(
   }
 
   linesByRank.forEach((lines, rankIndex) => {
-    // Starting at the sea moves any gap that `dividesLand` forces to the headwaters.
+    // Starting at the sea moves any gap that `wouldDivideLand` forces to the headwaters.
     const cells = lines.flat();
     fillChannels(cells, cells.filter(isBesideSea));
     fillChannels(cells);

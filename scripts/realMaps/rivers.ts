@@ -4,7 +4,7 @@ import type { RiverLine } from './earthData';
 import { evaluateCurve } from './fields';
 import { traceLine } from './lines';
 import type { MapFrame } from './mapFrame';
-import { dividesLand, growRivers, type Drainage } from './riverDrainage';
+import { wouldDivideLand, growRivers, type Drainage } from './riverDrainage';
 import type { Samples } from './samples';
 
 /** The rank of the smallest rivers that are drawn, by the side of a cell in kilometres. */
@@ -73,7 +73,7 @@ function widenLowerCourses(frame: MapFrame, cover: Uint8Array): void {
       upstreamCount >= WIDE_RIVER_CELL_COUNT &&
       listNeighbors(frame, index).includes(bank) &&
       cover[bank] === COVER.land &&
-      !dividesLand(frame, cover, bank)
+      !wouldDivideLand(frame, cover, bank)
     ) {
       cover[bank] = COVER.river;
     }

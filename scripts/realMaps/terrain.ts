@@ -1,13 +1,15 @@
+import { clamp } from '../../src/world/arithmetic';
 import type { TileGrid } from '../../src/world/tileGrid';
-import { ELEVATION, getMinimumHeight } from '../../src/world/tiles/elevation';
+import { ELEVATION, getMinimumHeight, getMaximumHeight } from '../../src/world/tiles/elevation';
 import { getBiome, getTile, TILES } from '../../src/world/tiles/tileCatalog';
+import { PLAIN_TILE_BY_ELEVATION } from '../../src/world/tiles/tileTables';
 import type { Tile } from '../../src/world/tiles/tileTypes';
 import { selectBeaches } from './beaches';
 import { BIOME_IDS, type BiomeId } from './biomeRules';
 import { assignBiomes } from './biomes';
 import { COVER, drawCoastline } from './coastline';
 import type { RiverLine } from './earthData';
-import { blurField, clampValue, createField } from './fields';
+import { blurField, createField } from './fields';
 import { computeLandLevels } from './landLevels';
 import type { MapFrame } from './mapFrame';
 import { removeSmallPatches } from './patches';
@@ -15,7 +17,6 @@ import { drawRivers } from './rivers';
 import type { Samples } from './samples';
 import { computeWaterLevels } from './waterLevels';
 
-const WATER_TILES = ['deep_ocean', 'close_ocean', 'shallow_waters'].map(getTile);
 /** From hills upwards. */
 const ROCK_TILES = ['hills', 'mountains', 'summit:snow_summit'].map(getTile);
 const GLACIATED_ROCK_TILES = ['hills:snow_hills', 'mountains:snow_block', 'summit:snow_summit'].map(
@@ -41,10 +42,10 @@ function chooseLandTile(elevation: number, biomeId: BiomeId, isBeach: boolean): 
 
 /** Returns the height for a fractional `level`, limited to the elevation level of the tile. */
 function computeHeight(level: number, { elevation }: Tile): number {
-  return clampValue(
+  return clamp(
     HEIGHT_STEP * Math.round(getMinimumHeight(level) / HEIGHT_STEP),
     getMinimumHeight(elevation),
-    getMinimumHeight(elevation + 1) - 1,
+    getMaximumHeight(elevation),
   );
 }
 
@@ -69,7 +70,7 @@ export function buildTerrain(
       return chooseLandTile(elevation, BIOME_IDS[biomes[index]], beaches[index] === 1).index;
     }
     const isFrozen = value === COVER.water && iceDensity[index] > SEA_ICE_DENSITY;
-    return (isFrozen ? SEA_ICE : WATER_TILES[elevation]).index;
+    return (isFrozen ? SEA_ICE : PLAIN_TILE_BY_ELEVATION[elevation]).index;
   });
   removeSmallPatches(frame, tiles);
   const heights = tiles.map((tile, index) => computeHeight(levels[index], TILES[tile]));

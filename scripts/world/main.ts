@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { runProgram } from '../runProgram';
 import { addGenerateCommand } from './generateCommand';
 import { addImportCommand } from './importCommand';
 import { addPhotoCommand } from './photoCommand';
@@ -17,6 +18,4 @@ addRealMapCommands(program);
 addPhotoCommand(program);
 addImportCommand(program);
 
-program.parseAsync().catch((error: unknown) => {
-  program.error(`error: ${error instanceof Error ? error.message : String(error)}`);
-});
+runProgram(program);

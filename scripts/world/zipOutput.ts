@@ -9,6 +9,7 @@ import type { RuleMod } from '../../src/world/mods/ruleMod';
 import { createProject, type ProjectDraft } from '../../src/world/project/worldProject';
 import { SLOT_COUNT, slotSchema } from '../../src/world/saveFormat/slots';
 import { exportWorldZip } from '../../src/world/saveFormat/worldZip';
+import { createIntegerSchema } from '../../src/world/schemas';
 import { encodePngOnNode } from '../nodePngEncoder';
 import { parseArgument, parseIntegerArgument } from './argumentParsers';
 
@@ -26,11 +27,11 @@ export interface OutputOptions {
 const PRESET_IDS = PRESET_MODS.map((mod) => mod.id);
 const presetIdSchema = z.enum(PRESET_IDS, `Expected one of ${PRESET_IDS.join(', ')}`);
 
-const KINGDOM_COUNT_MESSAGE = `Expected 0 to ${MAXIMUM_KINGDOM_COUNT}`;
-const kingdomCountSchema = z
-  .int(KINGDOM_COUNT_MESSAGE)
-  .min(0, KINGDOM_COUNT_MESSAGE)
-  .max(MAXIMUM_KINGDOM_COUNT, KINGDOM_COUNT_MESSAGE);
+const kingdomCountSchema = createIntegerSchema(
+  0,
+  MAXIMUM_KINGDOM_COUNT,
+  `Expected 0 to ${MAXIMUM_KINGDOM_COUNT}`,
+);
 
 export function addOutputOptions(command: Command): Command {
   return command

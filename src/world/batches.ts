@@ -26,8 +26,9 @@ export function* runInBatches(
 export function processInStrips(
   { width, height }: GridSize,
   processRows: (rows: IndexRange) => void,
+  cellsPerStrip = CELLS_PER_STRIP,
 ): Task<void> {
-  return runInBatches(height, Math.floor(CELLS_PER_STRIP / width), (start, end) =>
+  return runInBatches(height, Math.ceil(cellsPerStrip / width), (start, end) =>
     processRows({ start, end }),
   );
 }

@@ -1,36 +1,14 @@
-import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { generateWorld } from '../../src/world/generation/generateWorld';
 import { DEFAULT_GEN_PARAMS, type GenParams } from '../../src/world/generation/genParams';
 import { runTaskSync } from '../../src/world/task';
 import { createPlayedSaveFile } from '../fakes/playedSaves';
-import { createZip, decodeSaveGrid, readWorldZip } from './saveFormat/worldZipFixtures';
+import { createZip, decodeSaveGrid } from './saveFormat/worldZipFixtures';
+import { COMMAND_PATH, setUpWorldCommand } from './worldCommandHarness';
 
-const COMMAND_PATH = path.resolve(__dirname, '../../scripts/world/main.ts');
 const VALID_ARGS = ['generate', '--seed', 'river42', '--output', 'world.zip'];
 
-let workingDirectory: string;
-
-beforeEach(() => {
-  workingDirectory = mkdtempSync(path.join(tmpdir(), 'terraquill-world-'));
-});
-
-afterEach(() => {
-  rmSync(workingDirectory, { recursive: true });
-});
-
-function runWorldCommand(args: string[]) {
-  return spawnSync(process.execPath, [require.resolve('tsx/cli'), COMMAND_PATH, ...args], {
-    cwd: workingDirectory,
-    encoding: 'utf8',
-  });
-}
-
-function readOutputZip(slot: number) {
-  return readWorldZip(readFileSync(path.join(workingDirectory, 'world.zip')), slot);
-}
+const { resolvePath, runWorldCommand, readOutputZip } = setUpWorldCommand();
 
 describe('the world command', () => {
   it('writes the map that the app generates for the seed into slot 1', async () => {
@@ -83,7 +61,7 @@ describe('the world command', () => {
       'save1/map.wbox': 'damaged',
       'save2/map.wbox': createPlayedSaveFile(),
     });
-    writeFileSync(path.join(workingDirectory, 'saves.zip'), zipBytes);
+    writeFileSync(resolvePath('saves.zip'), zipBytes);
     const args = ['import', 'saves.zip', '--output', 'world.zip', '--kingdom-count', '1'];
 
     expect(runWorldCommand(args).stderr).toContain('"save1", "save2"');
@@ -115,6 +93,6 @@ describe('the world command', () => {
     expect(status).toBe(1);
     expect(stdout + stderr).toMatch(/^error: .+\n$/);
     expect(stderr).toContain(expectedText);
-    expect(readdirSync(workingDirectory)).toEqual([]);
+    expect(readdirSync(resolvePath('.'))).toEqual([]);
   });
 });

@@ -1,8 +1,8 @@
 import { createGeneratedDraft } from '../generation/generatedDraft';
 import { generateWorld } from '../generation/generateWorld';
 import { DEFAULT_GEN_PARAMS, type GenParams, type LayoutId } from '../generation/genParams';
-import { createRandom, pickItem } from '../generation/random';
 import type { ProjectDraft } from '../project/worldProject';
+import { createRandom, pickItem } from '../random';
 import type { Task } from '../task';
 
 /** The layouts whose land has room for eight kingdoms on a small map. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { switchValuesSchema } from '../schemas';
 
 export const challengeRuleSchema = z.object({
   type: z.enum(['minPercentTile', 'maxPercentTile', 'kingdomCount', 'modRequired']),
@@ -10,7 +11,7 @@ export const challengeRuleSchema = z.object({
   /** The catalog keys that a percentage rule counts. */
   tileIds: z.array(z.string()),
   /** The law values that `modRequired` expects in the save. */
-  laws: z.record(z.string(), z.boolean()),
+  laws: switchValuesSchema,
 });
 
 export const scoringSchema = z.object({

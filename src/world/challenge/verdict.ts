@@ -1,3 +1,4 @@
+import { sumValues } from '../numberArrays';
 import type { ChallengeRule, ChallengeRules, Scoring } from './challengeRules';
 import type { SaveSummary } from './saveSummary';
 
@@ -17,10 +18,6 @@ export interface Verdict {
   readonly varietyPoints: number;
   /** 0 while any rule fails. */
   readonly score: number;
-}
-
-function sumValues(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
 }
 
 /** Compares with integers only, so that a map exactly on `percent` has an `excess` of 0. */

@@ -1,49 +1,26 @@
 import type { Task } from '../task';
 import type { TileGrid } from '../tileGrid';
-import {
-  ELEVATION,
-  ELEVATION_COUNT,
-  getElevationOfHeight,
-  getMinimumHeight,
-} from '../tiles/elevation';
-import { DEEP_OCEAN, getTile } from '../tiles/tileCatalog';
+import { ELEVATION, ELEVATION_COUNT, getMinimumHeight, isSoilElevation } from '../tiles/elevation';
+import { getTile } from '../tiles/tileCatalog';
+import { ELEVATION_BY_HEIGHT, PLAIN_TILE_BY_ELEVATION } from '../tiles/tileTables';
 import type { Tile } from '../tiles/tileTypes';
 import { processInStrips, type IndexRange } from '../batches';
 import type { Climate } from './climate';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
 import type { Theme } from './themes';
 
-interface Terrain {
-  readonly bare: Tile;
-  readonly snowy?: Tile;
-  /** Temperature below which the snowy tile is used. */
-  readonly snowLine?: number;
+interface Snow {
+  readonly tile: Tile;
+  /** Temperature below which `tile` replaces the plain one. */
+  readonly snowLine: number;
 }
 
-const TERRAIN_BY_ELEVATION: Readonly<Partial<Record<number, Terrain>>> = {
-  [ELEVATION.deepOcean]: { bare: DEEP_OCEAN },
-  [ELEVATION.coastalOcean]: { bare: getTile('close_ocean') },
-  [ELEVATION.shallowWater]: {
-    bare: getTile('shallow_waters'),
-    snowy: getTile('shallow_waters:ice'),
-    snowLine: 0.17,
-  },
-  [ELEVATION.sand]: { bare: getTile('sand'), snowy: getTile('sand:snow_sand'), snowLine: 0.26 },
-  [ELEVATION.hills]: {
-    bare: getTile('hills'),
-    snowy: getTile('hills:snow_hills'),
-    snowLine: -0.25,
-  },
-  [ELEVATION.mountains]: {
-    bare: getTile('mountains'),
-    snowy: getTile('mountains:snow_block'),
-    snowLine: 0.04,
-  },
-  [ELEVATION.summit]: {
-    bare: getTile('summit'),
-    snowy: getTile('summit:snow_summit'),
-    snowLine: 0.8,
-  },
+const SNOW_BY_ELEVATION: Readonly<Partial<Record<number, Snow>>> = {
+  [ELEVATION.shallowWater]: { tile: getTile('shallow_waters:ice'), snowLine: 0.17 },
+  [ELEVATION.sand]: { tile: getTile('sand:snow_sand'), snowLine: 0.26 },
+  [ELEVATION.hills]: { tile: getTile('hills:snow_hills'), snowLine: -0.25 },
+  [ELEVATION.mountains]: { tile: getTile('mountains:snow_block'), snowLine: 0.04 },
+  [ELEVATION.summit]: { tile: getTile('summit:snow_summit'), snowLine: 0.8 },
 };
 
 /** Temperature and rainfall are rounded to this many classes for the tile table. */
@@ -52,10 +29,11 @@ const CLIMATE_CLASS_COUNT = 30;
 const BORDER_ROUGHNESS = 2;
 
 function selectTile(theme: Theme, elevation: number, temperature: number, rainfall: number): Tile {
-  const terrain = TERRAIN_BY_ELEVATION[elevation];
-  if (terrain) {
-    const { bare, snowy = bare, snowLine = 0 } = terrain;
-    return temperature < snowLine + theme.snowOffset ? snowy : bare;
+  if (!isSoilElevation(elevation)) {
+    const snow = SNOW_BY_ELEVATION[elevation];
+    return snow && temperature < snow.snowLine + theme.snowOffset
+      ? snow.tile
+      : PLAIN_TILE_BY_ELEVATION[elevation];
   }
   const row = theme.biomes[Math.floor(temperature * theme.biomes.length)];
   const biome = row[Math.floor(rainfall * row.length)];
@@ -81,8 +59,8 @@ function createTileTable(theme: Theme): Uint8Array {
 }
 
 const TABLE_OFFSET_BY_HEIGHT = Uint16Array.from(
-  { length: getMinimumHeight(ELEVATION_COUNT) },
-  (_, height) => getElevationOfHeight(height) * CLIMATE_CLASS_COUNT * CLIMATE_CLASS_COUNT,
+  ELEVATION_BY_HEIGHT,
+  (elevation) => elevation * CLIMATE_CLASS_COUNT * CLIMATE_CLASS_COUNT,
 );
 const SHALLOW_WATER_HEIGHT = getMinimumHeight(ELEVATION.shallowWater);
 

@@ -1,7 +1,7 @@
+import { createRandom, pickItem, pickNumber, type Random } from '../random';
 import { ELEVATION, getMinimumHeight } from '../tiles/elevation';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field, type LandMask } from './field';
 import type { GeographyParams } from './genParams';
-import { createRandom, pickItem, pickNumber, type Random } from './random';
 import { mapSlider, type SliderRange } from './sliderRange';
 import { THEMES } from './themes';
 import { createNoiseField } from './valueNoise';

@@ -1,6 +1,6 @@
+import type { Random } from '../random';
 import { OBLIQUE_AXIS, warpField, type DomainWarp } from './domainWarp';
 import type { Field } from './field';
-import type { Random } from './random';
 import { createNoiseField, type NoiseSpectrum } from './valueNoise';
 
 const BAY_OCTAVE_COUNT = 3;

@@ -1,15 +1,13 @@
-import { interpolate } from './arithmetic';
-import { pickInteger, pickNumber, type Random } from './random';
-import { FULL_TURN, pickDirection, rotateVector, translatePoint, type Vector } from './vector';
+import { interpolate } from '../arithmetic';
+import { type Point, measureClearance, type Disc } from '../geometry';
+import { pickInteger, pickNumber, type Random } from '../random';
+import { FULL_TURN, pickDirection, rotateVector, translatePoint } from './vector';
 
-/** Positions and lengths are fractions of the map's width. */
-export interface Disc extends Vector {
-  readonly radius: number;
-}
+// Positions and lengths are fractions of the map's width.
 
 export type Range = readonly [minimum: number, maximum: number];
 
-export const MAP_CENTER: Vector = { x: 0.5, y: 0.5 };
+export const MAP_CENTER: Point = { x: 0.5, y: 0.5 };
 
 const ARM_DISC_COUNT = 4;
 /** Radius of each disc of an arm relative to the one before. */
@@ -39,20 +37,6 @@ export function growArms(random: Random, core: Disc, armCount: number): Disc[] {
   return discs;
 }
 
-/** Returns the distance from `point` to the nearest rim in `discs`. */
-function measureGap(point: Vector, discs: readonly Disc[]): number {
-  const { sqrt } = Math;
-  let smallestGap = Infinity;
-  for (let index = 0; index < discs.length; index++) {
-    const { x, y, radius } = discs[index];
-    const deltaX = point.x - x;
-    const deltaY = point.y - y;
-    const gap = sqrt(deltaX * deltaX + deltaY * deltaY) - radius;
-    smallestGap = gap < smallestGap ? gap : smallestGap;
-  }
-  return smallestGap;
-}
-
 const CANDIDATE_COUNT = 24;
 
 /** Best-candidate sampling: returns the candidate with the highest score. */
@@ -70,7 +54,7 @@ function getSkewedRadius(radius: Range, rank: number): number {
   return interpolate(...radius, rank * rank);
 }
 
-function pickPoint(random: Random, margin: number): Vector {
+function pickPoint(random: Random, margin: number): Point {
   return { x: pickNumber(random, margin, 1 - margin), y: pickNumber(random, margin, 1 - margin) };
 }
 
@@ -89,7 +73,7 @@ export function scatterDiscs(random: Random, options: ScatterOptions): Disc[] {
     const margin = options.margin + radius;
     const center = selectBestCandidate(
       () => pickPoint(random, margin),
-      (point) => measureGap(point, discs),
+      (point) => measureClearance(point, discs),
     );
     discs.push({ ...center, radius });
   }
@@ -140,7 +124,7 @@ function traceArc(random: Random, options: ChainOptions, occupied: readonly Disc
     arc.length < options.maximumDiscCount &&
     isInside(center.x) &&
     isInside(center.y) &&
-    measureGap(center, occupied) > options.gap
+    measureClearance(center, occupied) > options.gap
   ) {
     const offset = pickNumber(random, -options.scatter, options.scatter);
     const discCenter = translatePoint(center, { x: -direction.y, y: direction.x }, offset);

@@ -1,7 +1,7 @@
+import type { Point } from '../geometry';
+import type { Random } from '../random';
 import { FIELD_CELL_COUNT, FIELD_SIDE, getSideLength, SAMPLE_MARGIN, type Field } from './field';
-import type { Random } from './random';
 import { createNoiseField, type NoiseSpectrum } from './valueNoise';
-import type { Vector } from './vector';
 
 /** A displacement from -1 to 1 on each axis for each field cell. */
 export interface DomainWarp {
@@ -17,12 +17,12 @@ export function createDomainWarp(random: Random): DomainWarp {
   return { offsetsX, offsetsY };
 }
 
-const UPRIGHT_AXIS: Vector = { x: 1, y: 0 };
+const UPRIGHT_AXIS: Point = { x: 1, y: 0 };
 /**
  * Turns a noise field so that its lattice does not line up with the map. Its length is 0.75, which
  * keeps the map's corners inside the field and enlarges the noise by a third.
  */
-export const OBLIQUE_AXIS: Vector = { x: 0.66, y: 0.36 };
+export const OBLIQUE_AXIS: Point = { x: 0.66, y: 0.36 };
 
 /**
  * Resamples `source`, of any side, at positions displaced by up to `amplitude` map widths. `axis`

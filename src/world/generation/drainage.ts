@@ -1,6 +1,6 @@
+import { createRandom } from '../random';
 import type { Task } from '../task';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
-import { createRandom } from './random';
 import { COAST_ROUGHNESS } from './tileHeights';
 import { createNoiseField, createWhiteNoise, type NoiseSpectrum } from './valueNoise';
 

@@ -1,4 +1,4 @@
-import { clamp } from './arithmetic';
+import { clamp } from '../arithmetic';
 import type { IndexRange } from '../batches';
 
 /** A square of numbers in row-major order. */
@@ -24,14 +24,14 @@ export interface AxisSamples {
 export function createAxisSamples(
   side: number,
   getPosition: (index: number) => number,
-  ease = (fraction: number) => fraction,
+  applyEasing = (fraction: number) => fraction,
 ): AxisSamples {
   const indices = new Int32Array(side);
   const weights = new Float32Array(side);
   for (let index = 0; index < side; index++) {
     const position = getPosition(index);
     indices[index] = position;
-    weights[index] = ease(position - indices[index]);
+    weights[index] = applyEasing(position - indices[index]);
   }
   return { indices, weights };
 }

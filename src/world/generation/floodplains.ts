@@ -1,4 +1,4 @@
-import { clamp } from './arithmetic';
+import { clamp } from '../arithmetic';
 import { blurField, FIELD_CELL_COUNT, FIELD_SIDE, type Field } from './field';
 import type { RiverSegment } from './riverNetwork';
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createIntegerSchema } from '../schemas';
 
 /** Frozen: a seed gives the same world in every release. Stored projects may name version 0. */
 export const GENERATOR_VERSION = 1;
@@ -36,11 +37,11 @@ export const SIDE_LENGTH_BY_SIZE: Readonly<Record<SizeId, number>> = {
 };
 
 export const SLIDER_MAXIMUM = 100;
-const SLIDER_MESSAGE = `Choose a whole number from 0 to ${SLIDER_MAXIMUM}`;
-const sliderSchema = z
-  .int(SLIDER_MESSAGE)
-  .min(0, SLIDER_MESSAGE)
-  .max(SLIDER_MAXIMUM, SLIDER_MESSAGE);
+const sliderSchema = createIntegerSchema(
+  0,
+  SLIDER_MAXIMUM,
+  `Choose a whole number from 0 to ${SLIDER_MAXIMUM}`,
+);
 
 export const genParamsSchema = z.object({
   generatorVersion: z.int().nonnegative(),

@@ -1,3 +1,4 @@
+import { createRandom, type Random } from '../random';
 import type { Task } from '../task';
 import { createCoastNoise } from './coastNoise';
 import { createDomainWarp, warpField } from './domainWarp';
@@ -7,7 +8,6 @@ import { satisfiesRule } from './layoutRules';
 import { LAYOUTS, type Layout } from './layouts';
 import { rasterizeOutline, type OutlineFields } from './outlineFields';
 import { findThresholds } from './quantiles';
-import { createRandom, type Random } from './random';
 import { mapSlider, type SliderRange } from './sliderRange';
 
 /** How quickly bays fade with depth in the outline. */

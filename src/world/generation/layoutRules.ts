@@ -1,3 +1,4 @@
+import { sumValues } from '../numberArrays';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type LandMask } from './field';
 import { labelRegions, OCEAN_LABEL, type Region } from './regions';
 
@@ -46,7 +47,7 @@ function listAreas(regions: readonly Region[]): number[] {
 function measureMask(landMask: LandMask): MaskMeasurements {
   const { regions } = labelRegions(landMask);
   const landmassAreas = listAreas(regions.filter(({ isLand }) => isLand));
-  const landArea = landmassAreas.reduce((sum, area) => sum + area, 0);
+  const landArea = sumValues(landmassAreas);
   return {
     landmassShares: landmassAreas.map((area) => area / landArea),
     landmassAreas,

@@ -1,3 +1,4 @@
+import type { Random } from '../random';
 import type { LayoutId } from './genParams';
 import {
   hasArchipelago,
@@ -19,7 +20,6 @@ import {
   drawTwinLands,
   type Outline,
 } from './outlines';
-import type { Random } from './random';
 import type { SliderRange } from './sliderRange';
 
 /** Lengths are fractions of the map's width. */

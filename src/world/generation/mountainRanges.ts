@@ -1,7 +1,7 @@
+import { createRandom } from '../random';
 import type { Task } from '../task';
 import { createDomainWarp, OBLIQUE_AXIS, warpField } from './domainWarp';
 import { FIELD_CELL_COUNT, getSideLength, type Field } from './field';
-import { createRandom } from './random';
 import { createNoiseField, type NoiseSpectrum } from './valueNoise';
 
 /** Crests are smooth until they are warped, so a low resolution is enough. */

@@ -1,5 +1,5 @@
-import { clamp } from './arithmetic';
-import type { Disc } from './discs';
+import { clamp } from '../arithmetic';
+import type { Disc } from '../geometry';
 import type { Field } from './field';
 import type { Outline } from './outlines';
 
@@ -35,12 +35,13 @@ function stampDisc(ranking: Ranking, disc: Disc, owner: number, reach: number): 
   const { x: centerX, y: centerY, radius } = disc;
   const { sqrt } = Math;
   const side = OUTLINE_SIDE;
-  const toCell = (position: number): number => clamp(Math.floor(position * side), 0, side - 1);
+  const getCellCoordinate = (position: number): number =>
+    clamp(Math.floor(position * side), 0, side - 1);
   const extent = radius + reach;
-  const left = toCell(centerX - extent);
-  const right = toCell(centerX + extent);
-  const bottom = toCell(centerY + extent);
-  for (let y = toCell(centerY - extent); y <= bottom; y++) {
+  const left = getCellCoordinate(centerX - extent);
+  const right = getCellCoordinate(centerX + extent);
+  const bottom = getCellCoordinate(centerY + extent);
+  for (let y = getCellCoordinate(centerY - extent); y <= bottom; y++) {
     const deltaY = y / side - centerY;
     for (let x = left, index = y * side + left; x <= right; x++, index++) {
       const deltaX = x / side - centerX;

@@ -1,12 +1,6 @@
-import {
-  arrangeInChains,
-  arrangeInCircle,
-  growArms,
-  MAP_CENTER,
-  scatterDiscs,
-  type Disc,
-} from './discs';
-import { pickInteger, pickItem, pickNumber, type Random } from './random';
+import type { Disc } from '../geometry';
+import { pickInteger, pickItem, pickNumber, type Random } from '../random';
+import { arrangeInChains, arrangeInCircle, growArms, MAP_CENTER, scatterDiscs } from './discs';
 import { pickDirection, translatePoint } from './vector';
 
 /** The rough plan of a layout, before noise. */

@@ -1,3 +1,4 @@
+import { createRandom } from '../random';
 import { scaleProgress, type Task } from '../task';
 import { createTileGrid, type TileGrid } from '../tileGrid';
 import { processInStrips } from '../batches';
@@ -5,7 +6,6 @@ import { assignTiles } from './biomes';
 import { createUpsampledLayer, sumLayers, type Field } from './field';
 import type { ThemeId } from './genParams';
 import type { Geography } from './geography';
-import { createRandom } from './random';
 import { carveRivers } from './riverChannels';
 import { removeSpeckle } from './speckle';
 import { THEMES } from './themes';

@@ -1,4 +1,4 @@
-import { ELEVATION, ELEVATION_COUNT, getMinimumHeight } from '../tiles/elevation';
+import { ELEVATION, ELEVATION_COUNT, getMinimumHeight, HEIGHT_COUNT } from '../tiles/elevation';
 import { accumulateFlow, type Drainage } from './drainage';
 import { blurField, FIELD_CELL_COUNT, type Field, type LandMask } from './field';
 import { findThresholds } from './quantiles';
@@ -56,7 +56,7 @@ export function levelRelief(relief: Field, landMask: LandMask, shares: readonly 
   const counts = shares.map((share) => share * landCellCount);
   const thresholds = [0, ...findThresholds(relief, landMask, counts)];
   const lowestHeight = getMinimumHeight(ELEVATION.lowSoil);
-  const heightsPerLevel = getMinimumHeight(ELEVATION_COUNT) / ELEVATION_COUNT;
+  const heightsPerLevel = HEIGHT_COUNT / ELEVATION_COUNT;
   const heights = new Float32Array(FIELD_CELL_COUNT).fill(lowestHeight);
   for (let index = 0, count = heights.length; index < count; index++) {
     if (landMask[index]) {

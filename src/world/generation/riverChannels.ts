@@ -1,3 +1,4 @@
+import { listLineCells, type Point } from '../geometry';
 import type { Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { ELEVATION, getDefaultHeight, getMinimumHeight } from '../tiles/elevation';
@@ -12,7 +13,7 @@ const LAND_HEIGHT = getMinimumHeight(ELEVATION.sand);
 const UNIT_WIDTH = 0.0002;
 const SEGMENTS_PER_STEP = 20;
 
-function floodSquare(grid: TileGrid, x: number, y: number, width: number): void {
+function floodSquare(grid: TileGrid, { x, y }: Point, width: number): void {
   const { tiles, heights } = grid;
   const offset = width >> 1;
   for (let row = y - offset; row < y - offset + width; row++) {
@@ -26,29 +27,14 @@ function floodSquare(grid: TileGrid, x: number, y: number, width: number): void 
   }
 }
 
-/** Moves along one axis at a time, so that the channel is 4-connected. */
 function carveSegment(grid: TileGrid, { start, end, flow }: RiverSegment): void {
   const side = grid.width;
   const width = 1 + Math.floor(Math.sqrt(flow) * UNIT_WIDTH * side);
-  let x = Math.floor(start.x * side);
-  let y = Math.floor(start.y * side);
-  const deltaX = Math.floor(end.x * side) - x;
-  const deltaY = Math.floor(end.y * side) - y;
-  const stepX = deltaX < 0 ? -1 : 1;
-  const stepY = deltaY < 0 ? -1 : 1;
-  const lengthX = deltaX * stepX;
-  const lengthY = deltaY * stepY;
-  floodSquare(grid, x, y, width);
-  for (let countX = 0, countY = 0; countX < lengthX || countY < lengthY;) {
-    if ((countX + 0.5) * lengthY < (countY + 0.5) * lengthX) {
-      x += stepX;
-      countX++;
-    } else {
-      y += stepY;
-      countY++;
-    }
-    floodSquare(grid, x, y, width);
-  }
+  const getCell = ({ x, y }: Point): Point => ({
+    x: Math.floor(x * side),
+    y: Math.floor(y * side),
+  });
+  listLineCells(getCell(start), getCell(end)).forEach((cell) => floodSquare(grid, cell, width));
 }
 
 export function carveRivers(grid: TileGrid, segments: readonly RiverSegment[]): Task<void> {

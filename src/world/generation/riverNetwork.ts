@@ -1,15 +1,15 @@
-import { clamp } from './arithmetic';
+import { clamp } from '../arithmetic';
+import type { Point } from '../geometry';
 import { accumulateFlow, type Drainage } from './drainage';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field, type LandMask } from './field';
 import { mapSlider, type SliderRange } from './sliderRange';
 import { findStreamCells } from './streams';
-import type { Vector } from './vector';
 
 /** A straight piece of a river. Positions are fractions of the map's width. */
 export interface RiverSegment {
-  readonly start: Vector;
+  readonly start: Point;
   /** Open water, or the start of another segment. */
-  readonly end: Vector;
+  readonly end: Point;
   /** On a continent at default sliders, about the number of field cells that drain through it. */
   readonly flow: number;
 }
@@ -60,7 +60,7 @@ function getFlowScale(flow: Field): number {
   return clamp(largestFlow / CONTINENTAL_FLOW, MINIMUM_FLOW_SCALE, 1);
 }
 
-function getCentroid(cells: readonly number[]): Vector {
+function getCentroid(cells: readonly number[]): Point {
   let x = 0;
   let y = 0;
   for (const cell of cells) {
@@ -84,7 +84,7 @@ export function traceRivers(
   const donors = findMainDonors(receivers, streamCells, flow);
   const density = mapSlider(rivers, RIVER_DENSITY) / flowScale;
   const discharge = mapSlider(rivers, DISCHARGE_SCALE) / flowScale;
-  const pointByCell = new Map<number, Vector>();
+  const pointByCell = new Map<number, Point>();
   const segments: RiverSegment[] = [];
   for (const cell of streamCells) {
     const receiver = receivers[cell];

@@ -1,6 +1,6 @@
+import { createRandom } from '../random';
 import { ELEVATION, getDefaultHeight, getMinimumHeight } from '../tiles/elevation';
 import type { Field, LandMask } from './field';
-import { createRandom } from './random';
 import { labelRegions, OCEAN_LABEL } from './regions';
 import { createNoiseField, type NoiseSpectrum } from './valueNoise';
 

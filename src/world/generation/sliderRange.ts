@@ -1,4 +1,4 @@
-import { interpolate } from './arithmetic';
+import { interpolate } from '../arithmetic';
 import { SLIDER_MAXIMUM } from './genParams';
 
 /** The values of a quantity with its slider at 0, 50 and 100. */

@@ -14,7 +14,8 @@ function getPenalty(tile: Tile, replacement: Tile): number {
   return replacement === DEEP_OCEAN ? DEEP_OCEAN_PENALTY : 0;
 }
 
-function listNeighbors({ tiles, width }: TileGrid, index: number): number[] {
+/** The order breaks ties, so it is part of the frozen output. */
+function listNeighborsVerticalFirst({ tiles, width }: TileGrid, index: number): number[] {
   const neighbors = [index - width, index + width].filter(
     (cell) => cell >= 0 && cell < tiles.length,
   );
@@ -31,7 +32,7 @@ function copyClosestNeighbor(grid: TileGrid, index: number): void {
   const { tiles, heights } = grid;
   let closestNeighbor = index;
   let smallestDifference = Infinity;
-  for (const neighbor of listNeighbors(grid, index)) {
+  for (const neighbor of listNeighborsVerticalFirst(grid, index)) {
     const rise = heights[neighbor] - heights[index];
     const penalty = getPenalty(TILES[tiles[index]], TILES[tiles[neighbor]]);
     const difference = (rise < 0 ? -rise : rise) + penalty;

@@ -20,8 +20,12 @@ function labelBasins(receivers: Int32Array, cells: Int32Array): Int32Array {
 function isNearLargerBasin(cell: number, basins: Int32Array, flow: Field): boolean {
   for (let rowOffset = -CONTACT_DISTANCE; rowOffset <= CONTACT_DISTANCE; rowOffset++) {
     const center = cell + rowOffset * FIELD_SIDE;
-    for (let near = center - CONTACT_DISTANCE; near <= center + CONTACT_DISTANCE; near++) {
-      if (basins[near] && basins[near] !== basins[cell] && flow[near] >= flow[cell]) {
+    for (
+      let neighbor = center - CONTACT_DISTANCE;
+      neighbor <= center + CONTACT_DISTANCE;
+      neighbor++
+    ) {
+      if (basins[neighbor] && basins[neighbor] !== basins[cell] && flow[neighbor] >= flow[cell]) {
         return true;
       }
     }
@@ -31,7 +35,7 @@ function isNearLargerBasin(cell: number, basins: Int32Array, flow: Field): boole
 
 /**
  * Returns the cells that can carry a river, in upstream order. `flowScale` scales both limits. A
- * headwater ends before it nears a stream of another basin, since two rivers that touch would cut
+ * headwater ends before it approaches a stream of another basin, since two rivers that touch would cut
  * the land in two.
  */
 export function findStreamCells(

@@ -1,3 +1,4 @@
+import { splitWords } from '../text';
 import { getBiome } from '../tiles/tileCatalog';
 import type { Biome } from '../tiles/tileTypes';
 import type { ThemeId } from './genParams';
@@ -16,7 +17,7 @@ export interface Theme {
 }
 
 function parseBiomeRows(...rows: string[]): Biome[][] {
-  return rows.map((row) => row.split(/ +/).map(getBiome));
+  return rows.map((row) => splitWords(row).map(getBiome));
 }
 
 export const THEMES: Readonly<Record<ThemeId, Theme>> = {

@@ -1,4 +1,4 @@
-import { ELEVATION, ELEVATION_COUNT, getMinimumHeight } from '../tiles/elevation';
+import { ELEVATION, getMinimumHeight, getMaximumHeight } from '../tiles/elevation';
 import type { Field } from './field';
 
 /** Fields with one value per tile. */
@@ -13,8 +13,8 @@ export interface TerrainSamples {
 const COASTAL_OCEAN_HEIGHT = getMinimumHeight(ELEVATION.coastalOcean);
 const SAND_HEIGHT = getMinimumHeight(ELEVATION.sand);
 const SOIL_HEIGHT = getMinimumHeight(ELEVATION.lowSoil);
-const MAXIMUM_WATER_HEIGHT = SAND_HEIGHT - 1;
-const MAXIMUM_HEIGHT = getMinimumHeight(ELEVATION_COUNT) - 1;
+const MAXIMUM_WATER_HEIGHT = getMaximumHeight(ELEVATION.shallowWater);
+const MAXIMUM_HEIGHT = getMaximumHeight(ELEVATION.summit);
 
 /** The most that detail noise moves the coast, in field cells. */
 export const COAST_ROUGHNESS = 1.4;

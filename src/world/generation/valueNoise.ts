@@ -1,4 +1,6 @@
-import { smoothstep } from './arithmetic';
+import { smoothstep } from '../arithmetic';
+import { sumValues } from '../numberArrays';
+import type { Random } from '../random';
 import {
   createAxisSamples,
   FIELD_SIDE,
@@ -7,7 +9,6 @@ import {
   type Field,
   type Layer,
 } from './field';
-import type { Random } from './random';
 
 export interface NoiseSpectrum {
   /** Lattice cells across the map in the first octave. */
@@ -46,7 +47,7 @@ export function createOctaves(random: Random, spectrum: NoiseSpectrum, side: num
     amplitudes.push(amplitudes[index - 1] * spectrum.persistence);
     frequencies.push(frequencies[index - 1] * LACUNARITY);
   }
-  const amplitudeSum = amplitudes.reduce((sum, amplitude) => sum + amplitude);
+  const amplitudeSum = sumValues(amplitudes);
   return amplitudes.map((amplitude, index) =>
     createOctave(random, side, frequencies[index], amplitude / amplitudeSum),
   );

@@ -1,11 +1,7 @@
-import { pickNumber, type Random } from './random';
+import type { Point } from '../geometry';
+import { pickNumber, type Random } from '../random';
 
-export interface Vector {
-  readonly x: number;
-  readonly y: number;
-}
-
-export function translatePoint(point: Vector, direction: Vector, distance: number): Vector {
+export function translatePoint(point: Point, direction: Point, distance: number): Point {
   return { x: point.x + direction.x * distance, y: point.y + direction.y * distance };
 }
 
@@ -14,7 +10,7 @@ export const FULL_TURN = 6.283185307179586;
 const HALVING_COUNT = 5;
 
 /** Uses a rational approximation and the double-angle formulas, as sine differs by engine. */
-export function rotateVector({ x, y }: Vector, radians: number): Vector {
+export function rotateVector({ x, y }: Point, radians: number): Point {
   const tangent = radians / (2 << HALVING_COUNT);
   let cosine = (1 - tangent * tangent) / (1 + tangent * tangent);
   let sine = (2 * tangent) / (1 + tangent * tangent);
@@ -26,6 +22,6 @@ export function rotateVector({ x, y }: Vector, radians: number): Vector {
   return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
-export function pickDirection(random: Random): Vector {
+export function pickDirection(random: Random): Point {
   return rotateVector({ x: 1, y: 0 }, pickNumber(random, 0, FULL_TURN));
 }

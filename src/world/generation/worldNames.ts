@@ -1,9 +1,6 @@
+import { createRandom, pickInteger, pickItem } from '../random';
+import { splitWords } from '../text';
 import type { GenParams, LayoutId, ThemeId } from './genParams';
-import { createRandom, pickInteger, pickItem } from './random';
-
-function splitWords(text: string): string[] {
-  return text.split(' ');
-}
 
 /** A prefix has at most 6 letters, a suffix 5 and a pattern 9 besides the root: 20 in all. */
 const PREFIXES_BY_THEME: Readonly<Record<ThemeId, readonly string[]>> = {

@@ -1,4 +1,5 @@
 import type { GameKingdom } from '../project/playedWorld';
+import { splitWords } from '../text';
 
 /** The game's three banner indexes. A kingdom's `bannerId` packs them into one integer. */
 export interface BannerDesign {
@@ -17,7 +18,7 @@ export const BANNER_COLORS: readonly string[] = [
   '#DCBEFF #AAFFC3 #984100 #9A6324 #2665BF #FFFFFF #505050 #0B220E #CA3C3C #E3E5A1 #FFAD5B',
   '#E6194B #3CB44B #FFE119 #647FE5 #FF6000 #911EB4 #00A9CE #F032E6 #2AFF23 #FABED4 #3DB2A5',
   '#DCBEFF #AAFFC3 #2E8000 #BE625E #2665BF #FFFFFF #595858 #262204 #BC4F4F #FFFAC8 #B5997D',
-].flatMap((row) => row.split(' '));
+].flatMap(splitWords);
 
 /** The game's first colours are distinct; the later ones repeat their cloth with other trims. */
 export const SELECTABLE_COLOR_COUNT = 18;

@@ -1,5 +1,7 @@
+import { clamp } from '../arithmetic';
+import { getSquaredDistance, type Point, isInsideGrid } from '../geometry';
 import { canHoldTown } from '../tiles/settlement';
-import { getCapital, getSquaredDistance, type KingdomWorld, type Position } from './kingdomWorld';
+import { getCapital, type KingdomWorld } from './kingdomWorld';
 import { TownSurvey } from './townSurvey';
 import { getZone, getZoneCenter, ZONE_SIDE_LENGTH } from './zones';
 
@@ -11,23 +13,20 @@ export type CapitalProblem =
   | { kind: 'not-land' | 'unbuildable'; tileName: string }
   | { kind: 'too-close'; kingdomName: string };
 
-export function areZonesTooClose(first: Position, second: Position): boolean {
+export function areZonesTooClose(first: Point, second: Point): boolean {
   return (
     Math.abs(first.x - second.x) < MINIMUM_ZONE_DISTANCE &&
     Math.abs(first.y - second.y) < MINIMUM_ZONE_DISTANCE
   );
 }
 
-export function listCapitalZones(world: KingdomWorld): Position[] {
+export function listCapitalZones(world: KingdomWorld): Point[] {
   return (world.kingdoms ?? []).map((kingdom) => getZone(getCapital(kingdom)));
 }
 
 /** Returns why a further kingdom of `world` cannot have its capital on `cell`. */
-export function findCapitalProblem(
-  world: KingdomWorld,
-  cell: Position,
-): CapitalProblem | undefined {
-  if (cell.x < 0 || cell.y < 0 || cell.x >= world.width || cell.y >= world.height) {
+export function findCapitalProblem(world: KingdomWorld, cell: Point): CapitalProblem | undefined {
+  if (!isInsideGrid(world, cell)) {
     return { kind: 'outside-map' };
   }
   const survey = new TownSurvey(world);
@@ -56,16 +55,16 @@ export function findCapitalProblem(
  */
 export function findNearestCapitalSite(
   world: KingdomWorld,
-  cell: Position,
+  cell: Point,
   survey = new TownSurvey(world),
-): Position | undefined {
+): Point | undefined {
   const capitalZones = listCapitalZones(world);
   const centerZone = getZone({
-    x: Math.min(Math.max(cell.x, 0), world.width - 1),
-    y: Math.min(Math.max(cell.y, 0), world.height - 1),
+    x: clamp(cell.x, 0, world.width - 1),
+    y: clamp(cell.y, 0, world.height - 1),
   });
   const ringCount = Math.max(survey.zoneColumnCount, survey.zoneRowCount);
-  let nearestZone: Position | undefined;
+  let nearestZone: Point | undefined;
   let nearestDistance = Infinity;
   for (let radius = 0; radius < ringCount; radius++) {
     const minimumRingDistance = (radius - 0.5) * ZONE_SIDE_LENGTH;

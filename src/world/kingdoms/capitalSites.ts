@@ -1,13 +1,14 @@
 import { runInBatches } from '../batches';
+import type { Point } from '../geometry';
 import { scaleProgress, type Task } from '../task';
 import { canHoldTown, findAdaptationTrait } from '../tiles/settlement';
 import { TILES } from '../tiles/tileCatalog';
-import type { KingdomWorld, Position } from './kingdomWorld';
+import type { KingdomWorld } from './kingdomWorld';
 import type { TownSurvey } from './townSurvey';
 import { getZoneOrigin, ZONE_SIDE_LENGTH } from './zones';
 
 /** A candidate zone for a capital. */
-export interface Site extends Position {
+export interface Site extends Point {
   /** The total fertility of the 3 x 3 zones around the site. */
   readonly quality: number;
 }
@@ -21,7 +22,7 @@ const PROBE_INTERVAL = 3;
 const ZONES_PER_STEP = 2048;
 
 /** Returns the total fertility of the probed cells of `zone`. */
-function measureFertility({ width, height, tiles }: KingdomWorld, zone: Position): number {
+function measureFertility({ width, height, tiles }: KingdomWorld, zone: Point): number {
   const origin = getZoneOrigin(zone);
   const endX = Math.min(origin.x + ZONE_SIDE_LENGTH, width);
   const endY = Math.min(origin.y + ZONE_SIDE_LENGTH, height);
@@ -40,7 +41,7 @@ export function* listSites(world: KingdomWorld, survey: TownSurvey): Task<Site[]
   // A border of one zone on each side saves the bounds checks.
   const stride = zoneColumnCount + 2;
   const fertilities = new Float32Array(stride * (zoneRowCount + 2));
-  const zones: Position[] = [];
+  const zones: Point[] = [];
   const sites: Site[] = [];
 
   function measureZones(startIndex: number, endIndex: number): void {

@@ -1,13 +1,14 @@
 import { z } from 'zod';
+import type { Point } from '../geometry';
 import { findCapitalProblem } from './capitalRules';
 import { type Kingdom, kingdomSchema } from './kingdom';
 import { createKingdomNameSchema } from './kingdomNames';
-import type { KingdomWorld, Position } from './kingdomWorld';
+import type { KingdomWorld } from './kingdomWorld';
 
 export type KingdomDetails = Omit<Kingdom, 'id'>;
 
 export interface KingdomFormValues extends Pick<Kingdom, 'name' | 'race' | 'bannerId'> {
-  capital?: Position;
+  capital?: Point;
 }
 
 /** The rules for a further kingdom of `world`. */

@@ -1,5 +1,7 @@
-import { z } from 'zod';
-import { pickItem, type Random } from '../generation/random';
+import type { z } from 'zod';
+import { pickItem, type Random } from '../random';
+import { createNameSchema } from '../schemas';
+import { splitWords } from '../text';
 import type { RaceId } from './kingdom';
 import type { KingdomWorld } from './kingdomWorld';
 
@@ -49,23 +51,18 @@ function isNameInUse(world: KingdomWorld, name: string): boolean {
 
 /** The rules for the name of a further kingdom of `world`. */
 export function createKingdomNameSchema(world: KingdomWorld): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1, 'Give the kingdom a name')
-    .max(
-      MAXIMUM_KINGDOM_NAME_LENGTH,
-      `A name has at most ${MAXIMUM_KINGDOM_NAME_LENGTH} characters`,
-    )
-    .refine((name) => !isNameInUse(world, name), 'Another kingdom has this name');
+  return createNameSchema('kingdom', MAXIMUM_KINGDOM_NAME_LENGTH).refine(
+    (name) => !isNameInUse(world, name),
+    'Another kingdom has this name',
+  );
 }
 
 /** Returns a name in the style of `race` that no kingdom of `world` has. */
 export function suggestKingdomName(world: KingdomWorld, race: RaceId, random: Random): string {
   const { prefixes, suffixes } = WORDS_BY_RACE[race];
   const pickName = (): string => {
-    const prefix = pickItem(random, prefixes.split(' '));
-    const distinctSuffixes = suffixes.split(' ').filter((word) => word !== prefix.toLowerCase());
+    const prefix = pickItem(random, splitWords(prefixes));
+    const distinctSuffixes = splitWords(suffixes).filter((word) => word !== prefix.toLowerCase());
     return prefix + pickItem(random, distinctSuffixes);
   };
   let name = pickName();
@@ -78,5 +75,5 @@ export function suggestKingdomName(world: KingdomWorld, race: RaceId, random: Ra
 
 export function pickRulerNames(race: RaceId, random: Random): [male: string, female: string] {
   const { men, women } = WORDS_BY_RACE[race];
-  return [pickItem(random, men.split(' ')), pickItem(random, women.split(' '))];
+  return [pickItem(random, splitWords(men)), pickItem(random, splitWords(women))];
 }

@@ -1,5 +1,5 @@
-import { createRandom } from '../generation/random';
 import type { ProjectDetails } from '../project/worldProject';
+import { createRandom } from '../random';
 import { type CapitalProblem, findCapitalProblem, findNearestCapitalSite } from './capitalRules';
 import { type Kingdom, MAXIMUM_KINGDOM_COUNT } from './kingdom';
 import { upsertKingdom } from './kingdomForm';
@@ -22,7 +22,7 @@ export interface KingdomProblem {
 type KingdomProject = KingdomWorld & Diplomacy;
 type ProblemReport = Pick<KingdomProblem, 'message' | 'fixLabel' | 'fix'>;
 
-function describeBrokenCapital(kingdom: Kingdom, problem: CapitalProblem): string {
+function describeInvalidCapital(kingdom: Kingdom, problem: CapitalProblem): string {
   const subject = `The capital of ${kingdom.name}`;
   switch (problem.kind) {
     case 'outside-map':
@@ -66,7 +66,7 @@ function checkKingdom(
   const acceptedWorld = { ...project, kingdoms: acceptedKingdoms };
   const capitalProblem = findCapitalProblem(acceptedWorld, getCapital(kingdom));
   if (capitalProblem) {
-    const message = describeBrokenCapital(kingdom, capitalProblem);
+    const message = describeInvalidCapital(kingdom, capitalProblem);
     const site = findNearestCapitalSite(
       excludeKingdom(project, kingdom.id),
       getCapital(kingdom),

@@ -1,3 +1,4 @@
+import type { Point } from '../geometry';
 import type { PlayedWorld } from '../project/playedWorld';
 import type { TileGrid } from '../tileGrid';
 import type { Kingdom } from './kingdom';
@@ -9,20 +10,10 @@ export interface KingdomWorld extends Omit<TileGrid, 'heights'> {
   readonly playedWorld?: PlayedWorld;
 }
 
-/** A cell, or a zone of cells, with row 0 at the top. */
-export interface Position {
-  readonly x: number;
-  readonly y: number;
-}
+export type Position = Point;
 
-export function getCapital(kingdom: Kingdom): Position {
+export function getCapital(kingdom: Kingdom): Point {
   return { x: kingdom.capitalX, y: kingdom.capitalY };
-}
-
-export function getSquaredDistance(first: Position, second: Position): number {
-  const deltaX = first.x - second.x;
-  const deltaY = first.y - second.y;
-  return deltaX * deltaX + deltaY * deltaY;
 }
 
 /** Returns `world` as the kingdom `kingdomId` sees it: with only the other kingdoms. */

@@ -1,4 +1,5 @@
-import { createRandom, pickInteger, pickItem, type Random } from '../generation/random';
+import type { Point } from '../geometry';
+import { createRandom, pickInteger, pickItem, type Random } from '../random';
 import { runTaskSync, type Task } from '../task';
 import {
   BANNER_BACKGROUND_COUNT,
@@ -9,7 +10,7 @@ import {
 } from './banner';
 import { type Kingdom, MAXIMUM_KINGDOM_COUNT, RACE_IDS } from './kingdom';
 import { suggestKingdomName } from './kingdomNames';
-import type { KingdomWorld, Position } from './kingdomWorld';
+import type { KingdomWorld } from './kingdomWorld';
 import { spreadCapitals } from './spreadCapitals';
 
 /** The message is in the user's words. `availableCount` further kingdoms would fit. */
@@ -62,7 +63,7 @@ export function suggestKingdom(
 }
 
 /** Returns a good cell for one further capital, or undefined when the land has no room. */
-export function* findCapitalSite(world: KingdomWorld): Task<Position | undefined> {
+export function* findCapitalSite(world: KingdomWorld): Task<Point | undefined> {
   return (yield* spreadCapitals(world, 1)).at(0);
 }
 

@@ -1,8 +1,9 @@
 import { runInBatches } from '../batches';
+import { getSquaredDistance, type Point } from '../geometry';
 import { scaleProgress, type Task } from '../task';
 import { areZonesTooClose, listCapitalZones } from './capitalRules';
 import { listSites, type Site } from './capitalSites';
-import { getSquaredDistance, type KingdomWorld, type Position } from './kingdomWorld';
+import type { KingdomWorld } from './kingdomWorld';
 import { TownSurvey } from './townSurvey';
 
 const RELAXATION_ROUND_COUNT = 5;
@@ -15,7 +16,7 @@ const LAYOUT_SEARCHES_PER_STEP = 128;
 /** Returns the site with the highest score among those far enough from all of `capitals`. */
 function findBestSite(
   sites: readonly Site[],
-  capitals: readonly Position[],
+  capitals: readonly Point[],
   getScore: (site: Site, index: number) => number,
 ): Site | undefined {
   let bestSite: Site | undefined;
@@ -31,10 +32,10 @@ function findBestSite(
 }
 
 /** Adds up to `count` capitals, each on good land far from those before it. */
-function seedCapitals(sites: Site[], fixedCapitals: Position[], count: number): Position[] {
+function seedCapitals(sites: Site[], fixedCapitals: Point[], count: number): Point[] {
   const capitals = [...fixedCapitals];
   const distances = sites.map(() => Number.MAX_SAFE_INTEGER);
-  const updateDistances = (capital: Position): void =>
+  const updateDistances = (capital: Point): void =>
     sites.forEach((site, index) => {
       distances[index] = Math.min(distances[index], getSquaredDistance(site, capital));
     });
@@ -58,9 +59,9 @@ function seedCapitals(sites: Site[], fixedCapitals: Position[], count: number): 
 function* packCapitals(
   sites: Site[],
   survey: TownSurvey,
-  fixedCapitals: Position[],
+  fixedCapitals: Point[],
   count: number,
-): Task<Position[]> {
+): Task<Point[]> {
   const capitals = [...fixedCapitals];
   yield* runInBatches(sites.length, LAYOUT_SEARCHES_PER_STEP, (startIndex, endIndex) => {
     for (const site of sites.slice(startIndex, endIndex)) {
@@ -77,7 +78,7 @@ function* packCapitals(
 }
 
 /** Returns, for each of `capitals`, the sites that are nearer to it than to any other. */
-function listTerritories(sites: Site[], capitals: Position[]): Site[][] {
+function listTerritories(sites: Site[], capitals: Point[]): Site[][] {
   const territories = capitals.map((): Site[] => []);
   for (const site of sites) {
     let nearestIndex = 0;
@@ -94,7 +95,7 @@ function listTerritories(sites: Site[], capitals: Position[]): Site[][] {
   return territories;
 }
 
-function getWeightedCenter(sites: Site[]): Position {
+function getWeightedCenter(sites: Site[]): Point {
   let sumX = 0;
   let sumY = 0;
   let totalWeight = 0;
@@ -107,7 +108,7 @@ function getWeightedCenter(sites: Site[]): Position {
 }
 
 /** One round of Lloyd's algorithm: moves the capitals after `fixedCount` to their centres. */
-function relaxCapitals(sites: Site[], capitals: Position[], fixedCount: number): void {
+function relaxCapitals(sites: Site[], capitals: Point[], fixedCount: number): void {
   const territories = listTerritories(sites, capitals);
   for (let index = fixedCount; index < capitals.length; index++) {
     const center = getWeightedCenter(territories[index]);
@@ -126,7 +127,7 @@ function relaxCapitals(sites: Site[], capitals: Position[], fixedCount: number):
  * Returns cells for up to `count` further capitals, which share the good land about equally with
  * each other and with the capitals that `world` has.
  */
-export function* spreadCapitals(world: KingdomWorld, count: number): Task<Position[]> {
+export function* spreadCapitals(world: KingdomWorld, count: number): Task<Point[]> {
   const survey = new TownSurvey(world);
   const sites = yield* scaleProgress(listSites(world, survey), 0, 0.5);
   const sampleInterval = Math.ceil(sites.length / MAXIMUM_SAMPLE_COUNT);

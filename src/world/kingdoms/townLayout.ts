@@ -1,13 +1,13 @@
+import { getSquaredDistance, type Point, type CellRectangle } from '../geometry';
 import type { GridSize } from '../tileGrid';
-import { getSquaredDistance, type Position } from './kingdomWorld';
 import { ZONE_SIDE_LENGTH } from './zones';
 
-export type Area = Position & GridSize;
+export type Area = CellRectangle;
 
 /** The footprints of a town's two buildings. */
 export interface TownLayout {
-  readonly stockpile: Area;
-  readonly bonfire: Area;
+  readonly stockpile: CellRectangle;
+  readonly bonfire: CellRectangle;
 }
 
 const STOCKPILE_SIZE = { width: 7, height: 6 };
@@ -16,9 +16,9 @@ const BONFIRE_SIZE = { width: 5, height: 3 };
 const MAXIMUM_GAP = 2;
 
 /** Returns the positions from `first` to `last`, the nearest to their midpoint first. */
-function listPositions(first: Position, last: Position): Position[] {
+function listPositions(first: Point, last: Point): Point[] {
   const midpoint = { x: (first.x + last.x) / 2, y: (first.y + last.y) / 2 };
-  const positions: Position[] = [];
+  const positions: Point[] = [];
   for (let y = first.y; y <= last.y; y++) {
     for (let x = first.x; x <= last.x; x++) {
       positions.push({ x, y });
@@ -65,10 +65,7 @@ function canBuildAt(rowMasks: readonly number[], x: number, y: number, size: Gri
  * Fits both buildings into a window of 3 x 3 zones whose top left cell is `origin`. Bit `x` of
  * `rowMasks[y]` is set where the window's cell can be built on.
  */
-export function findTownLayout(
-  rowMasks: readonly number[],
-  origin: Position,
-): TownLayout | undefined {
+export function findTownLayout(rowMasks: readonly number[], origin: Point): TownLayout | undefined {
   for (const { x, y } of STOCKPILE_POSITIONS) {
     const offset =
       canBuildAt(rowMasks, x, y, STOCKPILE_SIZE) &&

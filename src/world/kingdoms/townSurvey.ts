@@ -1,9 +1,10 @@
+import { getSquaredDistance, type Point } from '../geometry';
 import { canHoldTown } from '../tiles/settlement';
 import { TILES } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
-import { getSquaredDistance, type KingdomWorld, type Position } from './kingdomWorld';
+import type { KingdomWorld } from './kingdomWorld';
 import { findTownLayout, type TownLayout } from './townLayout';
-import { getZoneCenter, getZoneOrigin, ZONE_SIDE_LENGTH } from './zones';
+import { getZoneCenter, getZoneOrigin, ZONE_SIDE_LENGTH, countZones } from './zones';
 
 const NEIGHBOR_OFFSETS = [0, -1, 1].flatMap((x) => [0, -1, 1].map((y) => ({ x, y })));
 const IS_BUILDABLE_BY_TILE = Uint8Array.from(TILES, (tile) => Number(canHoldTown(tile)));
@@ -20,18 +21,18 @@ export class TownSurvey {
   private readonly masksByZone = new Map<number, readonly number[]>();
 
   constructor(private readonly world: KingdomWorld) {
-    this.zoneColumnCount = Math.ceil(world.width / ZONE_SIDE_LENGTH);
-    this.zoneRowCount = Math.ceil(world.height / ZONE_SIDE_LENGTH);
+    this.zoneColumnCount = countZones(world.width);
+    this.zoneRowCount = countZones(world.height);
     this.occupiedZones = new Set(world.playedWorld?.occupiedZones);
   }
 
-  isZoneOccupied(zone: Position): boolean {
+  isZoneOccupied(zone: Point): boolean {
     return this.occupiedZones.has(zone.y * this.zoneColumnCount + zone.x);
   }
 
   /** Returns the zones of the map that are `radius` zones from `center` on their farther axis. */
-  listZoneRing(center: Position, radius: number): Position[] {
-    const zones: Position[] = [];
+  listZoneRing(center: Point, radius: number): Point[] {
+    const zones: Point[] = [];
     const lastY = Math.min(center.y + radius, this.zoneRowCount - 1);
     for (let y = Math.max(center.y - radius, 0); y <= lastY; y++) {
       const xStep = Math.abs(y - center.y) === radius ? 1 : 2 * radius;
@@ -45,7 +46,7 @@ export class TownSurvey {
   }
 
   /** Returns undefined when the buildings of a capital in `zone` do not fit. */
-  findLayout(zone: Position): TownLayout | undefined {
+  findLayout(zone: Point): TownLayout | undefined {
     if (!this.hasFreeLand(zone)) {
       return undefined;
     }
@@ -62,7 +63,7 @@ export class TownSurvey {
   }
 
   /** Returns the buildable cell nearest to the centre of `zone`, which must have a layout. */
-  getCapitalCell(zone: Position): Position {
+  getCapitalCell(zone: Point): Point {
     const center = getZoneCenter(zone);
     const cells = this.listZoneCells(zone).filter((cell) => canHoldTown(this.getTile(cell)));
     return cells.reduce((nearest, cell) =>
@@ -71,7 +72,7 @@ export class TownSurvey {
   }
 
   /** Returns `capitalZone`, then each of its eight neighbours that has free, buildable land. */
-  listTownZones(capitalZone: Position): Position[] {
+  listTownZones(capitalZone: Point): Point[] {
     return NEIGHBOR_OFFSETS.map(({ x, y }) => ({
       x: capitalZone.x + x,
       y: capitalZone.y + y,
@@ -79,18 +80,18 @@ export class TownSurvey {
   }
 
   /** Returns the distinct tiles of `zones`. */
-  listTiles(zones: readonly Position[]): Tile[] {
+  listTiles(zones: readonly Point[]): Tile[] {
     const cells = zones.flatMap((zone) => this.listZoneCells(zone));
     return [...new Set(cells.map((cell) => this.getTile(cell)))];
   }
 
-  getTile({ x, y }: Position): Tile {
+  getTile({ x, y }: Point): Tile {
     return TILES[this.world.tiles[y * this.world.width + x]];
   }
 
-  private listZoneCells(zone: Position): Position[] {
+  private listZoneCells(zone: Point): Point[] {
     const origin = getZoneOrigin(zone);
-    const cells: Position[] = [];
+    const cells: Point[] = [];
     for (let y = origin.y; y < Math.min(origin.y + ZONE_SIDE_LENGTH, this.world.height); y++) {
       for (let x = origin.x; x < Math.min(origin.x + ZONE_SIDE_LENGTH, this.world.width); x++) {
         cells.push({ x, y });
@@ -99,7 +100,7 @@ export class TownSurvey {
     return cells;
   }
 
-  private hasFreeLand(zone: Position): boolean {
+  private hasFreeLand(zone: Point): boolean {
     return this.getZoneMask(zone.x, zone.y) !== EMPTY_MASK;
   }
 
@@ -116,7 +117,7 @@ export class TownSurvey {
     return mask;
   }
 
-  private readZoneMask(zone: Position): readonly number[] {
+  private readZoneMask(zone: Point): readonly number[] {
     const { width, height, tiles } = this.world;
     const isBuildable = IS_BUILDABLE_BY_TILE;
     const origin = getZoneOrigin(zone);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createUniqueName } from '../project/uniqueName';
+import { createNameSchema } from '../schemas';
 import { findPresetMod, PRESET_MODS } from './presetMods';
 import { ruleModSchema, type RuleMod } from './ruleMod';
 import { selectKnownSwitches } from './worldRules';
@@ -17,12 +18,10 @@ function listUsedNames(customMods: readonly RuleMod[]): string[] {
 export function createModDraftSchema(otherMods: readonly RuleMod[]): z.ZodType<ModDraft, ModDraft> {
   const usedNames = listUsedNames(otherMods);
   return z.object({
-    name: z
-      .string()
-      .trim()
-      .min(1, 'Give the mod a name')
-      .max(MAXIMUM_MOD_NAME_LENGTH, `A name has at most ${MAXIMUM_MOD_NAME_LENGTH} characters`)
-      .refine((name) => !usedNames.includes(name), 'Another mod has this name'),
+    name: createNameSchema('mod', MAXIMUM_MOD_NAME_LENGTH).refine(
+      (name) => !usedNames.includes(name),
+      'Another mod has this name',
+    ),
     laws: ruleModSchema.shape.laws.refine(
       (laws) => Object.keys(laws).length > 0,
       'Pick On or Off for at least one law.',

@@ -1,12 +1,14 @@
 import { getPaintedTile, type Paint } from '../editing/paint';
-import { createRandom, type Random } from '../generation/random';
-import { createNoiseField, type NoiseSpectrum } from '../generation/valueNoise';
+import { getTilePaint } from '../editing/palette';
+import { createNoiseField } from '../generation/valueNoise';
+import type { Disc } from '../geometry';
+import { createRandom, type Random } from '../random';
 import { scaleProgress, type Task } from '../task';
-import type { TileGrid } from '../tileGrid';
-import { ELEVATION, getDefaultHeight } from '../tiles/elevation';
+import { type TileGrid, copyGrid, setTile } from '../tileGrid';
+import { ELEVATION } from '../tiles/elevation';
 import { getBiome, getTile, TILES } from '../tiles/tileCatalog';
-import type { Tile } from '../tiles/tileTypes';
-import { placePatches, type Patch, type SettledGrid } from './patchPlacement';
+import { type Tile, NATURAL_TILE_KINDS } from '../tiles/tileTypes';
+import { placePatches, type SettledGrid } from './patchPlacement';
 
 export type ModTerrainId = 'lava' | 'tumor';
 
@@ -19,19 +21,17 @@ interface PatchRecipe {
   readonly rings: readonly (readonly [maximumDistance: number, paint: Paint])[];
 }
 
-const createTilePaint = (key: string): Paint => ({ kind: 'tile', tile: getTile(key) });
-
 const RECIPES: Record<ModTerrainId, PatchRecipe> = {
   lava: {
     isTargetTile: (tile) => tile.kind === 'lava',
     rateElevation: (elevation) => elevation,
     rings: [
-      [0.05, createTilePaint('lava3')],
-      [0.11, createTilePaint('lava2')],
-      [0.2, createTilePaint('lava1')],
-      [0.31, createTilePaint('lava0')],
-      [0.43, createTilePaint('mountains')],
-      [0.56, createTilePaint('hills')],
+      [0.05, getTilePaint(getTile('lava3'))],
+      [0.11, getTilePaint(getTile('lava2'))],
+      [0.2, getTilePaint(getTile('lava1'))],
+      [0.31, getTilePaint(getTile('lava0'))],
+      [0.43, getTilePaint(getTile('mountains'))],
+      [0.56, getTilePaint(getTile('hills'))],
     ],
   },
   tumor: {
@@ -41,7 +41,6 @@ const RECIPES: Record<ModTerrainId, PatchRecipe> = {
   },
 };
 
-const NATURAL_TILE_KINDS = new Set(['terrain', 'biome', 'snow']);
 const OUTLINE_SPECTRUM = { frequency: 4, octaveCount: 4, persistence: 0.55 };
 const VEIN_SPECTRUM = { frequency: 4, octaveCount: 2, persistence: 0.4 };
 const OUTLINE_ROUGHNESS = 1;
@@ -55,7 +54,7 @@ const FADE_SLOPE = 3;
 const PLACEMENT_PROGRESS = 0.3;
 
 function rateTile(recipe: PatchRecipe, tile: Tile): number {
-  const isNaturalLand = tile.isLand && NATURAL_TILE_KINDS.has(tile.kind);
+  const isNaturalLand = tile.isLand && NATURAL_TILE_KINDS.includes(tile.kind);
   return isNaturalLand ? recipe.rateElevation(tile.elevation) : 0;
 }
 
@@ -66,13 +65,8 @@ function isNextToWater({ width, tiles }: TileGrid, cellIndex: number): boolean {
   );
 }
 
-/** A patch is small enough for all octaves to take one step. */
-function* paintPatch(
-  grid: TileGrid,
-  patch: Patch,
-  recipe: PatchRecipe,
-  random: Random,
-): Task<void> {
+/** Changes no cell outside `patch`, which is small enough for all octaves to take one step. */
+function* paintPatch(grid: TileGrid, patch: Disc, recipe: PatchRecipe, random: Random): Task<void> {
   const reach = Math.floor(patch.radius);
   const side = 2 * reach + 1;
   const outlineNoise = createNoiseField(random, OUTLINE_SPECTRUM, side);
@@ -105,10 +99,7 @@ function paintCell(grid: TileGrid, cellIndex: number, paint: Paint, recipe: Patc
   if (rateTile(recipe, currentTile) === 0 || isLowering || isNextToWater(grid, cellIndex)) {
     return;
   }
-  grid.tiles[cellIndex] = tile.index;
-  if (tile.elevation !== currentTile.elevation) {
-    grid.heights[cellIndex] = getDefaultHeight(tile.elevation);
-  }
+  setTile(grid, cellIndex, tile);
 }
 
 export function hasModTerrain({ tiles }: TileGrid, terrainId: ModTerrainId): boolean {
@@ -128,8 +119,7 @@ export function* addModTerrain(
   const random = createRandom(seed, terrainId);
   const placement = placePatches(source, (tile) => rateTile(recipe, tile), random);
   const patches = yield* scaleProgress(placement, 0, PLACEMENT_PROGRESS);
-  const { width, height } = source;
-  const grid = { width, height, tiles: source.tiles.slice(), heights: source.heights.slice() };
+  const grid = copyGrid(source);
   const progressPerPatch = (1 - PLACEMENT_PROGRESS) / patches.length;
   for (const [index, patch] of patches.entries()) {
     const start = PLACEMENT_PROGRESS + index * progressPerPatch;

@@ -1,22 +1,16 @@
-import { clamp } from '../generation/arithmetic';
-import { pickNumber, type Random } from '../generation/random';
+import { clamp } from '../arithmetic';
+import { measureClearance, type Disc } from '../geometry';
 import { getCapital } from '../kingdoms/kingdomWorld';
-import { getZoneCenter, ZONE_SIDE_LENGTH } from '../kingdoms/zones';
+import { getZoneCenter, ZONE_SIDE_LENGTH, countZones } from '../kingdoms/zones';
 import { computeLandShare } from '../landShare';
 import type { WorldProject } from '../project/worldProject';
+import { pickNumber, type Random } from '../random';
 import type { Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { TILES } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
 
 export type SettledGrid = TileGrid & Pick<WorldProject, 'kingdoms' | 'playedWorld'>;
-
-/** A disc of cells. Painting a patch changes no cell outside it. */
-export interface Patch {
-  readonly x: number;
-  readonly y: number;
-  readonly radius: number;
-}
 
 /** Cells between a patch and a capital, which leaves the town room to grow. */
 export const CAPITAL_CLEARANCE = 20;
@@ -30,12 +24,12 @@ const LATTICE_SIDE = 40;
 const SAMPLE_OFFSETS = [-0.4, 0, 0.4];
 
 /** Returns the discs that no patch may overlap: around capitals and a played world's zones. */
-function listProtectedDiscs({ width, kingdoms, playedWorld }: SettledGrid): Patch[] {
+function listProtectedDiscs({ width, kingdoms, playedWorld }: SettledGrid): Disc[] {
   const capitals = [
     ...kingdoms.map(getCapital),
     ...(playedWorld?.kingdoms.flatMap(({ capital }) => capital ?? []) ?? []),
   ];
-  const zoneColumnCount = Math.ceil(width / ZONE_SIDE_LENGTH);
+  const zoneColumnCount = countZones(width);
   return [
     ...capitals.map((capital) => ({ ...capital, radius: CAPITAL_CLEARANCE })),
     ...(playedWorld?.occupiedZones ?? []).map((zoneIndex) => ({
@@ -48,17 +42,8 @@ function listProtectedDiscs({ width, kingdoms, playedWorld }: SettledGrid): Patc
   ];
 }
 
-/** Returns the distance from a cell to the nearest edge of `discs`, negative inside one. */
-function measureClearance(x: number, y: number, discs: readonly Patch[]): number {
-  let clearance = Infinity;
-  for (const disc of discs) {
-    clearance = Math.min(clearance, Math.hypot(disc.x - x, disc.y - y) - disc.radius);
-  }
-  return clearance;
-}
-
 /** Sums `rateTile` over nine cells of `patch`. */
-function ratePatch(grid: TileGrid, patch: Patch, rateTile: (tile: Tile) => number): number {
+function ratePatch(grid: TileGrid, patch: Disc, rateTile: (tile: Tile) => number): number {
   let rating = 0;
   for (const offsetY of SAMPLE_OFFSETS) {
     const y = clamp(Math.round(patch.y + offsetY * patch.radius), 0, grid.height - 1);
@@ -78,12 +63,12 @@ export function* placePatches(
   grid: SettledGrid,
   rateTile: (tile: Tile) => number,
   random: Random,
-): Task<Patch[]> {
+): Task<Disc[]> {
   const { width, height, tiles } = grid;
   const mapSide = Math.sqrt(width * height);
   const fullRadius = clamp(mapSide * RADIUS_PER_MAP_SIDE, MINIMUM_RADIUS, MAXIMUM_RADIUS);
   const stride = Math.ceil(mapSide / LATTICE_SIDE);
-  const candidates: (Patch & { rating: number })[] = [];
+  const candidates: (Disc & { rating: number })[] = [];
   for (let y = stride >> 1; y < height; y += stride) {
     for (let x = stride >> 1; x < width; x += stride) {
       if (rateTile(TILES[tiles[y * width + x]]) > 0) {
@@ -97,14 +82,14 @@ export function* placePatches(
   candidates.sort((first, second) => second.rating - first.rating);
 
   const protectedDiscs = listProtectedDiscs(grid);
-  const patches: Patch[] = [];
+  const patches: Disc[] = [];
   let remainingArea = computeLandShare(grid) * tiles.length * COVERED_LAND_SHARE;
   for (const { x, y, radius: preferredRadius } of candidates) {
     if (remainingArea <= 0 || patches.length === MAXIMUM_PATCH_COUNT) {
       break;
     }
-    if (measureClearance(x, y, patches) >= preferredRadius) {
-      const radius = Math.min(preferredRadius, measureClearance(x, y, protectedDiscs));
+    if (measureClearance({ x, y }, patches) >= preferredRadius) {
+      const radius = Math.min(preferredRadius, measureClearance({ x, y }, protectedDiscs));
       if (radius >= Math.min(preferredRadius, MINIMUM_RADIUS)) {
         patches.push({ x, y, radius });
         remainingArea -= Math.PI * radius * radius;

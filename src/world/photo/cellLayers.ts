@@ -1,4 +1,4 @@
-import { runInBatches } from '../batches';
+import { processInStrips } from '../batches';
 import type { Task } from '../task';
 import type { GridSize } from '../tileGrid';
 
@@ -14,9 +14,13 @@ const CELLS_PER_STEP = 16_384;
 
 /** Passes whole rows to `processCells`, from cell `start` up to but excluding cell `end`. */
 export function processRowsInSteps(
-  { width, height }: GridSize,
+  size: GridSize,
   processCells: (start: number, end: number) => void,
 ): Task<void> {
-  const stepLength = width * Math.ceil(CELLS_PER_STEP / width);
-  return runInBatches(width * height, stepLength, processCells);
+  const { width } = size;
+  return processInStrips(
+    size,
+    ({ start, end }) => processCells(start * width, end * width),
+    CELLS_PER_STEP,
+  );
 }

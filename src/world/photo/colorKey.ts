@@ -1,5 +1,6 @@
 import tinycolor from 'tinycolor2';
 import { getPalettePaint } from '../editing/palette';
+import { findMinimumIndex } from '../numberArrays';
 import type { RgbaImage } from '../rgbaImage';
 import type { Task } from '../task';
 import { DEEP_OCEAN } from '../tiles/tileCatalog';
@@ -73,7 +74,7 @@ function suggestLandTile(color: RgbColor, usedTiles: readonly Tile[]): Tile {
       (usedTiles.includes(tile) ? USED_TILE_PENALTY : 0)
     );
   });
-  return WALKABLE_TILES[costs.indexOf(Math.min(...costs))];
+  return WALKABLE_TILES[findMinimumIndex(costs)];
 }
 
 function findGameTile(color: RgbColor): Tile | undefined {

@@ -1,3 +1,4 @@
+import { findMinimumIndex } from '../numberArrays';
 import { TILE_COLOR_BYTES, type RgbaImage } from '../rgbaImage';
 import type { Tile } from '../tiles/tileTypes';
 
@@ -45,5 +46,5 @@ export function computeBlendDistance(color: RgbColor, start: RgbColor, end: RgbC
 /** Returns the first of the tiles whose colour is nearest to `color`. */
 export function findNearestTile(color: RgbColor, tiles: readonly Tile[]): Tile {
   const distances = tiles.map((tile) => computeSquaredDistance(color, getTileColor(tile)));
-  return tiles[distances.indexOf(Math.min(...distances))];
+  return tiles[findMinimumIndex(distances)];
 }

@@ -1,8 +1,12 @@
 import { getPaintedTile, type Paint } from '../editing/paint';
 import type { Task } from '../task';
-import { createTileGrid, type GridSize, type TileGrid } from '../tileGrid';
-import { getDefaultHeight, getElevationOfHeight } from '../tiles/elevation';
+import { createTileGrid, type GridSize, type TileGrid, copyGrid } from '../tileGrid';
 import { DEEP_OCEAN, TILES } from '../tiles/tileCatalog';
+import {
+  ELEVATION_BY_TILE,
+  DEFAULT_HEIGHT_BY_TILE,
+  ELEVATION_BY_HEIGHT,
+} from '../tiles/tileTables';
 import type { Tile } from '../tiles/tileTypes';
 import { processRowsInSteps, TRANSPARENT_INDEX } from './cellLayers';
 
@@ -16,10 +20,6 @@ export interface TileLayer extends GridSize {
   /** Present when the picture decides the heights. */
   readonly heights?: Uint8Array;
 }
-
-const ELEVATION_BY_TILE = Uint8Array.from(TILES, ({ elevation }) => elevation);
-const DEFAULT_HEIGHT_BY_TILE = ELEVATION_BY_TILE.map(getDefaultHeight);
-const ELEVATION_BY_HEIGHT = new Uint8Array(256).map((_, height) => getElevationOfHeight(height));
 
 function writePaletteCells(
   { tiles, heights }: TileGrid,
@@ -59,8 +59,7 @@ export function* composeNewWorld(layer: TileLayer): Task<TileGrid> {
  */
 export function* composeOverlay(layer: TileLayer, world: TileGrid): Task<TileGrid> {
   const { width, height, indexes, paints } = layer;
-  const tiles = world.tiles.slice();
-  const heights = world.heights.slice();
+  const { tiles, heights } = copyGrid(world);
   const preferredHeights = layer.heights ?? heights;
   const paintedTilesByIndex = paints.map((paint) =>
     TILES.map((currentTile) => getPaintedTile(paint, currentTile).index),

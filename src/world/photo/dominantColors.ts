@@ -1,3 +1,4 @@
+import { findMinimumIndex } from '../numberArrays';
 import type { RgbaImage } from '../rgbaImage';
 import type { Task } from '../task';
 import {
@@ -134,7 +135,7 @@ function* computeShares(colors: RgbColor[], bins: readonly DominantColor[]): Tas
   const shares = colors.map(() => 0);
   for (const { color, share } of bins) {
     const distances = colors.map((keyColor) => computeSquaredDistance(color, keyColor));
-    shares[distances.indexOf(Math.min(...distances))] += share;
+    shares[findMinimumIndex(distances)] += share;
     yield 1;
   }
   return shares;

@@ -1,6 +1,6 @@
-import type { CellRectangle } from '../editing/chunks';
-import { clamp } from '../generation/arithmetic';
+import { clamp } from '../arithmetic';
 import { SIDE_LENGTH_BY_SIZE } from '../generation/genParams';
+import type { CellRectangle } from '../geometry';
 import type { GridSize } from '../tileGrid';
 import {
   MAXIMUM_SCALE_PERCENTAGE,

@@ -1,4 +1,4 @@
-import type { CellRectangle } from '../editing/chunks';
+import type { CellRectangle } from '../geometry';
 import type { RgbaImage } from '../rgbaImage';
 import type { Task } from '../task';
 import type { GridSize } from '../tileGrid';
@@ -6,7 +6,7 @@ import { processRowsInSteps, type ColorLayer } from './cellLayers';
 import { getPixelWords } from './colors';
 
 /** For each cell along one axis, the two pixel coordinates that it samples. */
-interface AxisSamples {
+interface PixelCoordinates {
   readonly first: Int32Array;
   readonly second: Int32Array;
 }
@@ -15,12 +15,12 @@ interface AxisSamples {
  * Returns the samples of the picture's cells from `start` up to but excluding `end`. A cell that
  * covers at most one pixel samples its centre twice, so enlarging never blurs.
  */
-function computeAxisSamples(
+function computePixelCoordinates(
   pixelCount: number,
   cellCount: number,
   start: number,
   end: number,
-): AxisSamples {
+): PixelCoordinates {
   const spread = pixelCount > cellCount ? 0.25 : 0;
   const listCoordinates = (cellFraction: number): Int32Array =>
     new Int32Array(end - start).map(
@@ -36,7 +36,7 @@ function computeAxisSamples(
 function reduceRow(
   target: Int32Array,
   [upperRow, lowerRow]: readonly Int32Array[],
-  { first, second }: AxisSamples,
+  { first, second }: PixelCoordinates,
 ): void {
   for (let cell = 0, count = target.length; cell < count; cell++) {
     const left = first[cell];
@@ -71,13 +71,13 @@ export function* resamplePicture(
   const right = Math.min(width, rectangle.x + rectangle.width);
   const top = Math.max(0, rectangle.y);
   const bottom = Math.min(height, rectangle.y + rectangle.height);
-  const columns = computeAxisSamples(
+  const columns = computePixelCoordinates(
     picture.width,
     rectangle.width,
     left - rectangle.x,
     right - rectangle.x,
   );
-  const rows = computeAxisSamples(
+  const rows = computePixelCoordinates(
     picture.height,
     rectangle.height,
     top - rectangle.y,

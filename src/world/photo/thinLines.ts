@@ -1,4 +1,4 @@
-import type { CellRectangle } from '../editing/chunks';
+import type { CellRectangle } from '../geometry';
 import type { RgbaImage } from '../rgbaImage';
 import type { Task } from '../task';
 import { processRowsInSteps, type ColorLayer } from './cellLayers';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ageCycleSchema } from '../mods/ages';
+import { switchValuesSchema } from '../schemas';
 
 const gameKingdomSchema = z.object({
   name: z.string(),
@@ -22,7 +23,7 @@ export const playedWorldSchema = z.object({
   kingdoms: z.array(gameKingdomSchema),
   /** The 8x8 zones that its cities own, as `zoneY * zoneColumnCount + zoneX` from the top left. */
   occupiedZones: z.array(z.int()),
-  laws: z.record(z.string(), z.boolean()),
+  laws: switchValuesSchema,
   ageCycle: ageCycleSchema.optional(),
 });
 

@@ -1,4 +1,4 @@
-import { encodeJson } from '../jsonBytes';
+import { encodeJson, decodeJson, joinBytes } from '../jsonBytes';
 import { ProjectFormatError } from './projectFormatError';
 
 /*
@@ -29,19 +29,14 @@ function computeChecksum(words: Uint32Array): number {
   return checksum >>> 0;
 }
 
-function concatenateBytes(parts: Uint8Array[], startOffset: number, byteCount: number): Uint8Array {
-  const bytes = new Uint8Array(byteCount);
-  let offset = startOffset;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
-
 function encodeSection(parts: Uint8Array[]): Uint8Array {
   const contentLength = parts.reduce((sum, part) => sum + part.length, 0);
-  const section = concatenateBytes(parts, SECTION_PREFIX_LENGTH, getSectionLength(contentLength));
+  const paddingLength = getSectionLength(contentLength) - SECTION_PREFIX_LENGTH - contentLength;
+  const section = joinBytes([
+    new Uint8Array(SECTION_PREFIX_LENGTH),
+    ...parts,
+    new Uint8Array(paddingLength),
+  ]);
   const words = new Uint32Array(section.buffer);
   words[0] = contentLength;
   words[1] = computeChecksum(words);
@@ -78,18 +73,12 @@ function decodeSection(bytes: Uint8Array): Uint8Array {
 }
 
 export function encodeContainer(header: object, bodyParts: Uint8Array[]): Uint8Array {
-  const headerSection = encodeSection([encodeJson(header)]);
-  const bodySection = encodeSection(bodyParts);
-  return concatenateBytes(
-    [headerSection, bodySection],
-    0,
-    headerSection.length + bodySection.length,
-  );
+  return joinBytes([encodeSection([encodeJson(header)]), encodeSection(bodyParts)]);
 }
 
 /** Returns the parsed header, given at least the first section of a file. */
 export function decodeContainerHeader(fileBytes: Uint8Array): unknown {
-  return JSON.parse(new TextDecoder().decode(decodeSection(fileBytes)));
+  return decodeJson(decodeSection(fileBytes));
 }
 
 export function decodeContainerBody(fileBytes: Uint8Array): Uint8Array {

@@ -1,3 +1,4 @@
+import { truncateText } from '../text';
 import { MAXIMUM_NAME_LENGTH } from './worldProject';
 
 /** Returns `name`, or "name 2", "name 3" and so on when it is in use, within the length limit. */
@@ -13,12 +14,4 @@ export function createUniqueName(
     candidate = truncateText(stem, maximumLength - suffix.length) + suffix;
   }
   return candidate;
-}
-
-/** Truncates to `length` UTF-16 code units without splitting a surrogate pair. */
-export function truncateText(text: string, length: number): string {
-  return text
-    .slice(0, length)
-    .replace(/[\uD800-\uDBFF]$/, '')
-    .trimEnd();
 }

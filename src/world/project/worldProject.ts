@@ -2,16 +2,13 @@ import { z } from 'zod';
 import { genParamsSchema } from '../generation/genParams';
 import { kingdomSchema, relationSchema } from '../kingdoms/kingdom';
 import { ageCycleSchema } from '../mods/ages';
+import { createNameSchema } from '../schemas';
 import type { TileGrid } from '../tileGrid';
 import { playedWorldSchema } from './playedWorld';
 
 export const MAXIMUM_NAME_LENGTH = 40;
 
-export const projectNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Give the world a name')
-  .max(MAXIMUM_NAME_LENGTH, `A name has at most ${MAXIMUM_NAME_LENGTH} characters`);
+export const projectNameSchema = createNameSchema('world', MAXIMUM_NAME_LENGTH);
 
 export const projectSummarySchema = z.object({
   id: z.string(),

@@ -1,10 +1,11 @@
 import { runInBatches } from '../batches';
+import { type CellRectangle, containsPoint } from '../geometry';
 import { getCapital, type KingdomWorld } from '../kingdoms/kingdomWorld';
-import type { Area } from '../kingdoms/townLayout';
 import { TownSurvey } from '../kingdoms/townSurvey';
 import { getZone } from '../kingdoms/zones';
 import { scaleProgress, type Task } from '../task';
 import type { PaddedGrid } from './chunks';
+import { flipRow } from './flipRow';
 import { assessFloodDamage, type FloodDamage } from './floodDamage';
 import { type GameRecord, readInteger } from './gameRecords';
 import type { GameSave } from './gameSave';
@@ -17,16 +18,12 @@ export interface EditDamage extends FloodDamage {
 }
 
 /** A capital without room for a town has no footprints. */
-function listTownFootprints(world: KingdomWorld): Area[] {
+function listTownFootprints(world: KingdomWorld): CellRectangle[] {
   const survey = new TownSurvey(world);
   return (world.kingdoms ?? []).flatMap((kingdom) => {
     const layout = survey.findLayout(getZone(getCapital(kingdom)));
     return layout ? [layout.stockpile, layout.bonfire] : [];
   });
-}
-
-function containsCell(area: Area, x: number, y: number): boolean {
-  return x >= area.x && x < area.x + area.width && y >= area.y && y < area.y + area.height;
 }
 
 /** `grid` is the padded terrain of `world`. It must have the size of `save` if that has records. */
@@ -42,8 +39,8 @@ export function* assessEditDamage(
   const search = runInBatches(buildings.length, RECORDS_PER_STEP, (startIndex, endIndex) => {
     for (const building of buildings.slice(startIndex, endIndex)) {
       const x = readInteger(building.mainX);
-      const y = grid.height - 1 - readInteger(building.mainY);
-      if (footprints.some((footprint) => containsCell(footprint, x, y))) {
+      const y = flipRow(readInteger(building.mainY), grid.height);
+      if (footprints.some((footprint) => containsPoint(footprint, { x, y }))) {
         coveredBuildings.add(building);
       }
     }

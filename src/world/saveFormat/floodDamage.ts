@@ -1,8 +1,9 @@
 import { runInBatches } from '../batches';
-import { getSquaredDistance, type Position } from '../kingdoms/kingdomWorld';
+import { getSquaredDistance, type Point } from '../geometry';
 import { scaleProgress, type Task } from '../task';
 import { TILES } from '../tiles/tileCatalog';
 import type { PaddedGrid } from './chunks';
+import { flipRow } from './flipRow';
 import { type GameRecord, readInteger } from './gameRecords';
 import type { GameSave } from './gameSave';
 import { RECORDS_PER_STEP } from './stepSizes';
@@ -12,7 +13,7 @@ import { matchPalette } from './tileMatching';
 export interface FloodDamage {
   readonly floodedBuildings: ReadonlySet<GameRecord>;
   /** Each with its new position, with row 0 at the bottom. */
-  readonly movedActors: ReadonlyMap<GameRecord, Position>;
+  readonly movedActors: ReadonlyMap<GameRecord, Point>;
   /** Those with no land within `MAXIMUM_MOVE_DISTANCE`. */
   readonly removedActors: ReadonlySet<GameRecord>;
 }
@@ -27,12 +28,12 @@ const IS_WALKABLE_BY_TILE = TILES.map(
 );
 
 /** Nearest first. */
-function listMoveOffsets(): Position[] {
+function listMoveOffsets(): Point[] {
   const range = Array.from(
     { length: 2 * MAXIMUM_MOVE_DISTANCE + 1 },
     (_, index) => index - MAXIMUM_MOVE_DISTANCE,
   );
-  const getDistance = (offset: Position): number => getSquaredDistance(offset, ORIGIN);
+  const getDistance = (offset: Point): number => getSquaredDistance(offset, ORIGIN);
   return range
     .flatMap((y) => range.map((x) => ({ x, y })))
     .filter((offset) => getDistance(offset) <= MAXIMUM_MOVE_DISTANCE * MAXIMUM_MOVE_DISTANCE)
@@ -46,12 +47,12 @@ export function* assessFloodDamage(save: GameSave, grid: PaddedGrid): Task<Flood
   const importedTiles = yield* scaleProgress(matchPalette(save.terrain.palette), 0, 0);
   const moveOffsets = listMoveOffsets();
   const floodedBuildings = new Set<GameRecord>();
-  const movedActors = new Map<GameRecord, Position>();
+  const movedActors = new Map<GameRecord, Point>();
   const removedActors = new Set<GameRecord>();
 
   /** Returns -1 outside the map. */
   function getCellIndex(x: number, y: number): number {
-    return x >= 0 && x < width && y >= 0 && y < height ? (height - 1 - y) * width + x : -1;
+    return x >= 0 && x < width && y >= 0 && y < height ? flipRow(y, height) * width + x : -1;
   }
 
   function isFlooded(x: number, y: number): boolean {

@@ -8,6 +8,7 @@ import { MAXIMUM_MOD_NAME_LENGTH } from '../mods/customMods';
 import { type RuleMod, ruleModSchema } from '../mods/ruleMod';
 import { selectKnownSwitches } from '../mods/worldRules';
 import { projectNameSchema, type WorldProject } from '../project/worldProject';
+import { createNameSchema } from '../schemas';
 import type { Task } from '../task';
 import { encodeHeights } from './heightCoding';
 import { readAdler32 } from './saveCompression';
@@ -21,12 +22,12 @@ const idSchema = z.string().min(1).max(100);
 
 const manifestKingdomSchema = kingdomSchema.extend({
   id: idSchema,
-  name: z.string().trim().min(1).max(MAXIMUM_KINGDOM_NAME_LENGTH),
+  name: createNameSchema('kingdom', MAXIMUM_KINGDOM_NAME_LENGTH),
 });
 
 const manifestModSchema = ruleModSchema.extend({
   id: idSchema,
-  name: z.string().trim().min(1).max(MAXIMUM_MOD_NAME_LENGTH),
+  name: createNameSchema('mod', MAXIMUM_MOD_NAME_LENGTH),
   preset: z.literal(false),
   laws: ruleModSchema.shape.laws.transform(selectKnownSwitches),
 });

@@ -1,21 +1,15 @@
 import { toByteArray } from 'base64-js';
+import { processInStrips } from '../batches';
 import { decodeJson } from '../jsonBytes';
 import { scaleProgress, type Task } from '../task';
 import type { GridSize, TileGrid } from '../tileGrid';
-import { getElevationOfHeight } from '../tiles/elevation';
-import { DEEP_OCEAN, findTile, TILES } from '../tiles/tileCatalog';
+import { DEEP_OCEAN, findTile } from '../tiles/tileCatalog';
+import { ELEVATION_BY_TILE, ELEVATION_BY_HEIGHT } from '../tiles/tileTables';
 import { getPaddedSize } from './chunks';
 import type { GameSave } from './gameSave';
 import { decodeHeights } from './heightCoding';
 import { manifestSchema, type WorldManifest } from './manifest';
-import { runInBatches } from '../batches';
 import { readAdler32 } from './saveCompression';
-
-const ROWS_PER_STEP = 32;
-const ELEVATION_BY_TILE = Uint8Array.from(TILES, (tile) => tile.elevation);
-const ELEVATION_BY_HEIGHT = Uint8Array.from({ length: 256 }, (_, height) =>
-  getElevationOfHeight(height),
-);
 
 function parseManifest(
   manifestBytes: Uint8Array,
@@ -46,7 +40,7 @@ function isPaddingOcean({ width, height, tiles }: TileGrid, contentSize: GridSiz
 }
 
 /** The checksum detects accidents only. This checks that dropping the save would lose nothing. */
-function describesWholeSave(manifest: WorldManifest, save: GameSave, grid: TileGrid): boolean {
+function isWholeSaveDescribed(manifest: WorldManifest, save: GameSave, grid: TileGrid): boolean {
   return (
     !save.isOldVersion &&
     save.mapStats.world_time === undefined &&
@@ -58,11 +52,11 @@ function describesWholeSave(manifest: WorldManifest, save: GameSave, grid: TileG
 }
 
 /** Copies `heights` into the top left of `grid`, except where one is outside its tile's level. */
-function* applyHeights(grid: TileGrid, heights: Uint8Array, size: GridSize): Task<void> {
+function applyHeights(grid: TileGrid, heights: Uint8Array, size: GridSize): Task<void> {
   const { tiles, heights: gridHeights, width: gridWidth } = grid;
   const { width } = size;
-  yield* runInBatches(size.height, ROWS_PER_STEP, (startY, endY) => {
-    for (let y = startY; y < endY; y++) {
+  return processInStrips(size, (rows) => {
+    for (let y = rows.start; y < rows.end; y++) {
       for (let x = 0, cellIndex = y * gridWidth; x < width; x++, cellIndex++) {
         const height = heights[y * width + x];
         if (ELEVATION_BY_HEIGHT[height] === ELEVATION_BY_TILE[tiles[cellIndex]]) {
@@ -93,7 +87,7 @@ export function* applyManifest(
     manifest.saveAdler32 === readAdler32(saveBytes) &&
     paddedSize.width === grid.width &&
     paddedSize.height === grid.height &&
-    (manifest.isPlayedWorld || describesWholeSave(manifest, save, grid));
+    (manifest.isPlayedWorld || isWholeSaveDescribed(manifest, save, grid));
   const heights =
     isApplicable && (yield* scaleProgress(decodeHeights(heightBytes, manifest), 0, 0.7));
   if (!heights) {

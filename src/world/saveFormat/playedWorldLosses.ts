@@ -19,17 +19,17 @@ function describeCount(count: number, singularText: string, pluralText: string):
 /** `cause` completes "1 building is" and "2 buildings are". */
 function describeRemovedBuildings(buildings: ReadonlySet<GameRecord>, cause: string): string[] {
   const naturalCount = [...buildings].filter(isNaturalObject).length;
-  const ending = `${cause} and will be removed.`;
+  const suffix = `${cause} and will be removed.`;
   return [
     ...describeCount(
       buildings.size - naturalCount,
-      `building is ${ending}`,
-      `buildings are ${ending}`,
+      `building is ${suffix}`,
+      `buildings are ${suffix}`,
     ),
     ...describeCount(
       naturalCount,
-      `tree, plant or rock is ${ending}`,
-      `trees, plants or rocks are ${ending}`,
+      `tree, plant or rock is ${suffix}`,
+      `trees, plants or rocks are ${suffix}`,
     ),
   ];
 }

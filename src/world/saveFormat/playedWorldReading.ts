@@ -1,11 +1,12 @@
-import type { Position } from '../kingdoms/kingdomWorld';
-import { getZoneCenter, ZONE_SIDE_LENGTH } from '../kingdoms/zones';
+import { type Point, isInsideGrid } from '../geometry';
+import { getZoneCenter, countZones } from '../kingdoms/zones';
 import { ageCycleSchema } from '../mods/ages';
 import { selectKnownSwitches } from '../mods/worldRules';
 import type { GameKingdom, PlayedWorld } from '../project/playedWorld';
-import { truncateText } from '../project/uniqueName';
 import { MAXIMUM_NAME_LENGTH } from '../project/worldProject';
+import { truncateText } from '../text';
 import type { GridSize } from '../tileGrid';
+import { flipRow } from './flipRow';
 import {
   type GameRecord,
   hasPositionedRecords,
@@ -32,13 +33,12 @@ export function readWorldName({ mapStats }: GameSave): string {
 }
 
 /** Returns the zones of `city` that are inside the map, with row 0 at the top. */
-function listZones(city: GameRecord | undefined, { width, height }: GridSize): Position[] {
-  const columnCount = width / ZONE_SIDE_LENGTH;
-  const rowCount = height / ZONE_SIDE_LENGTH;
+function listZones(city: GameRecord | undefined, { width, height }: GridSize): Point[] {
+  const sizeInZones = { width: countZones(width), height: countZones(height) };
   return readList(city?.zones)
     .map(readRecord)
-    .map(({ x, y }) => ({ x: readInteger(x), y: rowCount - 1 - readInteger(y) }))
-    .filter(({ x, y }) => x >= 0 && x < columnCount && y >= 0 && y < rowCount);
+    .map(({ x, y }) => ({ x: readInteger(x), y: flipRow(readInteger(y), sizeInZones.height) }))
+    .filter((zone) => isInsideGrid(sizeInZones, zone));
 }
 
 function listKingdoms({ records, terrain }: GameSave): GameKingdom[] {
@@ -64,7 +64,7 @@ function listKingdoms({ records, terrain }: GameSave): GameKingdom[] {
 
 export function readPlayedWorld(save: GameSave): PlayedWorld {
   const { records, terrain, mapStats } = save;
-  const columnCount = terrain.width / ZONE_SIDE_LENGTH;
+  const columnCount = countZones(terrain.width);
   const zones = records.cities.flatMap((city) => listZones(city, terrain));
   return {
     hasRecords: hasPositionedRecords(records),

@@ -4,6 +4,7 @@ import type { RuleMod } from '../mods/ruleMod';
 import type { WorldProject } from '../project/worldProject';
 import { type PngEncoder, renderGridImage } from '../rgbaImage';
 import { runTask, scaleProgress, type Task, type TaskOptions } from '../task';
+import { copyGrid } from '../tileGrid';
 import { anonymizeSave } from './anonymizeSave';
 import { padToChunks } from './chunks';
 import { encodePlayedSave } from './playedSave';
@@ -66,7 +67,7 @@ export function* encodeSlotFiles(
 
 /** An export spans many turns of the event loop, during which the editor can change the arrays. */
 export function snapshotProject(project: WorldProject): WorldProject {
-  return { ...project, tiles: project.tiles.slice(), heights: project.heights.slice() };
+  return { ...project, ...copyGrid(project) };
 }
 
 /** Returns the files for a direct install. Takes the options of `exportWorldZip`, without `slot`. */

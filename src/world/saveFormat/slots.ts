@@ -1,10 +1,13 @@
-import { z } from 'zod';
+import { createIntegerSchema } from '../schemas';
 
 export const SLOT_COUNT = 30;
 export const SLOTS: readonly number[] = Array.from({ length: SLOT_COUNT }, (_, index) => index + 1);
 
-const SLOT_MESSAGE = `Choose a slot from 1 to ${SLOT_COUNT}`;
-export const slotSchema = z.int(SLOT_MESSAGE).min(1, SLOT_MESSAGE).max(SLOT_COUNT, SLOT_MESSAGE);
+export const slotSchema = createIntegerSchema(
+  1,
+  SLOT_COUNT,
+  `Choose a slot from 1 to ${SLOT_COUNT}`,
+);
 
 const MAXIMUM_STEM_LENGTH = 40;
 const FALLBACK_STEM = 'World';

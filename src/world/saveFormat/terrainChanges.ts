@@ -3,6 +3,7 @@ import { scaleProgress, type Task } from '../task';
 import type { GridSize } from '../tileGrid';
 import { TILES } from '../tiles/tileCatalog';
 import type { PaddedGrid } from './chunks';
+import { flipRow } from './flipRow';
 import { hasPositionedRecords, readInteger, readList, TILE_INDEX_LIST_KEYS } from './gameRecords';
 import type { GameSave } from './gameSave';
 import type { MemberChanges } from './rawJson';
@@ -39,7 +40,7 @@ function* filterTileIndexLists(save: GameSave, newCells: ArrayLike<number>): Tas
       for (const value of tileIndexes.slice(startIndex, endIndex)) {
         const tileIndex = readInteger(value, -1);
         const cellIndex =
-          (height - 1 - Math.floor(tileIndex / width)) * width + (tileIndex % width);
+          flipRow(Math.floor(tileIndex / width), height) * width + (tileIndex % width);
         if (tileIndex < 0 || newCells[cellIndex] === cells[cellIndex]) {
           keptIndexes.push(value);
         }

@@ -1,5 +1,6 @@
 import type { Task } from '../task';
 import { CHUNK_SIDE_LENGTH } from './chunks';
+import { flipRow } from './flipRow';
 import { type GameRecord, readInteger, readList } from './gameRecords';
 import { assertRecognised, assertWithinLimit, MAXIMUM_SIDE_LENGTH } from './importLimits';
 import type { PalettedTerrain } from './terrainRuns';
@@ -63,7 +64,7 @@ export function* decodeTerrain(document: GameRecord): Task<PalettedTerrain> {
 
   const cells = new Uint16Array(width * height);
   for (let rowIndex = 0; rowIndex < height; rowIndex++) {
-    const rowOffset = (height - 1 - rowIndex) * width;
+    const rowOffset = flipRow(rowIndex, height) * width;
     const row = cells.subarray(rowOffset, rowOffset + width);
     expandRow(row, readList(tileArray[rowIndex]), readList(tileAmounts[rowIndex]), palette.length);
     if (rowIndex % ROWS_PER_STEP === 0) {

@@ -1,8 +1,8 @@
 import { runInBatches } from '../batches';
 import { scaleProgress, type Task } from '../task';
 import type { TileGrid } from '../tileGrid';
-import { getDefaultHeight } from '../tiles/elevation';
 import { findTile, getTile, TILES } from '../tiles/tileCatalog';
+import { DEFAULT_HEIGHT_BY_TILE } from '../tiles/tileTables';
 import type { Tile } from '../tiles/tileTypes';
 import { CELLS_PER_STEP } from './stepSizes';
 import type { PalettedTerrain } from './terrainRuns';
@@ -35,7 +35,7 @@ export function* matchPalette(palette: readonly string[]): Task<Uint8Array> {
 export function* convertToTileGrid(terrain: PalettedTerrain): Task<TileGrid> {
   const { width, height, palette, cells } = terrain;
   const paletteTiles = yield* scaleProgress(matchPalette(palette), 0, 0);
-  const paletteHeights = paletteTiles.map((index) => getDefaultHeight(TILES[index].elevation));
+  const paletteHeights = paletteTiles.map((index) => DEFAULT_HEIGHT_BY_TILE[index]);
   const tiles = new Uint8Array(cells.length);
   const heights = new Uint8Array(cells.length);
   yield* runInBatches(cells.length, CELLS_PER_STEP, (startIndex, endIndex) => {

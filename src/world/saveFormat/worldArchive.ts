@@ -11,7 +11,7 @@ import type { ZipEntry } from './zipExtraction';
 
 /** A save in a zip. */
 export interface ArchivedSave {
-  /** Tells it from the other saves of the zip, such as "save3". */
+  /** Distinguishes it from the other saves of the zip, such as "save3". */
   readonly label: string;
   readonly saveEntry: ZipEntry;
   readonly manifestEntry?: ZipEntry;
@@ -30,10 +30,10 @@ function normalizePath(segments: string[]): string {
 
 /** Returns the shortest end of the save's path that no other save shares. */
 function formatLabel(segments: string[], allPaths: string[]): string {
-  const hasUsualName = segments.length > 1 && /^map\.\w+$/i.test(segments[segments.length - 1]);
-  const parts = hasUsualName ? segments.slice(0, -1) : segments;
-  const ending = `/${normalizePath(segments.slice(parts.length - 1))}`;
-  const isAmbiguous = allPaths.filter((path) => `/${path}`.endsWith(ending)).length > 1;
+  const hasDefaultName = segments.length > 1 && /^map\.\w+$/i.test(segments[segments.length - 1]);
+  const parts = hasDefaultName ? segments.slice(0, -1) : segments;
+  const pathSuffix = `/${normalizePath(segments.slice(parts.length - 1))}`;
+  const isAmbiguous = allPaths.filter((path) => `/${path}`.endsWith(pathSuffix)).length > 1;
   return isAmbiguous ? parts.join('/') : parts[parts.length - 1];
 }
 

@@ -6,8 +6,8 @@ import {
   type NaturaliseParams,
 } from '../generation/sketch/naturaliseParams';
 import { naturaliseSketch } from '../generation/sketch/naturaliseSketch';
-import { createRandom } from '../generation/random';
 import { createOctaves, type NoiseSpectrum } from '../generation/valueNoise';
+import { createRandom } from '../random';
 import { scaleProgress, type Task } from '../task';
 import { createTileGrid, type TileGrid } from '../tileGrid';
 import { paintStrokes, type Stroke } from './strokes';

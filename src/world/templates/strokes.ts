@@ -1,9 +1,9 @@
 import { runInBatches } from '../batches';
 import type { Field } from '../generation/field';
-import type { Vector } from '../generation/vector';
+import type { Point } from '../geometry';
 import { scaleProgress, type Task } from '../task';
-import type { TileGrid } from '../tileGrid';
-import { ELEVATION, getDefaultHeight } from '../tiles/elevation';
+import { type TileGrid, setTile } from '../tileGrid';
+import { isSoilElevation } from '../tiles/elevation';
 import { getBiome, getTile, TILES } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
 
@@ -13,7 +13,7 @@ export type TileRule = (currentTile: Tile) => Tile;
 /** A polyline with round ends, in cells. One point gives a disc. */
 export interface Stroke {
   readonly rule: TileRule;
-  readonly points: readonly Vector[];
+  readonly points: readonly Point[];
   readonly radius: number;
   /** The most that noise moves the outline, in cells. */
   readonly roughness?: number;
@@ -28,17 +28,12 @@ export function createTileRule(tileKey: string): TileRule {
 
 /** Changes only soil, and keeps its level. */
 export function createBiomeRule(biomeId: string): TileRule {
-  const { low, high } = getBiome(biomeId);
-  return (tile) => {
-    if (tile.elevation === ELEVATION.lowSoil) {
-      return low;
-    }
-    return tile.elevation === ELEVATION.highSoil ? high : tile;
-  };
+  const biome = getBiome(biomeId);
+  return (tile) => (isSoilElevation(tile.elevation) ? biome[tile.level] : tile);
 }
 
 /** Parses `"x,y x,y …"`. */
-export function parsePoints(text: string): Vector[] {
+export function parsePoints(text: string): Point[] {
   return text.split(' ').map((pair) => {
     const [x, y] = pair.split(',').map(Number);
     return { x, y };
@@ -49,10 +44,10 @@ function paintSegment(
   grid: TileGrid,
   noise: Field,
   { rule, radius, roughness = 0 }: Stroke,
-  start: Vector,
-  end: Vector,
+  start: Point,
+  end: Point,
 ): Task<void> {
-  const { tiles, heights, width } = grid;
+  const { tiles, width } = grid;
   const reach = radius + roughness;
   const left = Math.max(0, Math.floor(Math.min(start.x, end.x) - reach));
   const top = Math.max(0, Math.floor(Math.min(start.y, end.y) - reach));
@@ -76,11 +71,7 @@ function paintSegment(
           const deltaY = offsetY - spanY * fraction;
           const limit = radius + noise[index] * roughness;
           if (limit > 0 && deltaX * deltaX + deltaY * deltaY < limit * limit) {
-            const tile = replacements[tiles[index]];
-            if (tile.elevation !== TILES[tiles[index]].elevation) {
-              heights[index] = getDefaultHeight(tile.elevation);
-            }
-            tiles[index] = tile.index;
+            setTile(grid, index, replacements[tiles[index]]);
           }
         }
       }

@@ -12,7 +12,12 @@ export const ELEVATION = {
 } as const;
 
 export const ELEVATION_COUNT = 9;
-const HEIGHT_COUNT = 256;
+export const HEIGHT_COUNT = 256;
+
+/** Biomes cover these two levels. */
+export function isSoilElevation(elevation: number): boolean {
+  return elevation === ELEVATION.lowSoil || elevation === ELEVATION.highSoil;
+}
 
 export function getElevationOfHeight(height: number): number {
   return Math.floor((height * ELEVATION_COUNT) / HEIGHT_COUNT);
@@ -21,6 +26,10 @@ export function getElevationOfHeight(height: number): number {
 /** Returns the smallest height that belongs to `elevation`. */
 export function getMinimumHeight(elevation: number): number {
   return Math.ceil((elevation * HEIGHT_COUNT) / ELEVATION_COUNT);
+}
+
+export function getMaximumHeight(elevation: number): number {
+  return getMinimumHeight(elevation + 1) - 1;
 }
 
 /** Returns the height in the middle of `elevation`, which a newly painted cell takes. */

@@ -13,6 +13,9 @@ export type TileKind =
   | 'wall'
   | 'explosive';
 
+/** The kinds that are neither built nor hazardous. */
+export const NATURAL_TILE_KINDS: readonly TileKind[] = ['terrain', 'biome', 'snow'];
+
 export type TileLevel = 'low' | 'high';
 
 export interface Tile {

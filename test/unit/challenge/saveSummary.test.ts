@@ -2,21 +2,15 @@ import * as fc from 'fast-check';
 import { summarizeSave } from '../../../src/world/challenge/saveSummary';
 import { addKingdoms } from '../../../src/world/kingdoms/placeKingdoms';
 import { PRESET_MODS } from '../../../src/world/mods/presetMods';
-import type { RuleMod } from '../../../src/world/mods/ruleMod';
 import type { WorldProject } from '../../../src/world/project/worldProject';
 import { matchTile } from '../../../src/world/saveFormat/tileMatching';
 import { createPlayedSaveFile } from '../../fakes/playedSaves';
 import { createIdGenerator, createLandProject, fillArea } from '../../fakes/testKingdoms';
 import { createGridArbitrary, createTestProject } from '../../fakes/testWorlds';
+import { createMod } from '../mods/modFixtures';
 import { exportProject, importProject, readWorldZip } from '../saveFormat/worldZipFixtures';
 
-const CUSTOM_MOD: RuleMod = {
-  id: 'custom',
-  name: 'Famine',
-  preset: false,
-  laws: { world_law_hunger: true, age_sun: true },
-  createdAt: '2026-01-01T00:00:00.000Z',
-};
+const CUSTOM_MOD = createMod('Famine', { world_law_hunger: true, age_sun: true });
 const MODS = [...PRESET_MODS, CUSTOM_MOD];
 const LAW_IDS = MODS.flatMap(({ laws }) => Object.keys(laws));
 

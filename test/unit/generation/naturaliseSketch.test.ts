@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { isBorderCell } from '../../../scripts/realMaps/connectedComponents';
 import {
   DEFAULT_NATURALISE_PARAMS,
   type NaturaliseParams,
@@ -15,11 +16,10 @@ import {
   countCells,
   findLakes,
   findRegions,
-  hasWrongHeight,
+  hasInvalidHeight,
   isLand,
   isSpeckle,
   isWater,
-  listNeighbors,
   measureAgreement,
   selectCells,
 } from './worldMeasurements';
@@ -27,7 +27,11 @@ import {
 const SIDE = 256;
 const SKETCH = drawSketch(SIDE, SIDE);
 
-function naturalise(sketch: TileGrid, settings: Partial<NaturaliseParams> = {}, seed = 'river42') {
+function naturaliseGrid(
+  sketch: TileGrid,
+  settings: Partial<NaturaliseParams> = {},
+  seed = 'river42',
+) {
   return runTaskSync(naturaliseSketch(sketch, seed, { ...DEFAULT_NATURALISE_PARAMS, ...settings }));
 }
 
@@ -36,7 +40,7 @@ function getCell(xPercentage: number, yPercentage: number): number {
 }
 
 describe.each(['river42', 'oak7', 'dune23'])('a sketch naturalised with seed %s', (seed) => {
-  const world = naturalise(SKETCH, { mountains: 0, rivers: 0 }, seed);
+  const world = naturaliseGrid(SKETCH, { mountains: 0, rivers: 0 }, seed);
   const landmasses = findRegions(world, isLand);
   const findLandmass = (x: number, y: number) =>
     landmasses.find((cells) => cells.includes(getCell(x, y)));
@@ -67,10 +71,10 @@ describe.each(['river42', 'oak7', 'dune23'])('a sketch naturalised with seed %s'
 });
 
 describe('naturaliseSketch', () => {
-  const world = naturalise(SKETCH);
+  const world = naturaliseGrid(SKETCH);
 
   it('gives the same world for the same input', () => {
-    expect(hashGrid(naturalise(SKETCH))).toBe(hashGrid(world));
+    expect(hashGrid(naturaliseGrid(SKETCH))).toBe(hashGrid(world));
   });
 
   it('leaves the sketch unchanged', () => {
@@ -78,13 +82,13 @@ describe('naturaliseSketch', () => {
   });
 
   it('follows the sketch more closely with the coasts slider at 0', () => {
-    expect(measureAgreement(SKETCH, naturalise(SKETCH, { coasts: 0 }), isLand)).toBeGreaterThan(
+    expect(measureAgreement(SKETCH, naturaliseGrid(SKETCH, { coasts: 0 }), isLand)).toBeGreaterThan(
       measureAgreement(SKETCH, world, isLand),
     );
   });
 
   it('adds rivers that reach a sea or lake', () => {
-    const dryWorld = naturalise(SKETCH, { rivers: 0 });
+    const dryWorld = naturaliseGrid(SKETCH, { rivers: 0 });
     const standingWater = selectCells(dryWorld, isWater);
     expect(countCells(world, isWater)).toBeGreaterThan(countCells(dryWorld, isWater));
     expect(
@@ -93,18 +97,18 @@ describe('naturaliseSketch', () => {
   });
 
   it('grows no cape across the edge of the map', () => {
-    const result = naturalise(drawSketch(SIDE, SIDE, [[GRASS_KEY, 3, 3, 97, 97]]), { coasts: 100 });
+    const result = naturaliseGrid(drawSketch(SIDE, SIDE, [[GRASS_KEY, 3, 3, 97, 97]]), {
+      coasts: 100,
+    });
     const land = selectCells(result, isLand);
-    expect(
-      land.findIndex((value, cell) => value === 1 && listNeighbors(result, cell).length < 4),
-    ).toBe(-1);
+    expect(land.findIndex((value, cell) => value === 1 && isBorderCell(result, cell))).toBe(-1);
   });
 
   it.each([
     ['land', [[GRASS_KEY, 0, 0, 100, 100]], isLand],
     ['water', [], isWater],
   ] as const)('keeps a map that is all %s so', (_, boxes, predicate) => {
-    const result = naturalise(drawSketch(64, 64, boxes), { rivers: 0 });
+    const result = naturaliseGrid(drawSketch(64, 64, boxes), { rivers: 0 });
     expect(countCells(result, predicate)).toBe(64 * 64);
   });
 
@@ -113,11 +117,11 @@ describe('naturaliseSketch', () => {
     assertProperty(
       4,
       fc.property(sideLength, sideLength, (width, height) => {
-        const result = naturalise(drawSketch(width, height));
+        const result = naturaliseGrid(drawSketch(width, height));
         expect([result.width, result.tiles.length]).toEqual([width, width * height]);
         expect(
           result.tiles.findIndex(
-            (_, cell) => hasWrongHeight(result, cell) || isSpeckle(result, cell),
+            (_, cell) => hasInvalidHeight(result, cell) || isSpeckle(result, cell),
           ),
         ).toBe(-1);
       }),

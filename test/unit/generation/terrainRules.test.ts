@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
+import { isBorderCell } from '../../../scripts/realMaps/connectedComponents';
 import { SIZE_IDS } from '../../../src/world/generation/genParams';
 import type { TileGrid } from '../../../src/world/tileGrid';
 import { ELEVATION_COUNT } from '../../../src/world/tiles/elevation';
 import { DEEP_OCEAN, TILES } from '../../../src/world/tiles/tileCatalog';
 import { assertProperty, getWorld, seedArbitrary, settingsArbitrary } from './generatedWorlds';
-import { countCells, hasWrongHeight, isSpeckle, listNeighbors } from './worldMeasurements';
+import { countCells, hasInvalidHeight, isSpeckle } from './worldMeasurements';
 
 const sizeArbitrary = fc.constantFrom(...SIZE_IDS);
 
@@ -29,7 +30,7 @@ function isLandCell({ tiles }: TileGrid, cell: number): boolean {
 
 describe('a world with any seed and settings', () => {
   it('has each height in the elevation of its tile', () => {
-    assertNoCell(hasWrongHeight);
+    assertNoCell(hasInvalidHeight);
   });
 
   it('has many heights within each elevation', () => {
@@ -43,13 +44,15 @@ describe('a world with any seed and settings', () => {
       (world, cell) =>
         isLandCell(world, cell) &&
         [cell - world.width, cell, cell + world.width].some((center) =>
-          [center - 1, center, center + 1].some((near) => world.tiles[near] === DEEP_OCEAN.index),
+          [center - 1, center, center + 1].some(
+            (neighbor) => world.tiles[neighbor] === DEEP_OCEAN.index,
+          ),
         ),
     );
   });
 
   it('has no land on the edge of the map', () => {
-    assertNoCell((world, cell) => isLandCell(world, cell) && listNeighbors(world, cell).length < 4);
+    assertNoCell((world, cell) => isLandCell(world, cell) && isBorderCell(world, cell));
   });
 
   it('has no tile that differs from all its neighbours', () => {

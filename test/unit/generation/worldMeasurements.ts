@@ -1,3 +1,4 @@
+import { findComponents, listNeighbors } from '../../../scripts/realMaps/connectedComponents';
 import type { TileGrid } from '../../../src/world/tileGrid';
 import { getElevationOfHeight } from '../../../src/world/tiles/elevation';
 import { TILES } from '../../../src/world/tiles/tileCatalog';
@@ -18,33 +19,12 @@ export function countCells(grid: TileGrid, predicate: TilePredicate): number {
   return selectCells(grid, predicate).reduce((sum, isSelected) => sum + isSelected, 0);
 }
 
-export function listNeighbors({ width, height }: TileGrid, cell: number): number[] {
-  const neighbors = [];
-  if (cell % width > 0) neighbors.push(cell - 1);
-  if (cell % width < width - 1) neighbors.push(cell + 1);
-  if (cell >= width) neighbors.push(cell - width);
-  if (cell < width * (height - 1)) neighbors.push(cell + width);
-  return neighbors;
-}
-
 /** Returns the cells of each 4-connected region, from the largest region to the smallest. */
 export function findRegions(grid: TileGrid, predicate: TilePredicate): number[][] {
-  const isUnvisited = selectCells(grid, predicate);
-  const regions: number[][] = [];
-  for (let start = isUnvisited.indexOf(1); start >= 0; start = isUnvisited.indexOf(1, start)) {
-    const region = [start];
-    isUnvisited[start] = 0;
-    for (const cell of region) {
-      for (const neighbor of listNeighbors(grid, cell)) {
-        if (isUnvisited[neighbor]) {
-          isUnvisited[neighbor] = 0;
-          region.push(neighbor);
-        }
-      }
-    }
-    regions.push(region);
-  }
-  return regions.sort((first, second) => second.length - first.length);
+  const isSelected = selectCells(grid, predicate);
+  return findComponents(grid, isSelected)
+    .filter(([cell]) => isSelected[cell])
+    .reverse();
 }
 
 /** Returns each landmass's fraction of all land, from the largest to the smallest. */
@@ -65,17 +45,23 @@ export function measureAgreement(
   predicate: TilePredicate,
 ): number {
   const secondCells = selectCells(second, predicate);
-  const scale = (position: number) => Math.floor(((position + 0.5) * second.width) / first.width);
+  const scalePosition = (position: number) =>
+    Math.floor(((position + 0.5) * second.width) / first.width);
   const agreeingCells = selectCells(first, predicate).filter((isSelected, cell) => {
-    const row = scale(Math.floor(cell / first.width));
-    return isSelected === secondCells[row * second.width + scale(cell % first.width)];
+    const row = scalePosition(Math.floor(cell / first.width));
+    return isSelected === secondCells[row * second.width + scalePosition(cell % first.width)];
   });
   return agreeingCells.length / first.tiles.length;
 }
 
 /** Whether the height of `cell` lies outside the elevation of its tile. */
-export function hasWrongHeight({ tiles, heights }: TileGrid, cell: number): boolean {
+export function hasInvalidHeight({ tiles, heights }: TileGrid, cell: number): boolean {
   return getElevationOfHeight(heights[cell]) !== TILES[tiles[cell]].elevation;
+}
+
+/** Returns the first cell with an invalid height, or -1. */
+export function findInvalidHeightCell(grid: TileGrid): number {
+  return grid.tiles.findIndex((_, cell) => hasInvalidHeight(grid, cell));
 }
 
 export function isSpeckle(grid: TileGrid, cell: number): boolean {

@@ -1,11 +1,12 @@
 import * as fc from 'fast-check';
+import { getSquaredDistance } from '../../../src/world/geometry';
 import {
   describeCapitalProblem,
   findCapitalProblem,
   findNearestCapitalSite,
 } from '../../../src/world/kingdoms/capitalRules';
 import { listKingdomProblems } from '../../../src/world/kingdoms/kingdomProblems';
-import { getSquaredDistance, type KingdomWorld } from '../../../src/world/kingdoms/kingdomWorld';
+import type { KingdomWorld } from '../../../src/world/kingdoms/kingdomWorld';
 import { TownSurvey } from '../../../src/world/kingdoms/townSurvey';
 import { getZone, getZoneCenter } from '../../../src/world/kingdoms/zones';
 import type { WorldProject } from '../../../src/world/project/worldProject';
@@ -95,7 +96,7 @@ describe('listKingdomProblems', () => {
   const thirteenKingdoms = Array.from({ length: 13 }, (_, index) =>
     createKingdom(`K${index}`, (index % 4) * 24, Math.floor(index / 4) * 24),
   );
-  const brokenProjects: [string, WorldProject][] = [
+  const invalidProjects: [string, WorldProject][] = [
     ['is in Deep Ocean', fillArea(createLandProject({ kingdoms: pair }), lake, 'deep_ocean')],
     ['is on Hills', fillArea(createLandProject({ kingdoms: pair }), lake, 'hills')],
     [
@@ -122,14 +123,14 @@ describe('listKingdomProblems', () => {
     ],
   ];
 
-  it.each(brokenProjects)('reports "%s" once, with a fix that removes it', (text, project) => {
+  it.each(invalidProjects)('reports "%s" once, with a fix that removes it', (text, project) => {
     const problems = listKingdomProblems(project);
     expect(problems.map(({ message }) => message)).toEqual([expect.stringContaining(text)]);
     expect(listKingdomProblems({ ...project, ...problems[0].fix })).toEqual([]);
   });
 
   it('keeps a kingdom whose capital can move', () => {
-    const [{ fixLabel, fix }] = listKingdomProblems(brokenProjects[0][1]);
+    const [{ fixLabel, fix }] = listKingdomProblems(invalidProjects[0][1]);
     expect(fixLabel).toBe('Move capital');
     expect(fix.kingdoms?.map(({ id }) => id)).toEqual(['Avalon', 'Brill']);
   });

@@ -1,14 +1,15 @@
 import * as fc from 'fast-check';
-import { createRandom } from '../../../src/world/generation/random';
+import { getSquaredDistance } from '../../../src/world/geometry';
 import { BANNER_COLORS, decodeBanner, encodeBanner } from '../../../src/world/kingdoms/banner';
 import { RACE_IDS } from '../../../src/world/kingdoms/kingdom';
 import {
   createKingdomNameSchema,
   suggestKingdomName,
 } from '../../../src/world/kingdoms/kingdomNames';
-import { getCapital, getSquaredDistance } from '../../../src/world/kingdoms/kingdomWorld';
+import { getCapital } from '../../../src/world/kingdoms/kingdomWorld';
 import { addKingdoms, placeKingdoms } from '../../../src/world/kingdoms/placeKingdoms';
 import type { WorldProject } from '../../../src/world/project/worldProject';
+import { createRandom } from '../../../src/world/random';
 import {
   createIdGenerator,
   createKingdom,

@@ -3,8 +3,9 @@ import { addModTerrain, hasModTerrain } from '../../../src/world/mods/modTerrain
 import { CAPITAL_CLEARANCE, type SettledGrid } from '../../../src/world/mods/patchPlacement';
 import { runTaskSync } from '../../../src/world/task';
 import { createTileGrid } from '../../../src/world/tileGrid';
-import { getDefaultHeight, getElevationOfHeight } from '../../../src/world/tiles/elevation';
+import { getElevationOfHeight } from '../../../src/world/tiles/elevation';
 import { getTile, TILES } from '../../../src/world/tiles/tileCatalog';
+import { createKingdom, fillArea } from '../../fakes/testKingdoms';
 
 const WIDTH = 128;
 const HEIGHT = 96;
@@ -13,11 +14,7 @@ const RIVER_X = 60;
 /** Grassland with a river from top to bottom. */
 function createWorld(overrides: Partial<SettledGrid> = {}): SettledGrid {
   const grid = createTileGrid(WIDTH, HEIGHT, getTile('soil_low:grass_low'));
-  const water = getTile('shallow_waters');
-  for (let y = 0; y < HEIGHT; y++) {
-    grid.tiles[y * WIDTH + RIVER_X] = water.index;
-    grid.heights[y * WIDTH + RIVER_X] = getDefaultHeight(water.elevation);
-  }
+  fillArea(grid, { x: RIVER_X, y: 0, width: 1, height: HEIGHT }, 'shallow_waters');
   return { ...grid, kingdoms: [], ...overrides };
 }
 
@@ -48,14 +45,7 @@ describe.each(['lava', 'tumor'] as const)('%s', (terrainId) => {
         fc.nat(WIDTH - 1),
         fc.nat(HEIGHT - 1),
         (seed, capitalX, capitalY) => {
-          const kingdom = {
-            id: 'a',
-            name: 'A',
-            race: 'elf',
-            bannerId: 0,
-            capitalX,
-            capitalY,
-          } as const;
+          const kingdom = createKingdom('A', capitalX, capitalY);
           const cells = listChangedCells(createWorld({ kingdoms: [kingdom] }), seed);
           const invalidCells = cells.filter(
             ({ x, y, isHeightValid }) =>

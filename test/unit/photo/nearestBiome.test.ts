@@ -12,17 +12,17 @@ import { createPicture, parsePicture } from '../../fakes/testPictures';
 import { formatGrid } from '../../fakes/testWorlds';
 import { listTileKeys, mapPicture, mapUnscaled } from './photoMaps';
 
-const channel = fc.nat(255);
-const color = fc.tuple(channel, channel, channel);
+const channelArbitrary = fc.nat(255);
+const colorArbitrary = fc.tuple(channelArbitrary, channelArbitrary, channelArbitrary);
 const ALL_TILES_PICTURE = createPicture(TILES.length, 1, (x) => {
   const { r, g, b } = getTileColor(TILES[x]);
   return [r, g, b];
 });
 
 it('finds the first nearest colour of any palette', () => {
-  const colors = fc.array(color, { minLength: 1, maxLength: 80, size: 'max' });
+  const colorsArbitrary = fc.array(colorArbitrary, { minLength: 1, maxLength: 80, size: 'max' });
   fc.assert(
-    fc.property(colors, colors, (paletteColors, pixelColors) => {
+    fc.property(colorsArbitrary, colorsArbitrary, (paletteColors, pixelColors) => {
       const palette = paletteColors.map(([r, g, b]) => ({ r, g, b }));
       const words = getPixelWords(createPicture(pixelColors.length, 1, (x) => pixelColors[x]));
       const indexes = new Uint8Array(words.length);

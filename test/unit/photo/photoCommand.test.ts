@@ -1,16 +1,13 @@
-import { spawnSync } from 'node:child_process';
-import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { existsSync, writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { decodeImageOnNode } from '../../../scripts/decodeImageOnNode';
 import { loadIntoSharp } from '../../fakes/testImageFiles';
 import { createPicture, parsePicture } from '../../fakes/testPictures';
 import { formatGrid } from '../../fakes/testWorlds';
-import { decodeSaveGrid, readWorldZip } from '../saveFormat/worldZipFixtures';
+import { decodeSaveGrid } from '../saveFormat/worldZipFixtures';
+import { setUpWorldCommand } from '../worldCommandHarness';
 import { mapPicture, mapUnscaled } from './photoMaps';
 
-const COMMAND_PATH = path.resolve(__dirname, '../../../scripts/world/main.ts');
 const PICTURE = parsePicture(['sgm', '_ms']);
 
 describe('decoding', () => {
@@ -43,30 +40,19 @@ describe('decoding', () => {
 });
 
 describe('world photo', () => {
-  let directory: string;
-
-  beforeEach(() => {
-    directory = mkdtempSync(path.join(tmpdir(), 'terraquill-photo-'));
-  });
-
-  afterEach(() => {
-    rmSync(directory, { recursive: true });
-  });
+  const { resolvePath, runWorldCommand, readOutputZip } = setUpWorldCommand();
 
   function runPhotoCommand(file: Uint8Array) {
-    writeFileSync(path.join(directory, 'picture.png'), file);
+    writeFileSync(resolvePath('picture.png'), file);
     const args = 'photo picture.png --mode height-map --size small --output world.zip'.split(' ');
-    return spawnSync(process.execPath, [require.resolve('tsx/cli'), COMMAND_PATH, ...args], {
-      cwd: directory,
-      encoding: 'utf8',
-    });
+    return runWorldCommand(args);
   }
 
   it('writes the map that the app makes of the picture', async () => {
     const picture = parsePicture(['sg', '_m']);
     expect(runPhotoCommand(await loadIntoSharp(picture).png().toBuffer()).status).toBe(0);
 
-    const { saveBytes } = await readWorldZip(readFileSync(path.join(directory, 'world.zip')), 1);
+    const { saveBytes } = await readOutputZip(1);
     const { tiles } = decodeSaveGrid(saveBytes);
     expect(Buffer.compare(tiles, mapPicture(picture, { mode: 'height-map' }).tiles)).toBe(0);
   });
@@ -74,6 +60,6 @@ describe('world photo', () => {
   it('prints one line and writes nothing for a file that is no image', () => {
     const { status, stderr } = runPhotoCommand(Buffer.from('text'));
     expect(stderr).toMatch(/^error: cannot read "picture.png" as an image: .*\n$/);
-    expect([status, existsSync(path.join(directory, 'world.zip'))]).toEqual([1, false]);
+    expect([status, existsSync(resolvePath('world.zip'))]).toEqual([1, false]);
   });
 });

@@ -2,11 +2,10 @@ import * as fc from 'fast-check';
 import { suggestColorKey } from '../../../src/world/photo/colorKey';
 import { DEFAULT_PLACEMENT, type Placement } from '../../../src/world/photo/photoSettings';
 import { runTaskSync } from '../../../src/world/task';
-import { createTileGrid } from '../../../src/world/tileGrid';
-import { getElevationOfHeight } from '../../../src/world/tiles/elevation';
-import { TILES } from '../../../src/world/tiles/tileCatalog';
+import { createTileGrid, copyGrid } from '../../../src/world/tileGrid';
 import { createPicture, parsePicture } from '../../fakes/testPictures';
-import { copyGrid, createGridArbitrary, formatGrid, parseGrid } from '../../fakes/testWorlds';
+import { createGridArbitrary, formatGrid, parseGrid } from '../../fakes/testWorlds';
+import { findInvalidHeightCell } from '../generation/worldMeasurements';
 import { listTileKeys, mapPicture } from './photoMaps';
 
 const createSandPicture = (width: number, height: number) =>
@@ -115,10 +114,8 @@ describe('an overlay', () => {
     fc.assert(
       fc.property(createGridArbitrary(), settingsArbitrary, (world, settings) => {
         const originalWorld = copyGrid(world);
-        const { tiles, heights } = mapPicture(picture, { ...settings, colorKey }, world);
-        expect(Array.from(heights, getElevationOfHeight)).toEqual(
-          Array.from(tiles, (index) => TILES[index].elevation),
-        );
+        const grid = mapPicture(picture, { ...settings, colorKey }, world);
+        expect(findInvalidHeightCell(grid)).toBe(-1);
         expect(world).toEqual(originalWorld);
       }),
       { numRuns: 60 },

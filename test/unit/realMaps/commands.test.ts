@@ -22,7 +22,7 @@ async function runCommand(name: string, options: Record<string, string | number>
   await program.parseAsync([name, ...args], { from: 'user' });
 }
 
-async function locatePlace(options: Record<string, string | number>): Promise<unknown> {
+async function runLocateCommand(options: Record<string, string | number>): Promise<unknown> {
   const log = jest.spyOn(console, 'log').mockImplementation();
   try {
     await runCommand('locate', options);
@@ -52,7 +52,7 @@ describe('world locate', () => {
     [-90, -169.1, { x: 383, y: 191 }],
   ])('finds latitude %d, longitude %d on the planet', async (latitude, longitude, expectedCell) => {
     const options = { region: 'planet', size: 'small', latitude, longitude };
-    expect(await locatePlace(options)).toEqual(expectedCell);
+    expect(await runLocateCommand(options)).toEqual(expectedCell);
   });
 
   it('finds the cell that the build script sampled at the same coordinates', async () => {
@@ -68,7 +68,7 @@ describe('world locate', () => {
             x + 0.5,
             y + 0.5,
           );
-          expect(await locatePlace({ region, size, latitude, longitude })).toEqual({ x, y });
+          expect(await runLocateCommand({ region, size, latitude, longitude })).toEqual({ x, y });
         },
       ),
     );
@@ -82,6 +82,6 @@ describe('world locate', () => {
     ['an unknown region', { region: 'atlantis' }, 'north-america'],
   ])('rejects %s', async (_, options, expectedText) => {
     const validOptions = { region: 'europe', latitude: 50, longitude: 10 };
-    await expect(locatePlace({ ...validOptions, ...options })).rejects.toThrow(expectedText);
+    await expect(runLocateCommand({ ...validOptions, ...options })).rejects.toThrow(expectedText);
   });
 });

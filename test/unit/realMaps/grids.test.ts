@@ -12,8 +12,8 @@ import { getRealMapSize, REGION_IDS } from '../../../src/world/realMaps/regions'
 import { decodeStoredGrid } from '../../../src/world/realMaps/storedGrid';
 import { runTaskSync } from '../../../src/world/task';
 import type { TileGrid } from '../../../src/world/tileGrid';
-import { getElevationOfHeight } from '../../../src/world/tiles/elevation';
 import { DEEP_OCEAN, TILES } from '../../../src/world/tiles/tileCatalog';
+import { findInvalidHeightCell } from '../generation/worldMeasurements';
 import { listFailingMaps } from './realMapFixtures';
 
 const ASSET_DIRECTORY = path.resolve(__dirname, '../../../assets/real-maps');
@@ -50,10 +50,9 @@ describe('every bundled map', () => {
   });
 
   it('has heights in the elevation level of their tiles', () => {
-    const elevations = Array.from({ length: 256 }, (_, height) => getElevationOfHeight(height));
-    const tileElevations = TILES.map(({ elevation }) => elevation);
-    const failingMaps = listFailingMaps(REGION_IDS, ({ grid: { tiles, heights } }) =>
-      tiles.every((tile, index) => tileElevations[tile] === elevations[heights[index]]),
+    const failingMaps = listFailingMaps(
+      REGION_IDS,
+      ({ grid }) => findInvalidHeightCell(grid) === -1,
     );
     expect(failingMaps).toEqual([]);
   });

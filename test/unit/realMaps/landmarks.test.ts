@@ -7,7 +7,7 @@ import type { RegionId } from '../../../src/world/realMaps/regions';
 import { listFailingMaps } from './realMapFixtures';
 
 type Passage = [name: string, regionIds: RegionId[], start: Coordinates, end: Coordinates];
-type Place = [name: string, regionId: RegionId, point: Coordinates];
+type Landmark = [name: string, regionId: RegionId, point: Coordinates];
 
 it.each<Passage>([
   ['Gibraltar', ['planet', 'europe', 'africa'], [-8.5, 35.5], [1, 37.5]],
@@ -27,7 +27,7 @@ it.each<Passage>([
   expect(listFailingMaps(regionIds, (map) => map.isConnected('land', start, end))).toEqual([]);
 });
 
-it.each<Place>([
+it.each<Landmark>([
   ['Britain', 'europe', [-1.6, 52.6]],
   ['Ireland', 'europe', [-7.5, 52.8]],
   ['Iceland', 'europe', [-18.5, 64.9]],
@@ -43,7 +43,7 @@ it.each<Place>([
   expect(failingMaps).toEqual([]);
 });
 
-it.each<[...Place, tileKey: RegExp]>([
+it.each<[...Landmark, tileKey: RegExp]>([
   ['the Sahara', 'africa', [12.1, 23.1], /desert/],
   ['the Gobi', 'asia', [103.1, 42.6], /desert/],
   ['the Outback', 'oceania', [128.1, -28.6], /desert/],
@@ -65,7 +65,7 @@ it.each<[...Place, tileKey: RegExp]>([
   expect(failingMaps).toEqual([]);
 });
 
-it.each<[...Place, tileKey: RegExp]>([
+it.each<[...Landmark, tileKey: RegExp]>([
   ['the Himalaya', 'asia', [86.9, 28], /snow_summit/],
   ['the Andes', 'south-america', [-70, -32.6], /snow_summit|mountains/],
   ['the Alps', 'europe', [8, 46.2], /snow_summit|mountains/],
@@ -85,7 +85,7 @@ it('leaves soil on the high but flat plateau of Tibet', () => {
   expect(failingMaps).toEqual([]);
 });
 
-it.each<[...Place, sea: Coordinates]>([
+it.each<[...Landmark, sea: Coordinates]>([
   ['the Nile', 'africa', [32.9, 24.5], [30, 33.3]],
   ['the Congo', 'africa', [18.2, 0], [10, -6]],
   ['the Amazon', 'south-america', [-60, -3.2], [-47, 2]],

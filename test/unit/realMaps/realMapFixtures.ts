@@ -25,8 +25,8 @@ class RealMapProbe {
     if (!center) {
       throw new RangeError(`Point ${point.join(', ')} is outside ${this.name}`);
     }
-    const listPositions = (middle: number, length: number) =>
-      Array.from({ length: 2 * radius + 1 }, (_, index) => middle - radius + index).filter(
+    const listPositions = (centerPosition: number, length: number) =>
+      Array.from({ length: 2 * radius + 1 }, (_, index) => centerPosition - radius + index).filter(
         (position) => position >= 0 && position < length,
       );
     const { width, height } = this.grid;
@@ -52,7 +52,7 @@ class RealMapProbe {
     return reached;
   }
 
-  /** Tells whether land or water joins two points without leaving the square around them. */
+  /** Returns whether land or water joins two points without leaving the square around them. */
   isConnected(surface: 'land' | 'water', start: Coordinates, end: Coordinates) {
     const [startCell] = this.listCells(start, 0);
     const [endCell] = this.listCells(end, 0);

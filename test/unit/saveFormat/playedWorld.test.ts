@@ -1,8 +1,5 @@
 import { fillAgeCycle } from '../../../src/world/mods/ages';
 import { playedWorldSchema } from '../../../src/world/project/playedWorld';
-import type { WorldProject } from '../../../src/world/project/worldProject';
-import { describePlayedWorldLosses } from '../../../src/world/saveFormat/playedWorldLosses';
-import { runTaskSync } from '../../../src/world/task';
 import { createTileGrid } from '../../../src/world/tileGrid';
 import {
   createPlayedDocument,
@@ -10,6 +7,7 @@ import {
   formatPlayedSaveText,
   FRAGILE_JSON,
 } from '../../fakes/playedSaves';
+import { exportDocument, importPlayedWorld, listLosses } from './playedWorldFixtures';
 import { addTestKingdoms, paintSquare } from './projectEdits';
 import { listSaveProblems } from './saveChecks';
 import {
@@ -21,10 +19,6 @@ import {
 } from './worldZipFixtures';
 
 const NO_RECORDS = { cities: [], actors_data: [], buildings: [], kingdoms: [], clans: [] };
-
-const importPlayedWorld = (overrides?: object) => importProject(createPlayedSaveFile(overrides));
-const listLosses = (project: WorldProject) => runTaskSync(describePlayedWorldLosses(project));
-const exportDocument = async (project: WorldProject) => (await exportAndRead(project)).document;
 
 describe('importing a played world', () => {
   it('summarises its kingdoms, zones, laws and ages with row 0 at the top', async () => {

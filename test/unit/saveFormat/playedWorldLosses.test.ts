@@ -1,15 +1,8 @@
-import type { WorldProject } from '../../../src/world/project/worldProject';
-import { describePlayedWorldLosses } from '../../../src/world/saveFormat/playedWorldLosses';
-import { runTaskSync } from '../../../src/world/task';
-import { createPlayedSaveFile } from '../../fakes/playedSaves';
 import { createKingdom } from '../../fakes/testKingdoms';
+import { exportDocument, importPlayedWorld, listLosses } from './playedWorldFixtures';
 import { paintSquare } from './projectEdits';
 import { listSaveProblems } from './saveChecks';
-import { createOceanProject, exportAndRead, importProject } from './worldZipFixtures';
-
-const importPlayedWorld = (overrides?: object) => importProject(createPlayedSaveFile(overrides));
-const listLosses = (project: WorldProject) => runTaskSync(describePlayedWorldLosses(project));
-const exportDocument = async (project: WorldProject) => (await exportAndRead(project)).document;
+import { createOceanProject } from './worldZipFixtures';
 
 describe('a flood in a played world', () => {
   it('has no losses without an edit, or in another world', async () => {
@@ -63,7 +56,7 @@ describe('a flood in a played world', () => {
     ]);
   });
 
-  it('says what goes', async () => {
+  it('lists what is removed', async () => {
     expect(listLosses(paintSquare(await importPlayedWorld(), 'deep_ocean', 0, 0, 128))).toEqual([
       '2 buildings are flooded and will be removed.',
       '1 tree, plant or rock is flooded and will be removed.',
@@ -113,7 +106,7 @@ describe('a new town in a played world', () => {
     );
   });
 
-  it('says what goes', async () => {
+  it('lists what is removed', async () => {
     expect(listLosses(await createForestTown())).toEqual([
       `${FOOTPRINT_CELL_COUNT} trees, plants or rocks are in the way of a new town and will be removed.`,
     ]);

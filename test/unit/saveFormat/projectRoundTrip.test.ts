@@ -3,17 +3,17 @@ import path from 'node:path';
 import * as fc from 'fast-check';
 import { createRandomSetup } from '../../../scripts/sampleWorlds';
 import { DEFAULT_GEN_PARAMS } from '../../../src/world/generation/genParams';
-import { createRandom } from '../../../src/world/generation/random';
 import { createGeneratedDraft } from '../../../src/world/generation/generatedDraft';
 import { listAlliances, listWars } from '../../../src/world/kingdoms/relations';
 import { fillAgeCycle } from '../../../src/world/mods/ages';
-import type { RuleMod } from '../../../src/world/mods/ruleMod';
 import { createProject } from '../../../src/world/project/worldProject';
+import { createRandom } from '../../../src/world/random';
 import { exportSlotFiles } from '../../../src/world/saveFormat/slotFiles';
 import { getElevationOfHeight } from '../../../src/world/tiles/elevation';
 import { TILES } from '../../../src/world/tiles/tileCatalog';
 import { encodePngOnNode } from '../../../scripts/nodePngEncoder';
 import { createPlayedSaveFile } from '../../fakes/playedSaves';
+import { createMod } from '../mods/modFixtures';
 import { addTestKingdoms, paintSquare } from './projectEdits';
 import { listSaveProblems } from './saveChecks';
 import {
@@ -27,13 +27,7 @@ import {
   readWorldZip,
 } from './worldZipFixtures';
 
-const FROST_MOD: RuleMod = {
-  id: 'frost',
-  name: 'Frost',
-  preset: false,
-  laws: { world_law_forever_cold: true, world_law_hunger: false },
-  createdAt: CREATION_TIME.toISOString(),
-};
+const FROST_MOD = createMod('Frost', { world_law_forever_cold: true, world_law_hunger: false });
 
 /** Grassland of any size with squares of any tile on it. */
 const mapArbitrary = fc

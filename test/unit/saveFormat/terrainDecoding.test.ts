@@ -1,8 +1,8 @@
 import { deflateSync } from 'node:zlib';
 import { ImportError } from '../../../src/world/saveFormat/importLimits';
 import { matchTile } from '../../../src/world/saveFormat/tileMatching';
-import { getElevationOfHeight } from '../../../src/world/tiles/elevation';
 import { TILES } from '../../../src/world/tiles/tileCatalog';
+import { findInvalidHeightCell } from '../generation/worldMeasurements';
 import { decodeSaveGrid, decodeSaveTerrain } from './worldZipFixtures';
 
 /** Returns 64 rows: `bottomRow` and 63 copies of `otherRow`. */
@@ -32,9 +32,7 @@ describe('decoding terrain', () => {
   it('gives each cell a height in the elevation level of its tile', () => {
     const grid = decodeSaveGrid(compressDocument());
 
-    expect(Array.from(grid.heights, getElevationOfHeight)).toEqual(
-      Array.from(grid.tiles, (tileIndex) => TILES[tileIndex].elevation),
-    );
+    expect(findInvalidHeightCell(grid)).toBe(-1);
   });
 
   it('keeps more than 256 tile ids apart', () => {

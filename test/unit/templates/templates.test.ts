@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
+import { listNeighbors } from '../../../scripts/realMaps/connectedComponents';
 import { listKingdomProblems } from '../../../src/world/kingdoms/kingdomProblems';
 import { getCapital } from '../../../src/world/kingdoms/kingdomWorld';
 import { findModConflicts, resolveMods } from '../../../src/world/mods/modStack';
@@ -9,9 +10,10 @@ import { renderGridImage } from '../../../src/world/rgbaImage';
 import { runTaskSync } from '../../../src/world/task';
 import { buildTemplate, getTemplateSize } from '../../../src/world/templates/buildTemplate';
 import { getTemplate, TEMPLATES, type TemplateId } from '../../../src/world/templates/templates';
-import { ELEVATION, getElevationOfHeight } from '../../../src/world/tiles/elevation';
+import { ELEVATION } from '../../../src/world/tiles/elevation';
 import { getTile, TILES } from '../../../src/world/tiles/tileCatalog';
 import type { Tile } from '../../../src/world/tiles/tileTypes';
+import { findInvalidHeightCell } from '../generation/worldMeasurements';
 
 const projectsById = new Map<TemplateId, WorldProject>();
 
@@ -29,12 +31,12 @@ function isWalkable({ elevation, kind }: Tile) {
 }
 
 /** Returns the names of the kingdoms whose capital can be reached on foot from the first one. */
-function listReachableKingdoms({ tiles, width, kingdoms }: WorldProject) {
+function listReachableKingdoms({ tiles, width, height, kingdoms }: WorldProject) {
   const capitalCells = kingdoms.map(getCapital).map(({ x, y }) => y * width + x);
   const reachedCells = new Set([capitalCells[0]]);
   for (const cell of reachedCells) {
-    for (const neighbor of [cell - 1, cell + 1, cell - width, cell + width]) {
-      if (neighbor in tiles && isWalkable(TILES[tiles[neighbor]])) {
+    for (const neighbor of listNeighbors({ width, height }, cell)) {
+      if (isWalkable(TILES[tiles[neighbor]])) {
         reachedCells.add(neighbor);
       }
     }
@@ -74,11 +76,7 @@ describe.each(TEMPLATES.map(({ id }) => id))('%s', (templateId) => {
   });
 
   it('keeps every height in the elevation of its tile', () => {
-    const { tiles, heights } = getProject(templateId);
-    const invalidIndex = tiles.findIndex(
-      (tileIndex, index) => TILES[tileIndex].elevation !== getElevationOfHeight(heights[index]),
-    );
-    expect(invalidIndex).toBe(-1);
+    expect(findInvalidHeightCell(getProject(templateId))).toBe(-1);
   });
 });
 

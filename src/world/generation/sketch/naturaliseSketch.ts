@@ -1,4 +1,5 @@
 import { extractGrid } from '../../editing/gridTransforms';
+import { createRandom } from '../../random';
 import { scaleProgress, type Task } from '../../task';
 import type { TileGrid } from '../../tileGrid';
 import { processInStrips } from '../../batches';
@@ -7,7 +8,6 @@ import { createCoastNoise } from '../coastNoise';
 import { createDomainWarp, warpField } from '../domainWarp';
 import { simulateGeography, type Landforms } from '../geography';
 import { createUplift } from '../mountainRanges';
-import { createRandom } from '../random';
 import { rasterizeGeography } from '../rasterization';
 import { getElevationShares } from '../relief';
 import { mapSlider, type SliderRange } from '../sliderRange';

@@ -1,5 +1,5 @@
+import { clamp } from '../../arithmetic';
 import type { Task } from '../../task';
-import { clamp } from '../arithmetic';
 import type { IndexRange } from '../../batches';
 import { spreadCones } from '../coastDistance';
 import { blurField, FIELD_CELL_COUNT, FIELD_SIDE, type Field, type LandMask } from '../field';

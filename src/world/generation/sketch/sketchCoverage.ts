@@ -1,8 +1,8 @@
+import { clamp } from '../../arithmetic';
 import type { Task } from '../../task';
 import type { TileGrid } from '../../tileGrid';
 import { ELEVATION } from '../../tiles/elevation';
 import { TILES } from '../../tiles/tileCatalog';
-import { clamp } from '../arithmetic';
 import { processInStrips, type IndexRange } from '../../batches';
 import { FIELD_CELL_COUNT, FIELD_SIDE, type Field } from '../field';
 import { getFieldPosition, type SketchFrame } from './sketchFrame';

@@ -1,5 +1,5 @@
-import { type GridSize } from '../../tileGrid';
-import { clamp } from '../arithmetic';
+import { clamp } from '../../arithmetic';
+import type { GridSize } from '../../tileGrid';
 import type { IndexRange } from '../../batches';
 import { FIELD_SIDE } from '../field';
 import { SIDE_LENGTH_BY_SIZE } from '../genParams';

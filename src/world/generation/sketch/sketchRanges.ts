@@ -1,8 +1,8 @@
+import type { Random } from '../../random';
 import { spreadCones } from '../coastDistance';
 import { warpField } from '../domainWarp';
 import { FIELD_CELL_COUNT, type Field } from '../field';
 import type { Landforms } from '../geography';
-import type { Random } from '../random';
 import { createNoiseField, type NoiseSpectrum } from '../valueNoise';
 
 /** Lifts a line that is thinner than a field cell to the height of a range. */

@@ -1,11 +1,12 @@
-import { createRandom, pickInteger, type Random } from '../../generation/random';
+import type { Point } from '../../geometry';
 import { type BannerDesign, decodeBanner } from '../../kingdoms/banner';
 import type { Kingdom, RaceId } from '../../kingdoms/kingdom';
 import { pickRulerNames } from '../../kingdoms/kingdomNames';
-import { getCapital, type Position } from '../../kingdoms/kingdomWorld';
+import { getCapital } from '../../kingdoms/kingdomWorld';
 import type { TownLayout } from '../../kingdoms/townLayout';
 import type { TownSurvey } from '../../kingdoms/townSurvey';
 import { getZone } from '../../kingdoms/zones';
+import { createRandom, pickInteger, type Random } from '../../random';
 import type { Tile } from '../../tiles/tileTypes';
 import { RACE_TEMPLATES, type RaceTemplate } from './raceTemplates';
 import type { AllocateId } from './recordLists';
@@ -37,7 +38,7 @@ export interface KingdomPlan {
   readonly stockpileId: number;
   readonly bonfireId: number;
   /** The capital's zone is first. */
-  readonly zones: readonly Position[];
+  readonly zones: readonly Point[];
   readonly capitalTile: Tile;
   /** The distinct tiles of `zones`. */
   readonly tiles: readonly Tile[];

@@ -1,4 +1,5 @@
 import type { RaceId } from '../../kingdoms/kingdom';
+import { splitWords } from '../../text';
 
 /** The values of a game-written subspecies and culture. */
 export interface RaceTemplate {
@@ -14,17 +15,13 @@ export interface RaceTemplate {
   readonly nameTemplateSet: string;
 }
 
-function splitIds(text: string): string[] {
-  return text.trim().split(/\s+/);
-}
-
 const HUMAN_TEMPLATE: RaceTemplate = {
   subspeciesName: 'Homo Sapiens',
   phenotypeIndex: 2,
   headCount: 11,
   chromosomes: [
     {
-      loci: splitIds(`
+      loci: splitWords(`
       speed_2 lifespan_2 damage_1 empty damage_1 empty empty speed_3 health_4 damage_1 speed_2
       stamina_3 offspring_1 intelligence_3 speed_3 bonus_female bad warfare_3 speed_1
       mutagenic damage_3 empty offspring_1 diplomacy_3`),
@@ -32,7 +29,7 @@ const HUMAN_TEMPLATE: RaceTemplate = {
       void_loci: [21, 6, 5],
     },
     {
-      loci: splitIds(`
+      loci: splitWords(`
       warfare_1 stewardship_1 bad empty damage_1 offspring_2 damage_1 damage_1 bonus_female
       lifespan_3 damage_1 stewardship_3`),
       super_loci: [],
@@ -40,12 +37,12 @@ const HUMAN_TEMPLATE: RaceTemplate = {
       chromosome_type: 'chromosome_tiny',
     },
   ],
-  subspeciesTraits: splitIds(`
+  subspeciesTraits: splitWords(`
       polyphasic_sleep nocturnal_dormancy prefrontal_cortex reproduction_strategy_viviparity
       gestation_long reproduction_sexual bad_genes advanced_hippocampus stomach amygdala
       phenotype_skin_skin_light fast_builders wernicke_area diet_omnivore`),
   birthTraits: [],
-  cultureTraits: splitIds(`
+  cultureTraits: splitWords(`
       statue_lovers gossip_lovers pep_talks youth_reverence expansionists
       city_layout_the_grand_arrangement city_layout_stone_garden roads`),
   onomastics: {
@@ -61,7 +58,7 @@ const ORC_TEMPLATE: RaceTemplate = {
   headCount: 12,
   chromosomes: [
     {
-      loci: splitIds(`
+      loci: splitWords(`
       empty warfare_2 mutagenic damage_1 birth_rate_1 offspring_4 empty damage_1 empty
       birth_rate_1 health_4 diplomacy_2 stamina_1 stamina_1 birth_rate_1 stamina_3 damage_3
       speed_2 speed_3 bonus_female empty speed_3 mutagenic damage_1`),
@@ -69,7 +66,7 @@ const ORC_TEMPLATE: RaceTemplate = {
       void_loci: [0, 20, 8],
     },
     {
-      loci: splitIds(`
+      loci: splitWords(`
       speed_2 intelligence_2 damage_1 empty stamina_1 health_3 stewardship_1 stamina_1 empty
       birth_rate_1 stewardship_3 health_2 empty armor_1 lifespan_3 birth_rate_1 warfare_3
       damage_2`),
@@ -78,13 +75,13 @@ const ORC_TEMPLATE: RaceTemplate = {
       chromosome_type: 'chromosome_small',
     },
   ],
-  subspeciesTraits: splitIds(`
+  subspeciesTraits: splitWords(`
       fast_builders polyphasic_sleep prolonged_rest aggressive prefrontal_cortex
       reproduction_strategy_viviparity gestation_moderate reproduction_sexual bad_genes
       advanced_hippocampus stomach amygdala phenotype_skin_skin_green wernicke_area
       adaptation_swamp diet_omnivore diet_cannibalism`),
   birthTraits: ['regeneration', 'savage', 'nightchild', 'bloodlust'],
-  cultureTraits: splitIds(`
+  cultureTraits: splitWords(`
       dense_dwellings tiny_legends xenophobic warriors_ascension shattered_crown
       buildings_spread training_potential fast_learners happiness_from_war`),
   onomastics: {

@@ -1,5 +1,6 @@
-import type { Area } from '../../kingdoms/townLayout';
-import { ZONE_SIDE_LENGTH } from '../../kingdoms/zones';
+import type { CellRectangle } from '../../geometry';
+import { countZones } from '../../kingdoms/zones';
+import { flipRow } from '../flipRow';
 import {
   createRulerHistory,
   type KingdomPlan,
@@ -25,11 +26,6 @@ const STARTING_RESOURCES = {
   wheat: 40,
 };
 
-/** Converts a row index, counted from the top, to the game's, counted from the bottom. */
-function flipRow(rowIndex: number, rowCount: number): number {
-  return rowCount - 1 - rowIndex;
-}
-
 export function createCityRecord(plan: KingdomPlan, paddedHeight: number): SaveRecord {
   const { kingdom, king, leader } = plan;
   return {
@@ -41,7 +37,7 @@ export function createCityRecord(plan: KingdomPlan, paddedHeight: number): SaveR
       item_storage_rings: [],
       item_storage_amulets: [],
     },
-    zones: plan.zones.map(({ x, y }) => ({ x, y: flipRow(y, paddedHeight / ZONE_SIDE_LENGTH) })),
+    zones: plan.zones.map(({ x, y }) => ({ x, y: flipRow(y, countZones(paddedHeight)) })),
     past_rulers: createRulerHistory(plan, leader),
     total_leaders: 1,
     original_actor_asset: plan.race,
@@ -98,7 +94,12 @@ export function createActorRecords(plan: KingdomPlan, paddedHeight: number): Sav
 
 export function createBuildingRecords(plan: KingdomPlan, paddedHeight: number): SaveRecord[] {
   /** The game positions a building by the middle of the bottom row of its footprint. */
-  const createBuilding = (id: number, assetId: string, area: Area, fields = {}): SaveRecord => ({
+  const createBuilding = (
+    id: number,
+    assetId: string,
+    area: CellRectangle,
+    fields = {},
+  ): SaveRecord => ({
     mainX: area.x + Math.floor(area.width / 2),
     mainY: flipRow(area.y + area.height - 1, paddedHeight),
     asset_id: assetId,
