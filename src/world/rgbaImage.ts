@@ -1,4 +1,6 @@
 import tinycolor from 'tinycolor2';
+import { processInStrips } from './batches';
+import { runTaskSync, type Task } from './task';
 import type { GridSize, TileGrid } from './tileGrid';
 import { TILES } from './tiles/tileCatalog';
 
@@ -21,21 +23,37 @@ export const TILE_COLOR_BYTES = Uint8Array.from(
 /** Each colour as one word, so that a pixel takes one write. */
 const PIXEL_BY_TILE = new Uint32Array(TILE_COLOR_BYTES.buffer);
 
-/** Draws `grid` in the game's tile colours, scaled to `size` by nearest-neighbour sampling. */
-export function renderGridImage(grid: Omit<TileGrid, 'heights'>, size: GridSize = grid): RgbaImage {
-  const { width, height } = size;
-  const { tiles } = grid;
+function renderRow(pixelWords: Uint32Array, tiles: Uint8Array, sourceColumns: Uint32Array): void {
   const pixelByTile = PIXEL_BY_TILE;
+  for (let x = 0, width = sourceColumns.length; x < width; x++) {
+    pixelWords[x] = pixelByTile[tiles[sourceColumns[x]]];
+  }
+}
+
+/** Draws `grid` in the game's tile colours, scaled to `size` by nearest-neighbour sampling. */
+export function* renderGridImageInSteps(
+  grid: Omit<TileGrid, 'heights'>,
+  size: GridSize = grid,
+): Task<RgbaImage> {
+  const { width, height } = size;
   const sourceColumns = Uint32Array.from(
     { length: width },
     (_, x) => ((x + 0.5) * grid.width) / width,
   );
   const pixelWords = new Uint32Array(width * height);
-  for (let y = 0, pixelIndex = 0; y < height; y++) {
-    const sourceRowOffset = Math.floor(((y + 0.5) * grid.height) / height) * grid.width;
-    for (let x = 0; x < width; x++) {
-      pixelWords[pixelIndex++] = pixelByTile[tiles[sourceRowOffset + sourceColumns[x]]];
+  yield* processInStrips(size, ({ start, end }) => {
+    for (let y = start; y < end; y++) {
+      const sourceRow = Math.floor(((y + 0.5) * grid.height) / height);
+      renderRow(
+        pixelWords.subarray(y * width),
+        grid.tiles.subarray(sourceRow * grid.width),
+        sourceColumns,
+      );
     }
-  }
+  });
   return { width, height, pixels: new Uint8Array(pixelWords.buffer) };
+}
+
+export function renderGridImage(grid: Omit<TileGrid, 'heights'>, size?: GridSize): RgbaImage {
+  return runTaskSync(renderGridImageInSteps(grid, size));
 }

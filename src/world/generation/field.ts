@@ -53,7 +53,8 @@ function interpolateRow(target: Field, source: Field, offset: number, columns: A
 }
 
 /** Each source row is widened once and shared by the target rows near it. */
-function addLayer(target: Field, { source, columns, rows }: Layer, firstRow: number): void {
+function addLayer(target: Field, layer: Layer, firstRow: number, isTargetEmpty: boolean): void {
+  const { source, columns, rows } = layer;
   const side = columns.indices.length;
   const sourceSide = getSideLength(source);
   const upperRow = new Float32Array(side);
@@ -69,7 +70,9 @@ function addLayer(target: Field, { source, columns, rows }: Layer, firstRow: num
     const weight = rows.weights[y];
     for (let x = 0; x < side; x++, index++) {
       const upper = upperRow[x];
-      target[index] += upper + (lowerRow[x] - upper) * weight;
+      const value = upper + (lowerRow[x] - upper) * weight;
+      // Skipping the read of a zero saves a quarter of this loop's array accesses.
+      target[index] = isTargetEmpty ? value : target[index] + value;
     }
   }
 }
@@ -77,7 +80,7 @@ function addLayer(target: Field, { source, columns, rows }: Layer, firstRow: num
 /** Returns the sum of `layers`, which have one side, in `rows`. */
 export function sumLayers(layers: readonly Layer[], rows: IndexRange): Field {
   const sum = new Float32Array((rows.end - rows.start) * layers[0].columns.indices.length);
-  layers.forEach((layer) => addLayer(sum, layer, rows.start));
+  layers.forEach((layer, index) => addLayer(sum, layer, rows.start, index === 0));
   return sum;
 }
 

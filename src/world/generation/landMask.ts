@@ -49,11 +49,13 @@ function findCandidateCells(
     for (let x = 0; x < side; x++, index++) {
       const edgeX = edgeDistances[x];
       const edgeDistance = edgeX < edgeY ? edgeX : edgeY;
+      const cellNoise = noise[index];
+      const cellClearance = clearance[index];
       if (
         edgeDistance > MINIMUM_EDGE_DISTANCE &&
-        edgeDistance > TYPICAL_EDGE_DISTANCE - noise[index] * EDGE_NOISE_AMPLITUDE &&
-        clearance[index] > minimumClearance &&
-        clearance[index] > typicalClearance * (1 - noise[index] * CLEARANCE_NOISE_RATIO)
+        edgeDistance > TYPICAL_EDGE_DISTANCE - cellNoise * EDGE_NOISE_AMPLITUDE &&
+        cellClearance > minimumClearance &&
+        cellClearance > typicalClearance * (1 - cellNoise * CLEARANCE_NOISE_RATIO)
       ) {
         candidates[index] = 1;
       }
@@ -78,13 +80,16 @@ function computePotential(
   });
   const potential = new Float32Array(FIELD_CELL_COUNT);
   for (let y = 0, index = 0; y < side; y++) {
+    const rowSlope = edgeSlopes[y];
     for (let x = 0; x < side; x++, index++) {
       const straitSlope = straitSlopeWidth - clearance[index];
-      const lowering = edgeSlopes[x] + edgeSlopes[y] + (straitSlope > 0 ? straitSlope : 0);
+      const lowering = edgeSlopes[x] + rowSlope + (straitSlope > 0 ? straitSlope : 0);
+      const cellDepth = depth[index];
+      const cellNoise = noise[index];
       // Bays fade towards the core of a landmass, so that they do not cut it in two.
-      const coreDepth = depth[index] > 0 && noise[index] < 0 ? depth[index] / noiseAmplitude : 0;
-      const displacement = (noise[index] * noiseAmplitude) / (1 + coreDepth * BAY_DAMPING);
-      potential[index] = depth[index] + displacement - lowering;
+      const coreDepth = cellDepth > 0 && cellNoise < 0 ? cellDepth / noiseAmplitude : 0;
+      const displacement = (cellNoise * noiseAmplitude) / (1 + coreDepth * BAY_DAMPING);
+      potential[index] = cellDepth + displacement - lowering;
     }
   }
   return potential;
@@ -126,7 +131,10 @@ function* drawLandMask(random: Random, layout: Layout, land: number): Task<LandM
   };
   const defaultMask = selectLand(DEFAULT_GEN_PARAMS.land);
   yield 0;
-  return satisfiesRule(defaultMask, layout.rule) ? selectLand(land) : undefined;
+  if (!satisfiesRule(defaultMask, layout.rule)) {
+    return undefined;
+  }
+  return land === DEFAULT_GEN_PARAMS.land ? defaultMask : selectLand(land);
 }
 
 /**

@@ -35,16 +35,18 @@ export function writeTileHeights(target: Uint8Array, samples: TerrainSamples): v
   const { coastDistance, heights, detail } = samples;
   for (let index = 0, count = target.length; index < count; index++) {
     const noise = detail[index];
-    const distance = coastDistance[index] + noise * COAST_ROUGHNESS;
+    const smoothDistance = coastDistance[index];
+    const smoothHeight = heights[index];
+    const distance = smoothDistance + noise * COAST_ROUGHNESS;
     if (distance <= 0) {
       const shore = MAXIMUM_WATER_HEIGHT + distance * SHORE_SLOPE;
-      const floor = heights[index] + noise * SEA_FLOOR_ROUGHNESS;
+      const floor = smoothHeight + noise * SEA_FLOOR_ROUGHNESS;
       const height = floor > shore && floor < SAND_HEIGHT ? floor : shore;
-      const minimum = coastDistance[index] > -DEEP_OCEAN_DISTANCE ? COASTAL_OCEAN_HEIGHT : 0;
+      const minimum = smoothDistance > -DEEP_OCEAN_DISTANCE ? COASTAL_OCEAN_HEIGHT : 0;
       target[index] = height > minimum ? height : minimum;
       continue;
     }
-    const altitude = heights[index] > SOIL_HEIGHT ? heights[index] - SOIL_HEIGHT : 0;
+    const altitude = smoothHeight > SOIL_HEIGHT ? smoothHeight - SOIL_HEIGHT : 0;
     if (distance < BEACH_WIDTH - altitude * BEACH_NARROWING_PER_HEIGHT) {
       target[index] = SAND_HEIGHT + (distance / BEACH_WIDTH) * (SOIL_HEIGHT - SAND_HEIGHT);
       continue;

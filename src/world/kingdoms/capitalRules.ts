@@ -1,5 +1,6 @@
 import { clamp } from '../arithmetic';
 import { getSquaredDistance, type Point, isInsideGrid } from '../geometry';
+import { runTaskSync, type Task } from '../task';
 import { canHoldTown } from '../tiles/settlement';
 import { getCapital, type KingdomWorld } from './kingdomWorld';
 import { TownSurvey } from './townSurvey';
@@ -53,11 +54,11 @@ export function findCapitalProblem(world: KingdomWorld, cell: Point): CapitalPro
  * The search goes outwards, so it reads no more of the map than it must. Several searches on one
  * map can share a `survey`.
  */
-export function findNearestCapitalSite(
+export function* searchNearestCapitalSite(
   world: KingdomWorld,
   cell: Point,
   survey = new TownSurvey(world),
-): Point | undefined {
+): Task<Point | undefined> {
   const capitalZones = listCapitalZones(world);
   const centerZone = getZone({
     x: clamp(cell.x, 0, world.width - 1),
@@ -71,21 +72,29 @@ export function findNearestCapitalSite(
     if (minimumRingDistance > Math.sqrt(nearestDistance)) {
       break;
     }
-    for (const zone of survey.listZoneRing(centerZone, radius)) {
-      if (!survey.findLayout(zone)) {
-        continue;
-      }
+    for (const zone of survey.listCandidateZones(centerZone, radius)) {
       const distance = getSquaredDistance(getZoneCenter(zone), cell);
       if (
         distance < nearestDistance &&
-        !capitalZones.some((capitalZone) => areZonesTooClose(capitalZone, zone))
+        !capitalZones.some((capitalZone) => areZonesTooClose(capitalZone, zone)) &&
+        survey.findLayout(zone)
       ) {
         nearestZone = zone;
         nearestDistance = distance;
       }
+      yield radius / ringCount;
     }
   }
   return nearestZone && survey.getCapitalCell(nearestZone);
+}
+
+/** Runs `searchNearestCapitalSite` in one step. */
+export function findNearestCapitalSite(
+  world: KingdomWorld,
+  cell: Point,
+  survey?: TownSurvey,
+): Point | undefined {
+  return runTaskSync(searchNearestCapitalSite(world, cell, survey));
 }
 
 /** Returns the text for a tapped position that was refused. */

@@ -36,6 +36,12 @@ const STOCKPILE_POSITIONS = listPositions(
   { x: 2 * ZONE_SIDE_LENGTH - 4, y: 2 * ZONE_SIDE_LENGTH - 3 },
 );
 
+/**
+ * Every one of `STOCKPILE_POSITIONS` covers a cell of the middle zone that is in one of these
+ * columns and in one of these rows.
+ */
+export const STOCKPILE_PROBES = { columns: [3, 4], rows: [2, 5] } as const;
+
 /** Top left corners relative to the stockpile's, without those at which the two overlap. */
 const BONFIRE_OFFSETS = listPositions(
   { x: -BONFIRE_SIZE.width - MAXIMUM_GAP, y: -BONFIRE_SIZE.height - MAXIMUM_GAP },

@@ -3,7 +3,7 @@ import { canHoldTown } from '../tiles/settlement';
 import { TILES } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
 import type { KingdomWorld } from './kingdomWorld';
-import { findTownLayout, type TownLayout } from './townLayout';
+import { findTownLayout, type TownLayout, STOCKPILE_PROBES } from './townLayout';
 import { getZoneCenter, getZoneOrigin, ZONE_SIDE_LENGTH, countZones } from './zones';
 
 const NEIGHBOR_OFFSETS = [0, -1, 1].flatMap((x) => [0, -1, 1].map((y) => ({ x, y })));
@@ -30,14 +30,31 @@ export class TownSurvey {
     return this.occupiedZones.has(zone.y * this.zoneColumnCount + zone.x);
   }
 
-  /** Returns the zones of the map that are `radius` zones from `center` on their farther axis. */
-  listZoneRing(center: Point, radius: number): Point[] {
+  /**
+   * Returns the zones that are `radius` zones from `center` on their farther axis, without most of
+   * those that have no layout.
+   */
+  listCandidateZones(center: Point, radius: number): Point[] {
+    const { zoneColumnCount } = this;
+    const { width, tiles } = this.world;
+    const isBuildable = IS_BUILDABLE_BY_TILE;
+    const [left, right] = STOCKPILE_PROBES.columns;
+    const [upperOffset, lowerOffset] = STOCKPILE_PROBES.rows.map((y) => y * width);
     const zones: Point[] = [];
     const lastY = Math.min(center.y + radius, this.zoneRowCount - 1);
+    const [firstX, lastX] = [center.x - radius, center.x + radius];
     for (let y = Math.max(center.y - radius, 0); y <= lastY; y++) {
       const xStep = Math.abs(y - center.y) === radius ? 1 : 2 * radius;
-      for (let x = center.x - radius; x <= center.x + radius; x += xStep) {
-        if (x >= 0 && x < this.zoneColumnCount) {
+      for (let x = firstX; x <= lastX; x += xStep) {
+        const origin = (y * width + x) * ZONE_SIDE_LENGTH;
+        if (
+          x >= 0 &&
+          x < zoneColumnCount &&
+          (isBuildable[tiles[origin + upperOffset + left]] ||
+            isBuildable[tiles[origin + upperOffset + right]] ||
+            isBuildable[tiles[origin + lowerOffset + left]] ||
+            isBuildable[tiles[origin + lowerOffset + right]])
+        ) {
           zones.push({ x, y });
         }
       }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { findTile, TILES } from '../tiles/tileCatalog';
+import { findTile, TILE_KEYS } from '../tiles/tileCatalog';
 import { decodeContainerBody, decodeContainerHeader, encodeContainer } from './projectContainer';
 import { ProjectFormatError } from './projectFormatError';
 import {
@@ -20,8 +20,6 @@ const headerSchema = z.object({
 });
 
 type ProjectHeader = z.infer<typeof headerSchema>;
-
-const TILE_KEYS = TILES.map((tile) => tile.key);
 
 /** Encodes everything but `sourceSave`, which never changes and is stored in a file of its own. */
 export function encodeProject(project: WorldProject): Uint8Array {

@@ -1,4 +1,3 @@
-import { fromByteArray } from 'base64-js';
 import { z } from 'zod';
 import { genParamsSchema, seedSchema } from '../generation/genParams';
 import { kingdomSchema, MAXIMUM_KINGDOM_COUNT, relationSchema } from '../kingdoms/kingdom';
@@ -9,8 +8,9 @@ import { type RuleMod, ruleModSchema } from '../mods/ruleMod';
 import { selectKnownSwitches } from '../mods/worldRules';
 import { projectNameSchema, type WorldProject } from '../project/worldProject';
 import { createNameSchema } from '../schemas';
-import type { Task } from '../task';
+import { type Task, scaleProgress } from '../task';
 import { encodeHeights } from './heightCoding';
+import { encodeBase64String, encodeObject } from './jsonEncoding';
 import { readAdler32 } from './saveCompression';
 
 export const MANIFEST_FILE_NAME = 'terraquill.json';
@@ -61,27 +61,35 @@ export const manifestSchema = z.object({
 
 export type WorldManifest = z.infer<typeof manifestSchema>;
 
-/** `mods` is the project's resolved stack. */
-export function* createManifest(
+/** Returns the bytes of terraquill.json. `mods` is the project's resolved stack. */
+export function* encodeManifest(
   project: WorldProject,
   mods: readonly RuleMod[],
   saveBytes: Uint8Array,
-): Task<object> {
+): Task<Uint8Array> {
   const { name, width, height, seed, genParams, kingdoms, relations, ageCycle } = project;
-  const heightBytes = yield* encodeHeights(project);
-  yield 1;
+  const heightBytes = yield* scaleProgress(encodeHeights(project), 0, 0.8);
   const commonFields = {
     formatVersion: MANIFEST_FORMAT_VERSION,
     saveAdler32: readAdler32(saveBytes),
     name,
     width,
     height,
-    heights: fromByteArray(heightBytes),
+    heights: yield* scaleProgress(encodeBase64String(heightBytes), 0.8, 1),
   };
   if (project.playedWorld) {
-    return { ...commonFields, isPlayedWorld: true };
+    return encodeObject({ ...commonFields, isPlayedWorld: true });
   }
   const modIds = mods.map((mod) => mod.id);
   const customMods = mods.filter((mod) => !mod.preset);
-  return { ...commonFields, seed, genParams, kingdoms, relations, modIds, customMods, ageCycle };
+  return encodeObject({
+    ...commonFields,
+    seed,
+    genParams,
+    kingdoms,
+    relations,
+    modIds,
+    customMods,
+    ageCycle,
+  });
 }

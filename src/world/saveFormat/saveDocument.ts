@@ -5,17 +5,16 @@ import { computeWorldRules } from '../mods/worldRules';
 import type { WorldProject } from '../project/worldProject';
 import { scaleProgress, type Task } from '../task';
 import type { GridSize } from '../tileGrid';
-import { TILES } from '../tiles/tileCatalog';
 import { CHUNK_SIDE_LENGTH, type PaddedGrid } from './chunks';
 import { createRecordLists, type RecordLists, TILE_INDEX_LIST_KEYS } from './gameRecords';
+import { encodeObject } from './jsonEncoding';
 import { createKingdomRecords } from './kingdomRecords/createKingdomRecords';
 import { createMapStats, type MapStats } from './mapStats';
 import type { EncodedSave } from './saveMetadata';
-import { encodeTerrainRuns, type TerrainRuns } from './terrainRuns';
+import { type TerrainRuns, createCatalogTerrain, encodeTerrainMembers } from './terrainRuns';
 import { createLawEntries, type LawEntry } from './worldLaws';
 
 const SAVE_VERSION = 17;
-const CATALOG_PALETTE = TILES.map((tile) => tile.key);
 
 /** `width` and `height` count chunks; the camera is measured in tiles. */
 interface FrameFields {
@@ -45,17 +44,17 @@ export function createFrameFields({ width, height }: GridSize): FrameFields {
   };
 }
 
-export function encodeCatalogTerrain({ width, height, tiles }: PaddedGrid): Task<TerrainRuns> {
-  return encodeTerrainRuns({ width, height, palette: CATALOG_PALETTE, cells: tiles });
-}
-
 /** Writes a project without `sourceSave`, with the keys in the order of the game's saves. */
 export function* encodeNewSave(
   project: WorldProject,
   grid: PaddedGrid,
   mods: readonly RuleMod[],
 ): Task<EncodedSave> {
-  const terrainRuns = yield* scaleProgress(encodeCatalogTerrain(grid), 0, 0.7);
+  const terrainMembers = yield* scaleProgress(
+    encodeTerrainMembers(createCatalogTerrain(grid)),
+    0,
+    0.7,
+  );
   const kingdomRecords = createKingdomRecords(project, { paddedHeight: grid.height });
   yield 0.9;
   const newRecords: Partial<RecordLists> = kingdomRecords.records;
@@ -63,17 +62,17 @@ export function* encodeNewSave(
   const ageCycle = project.ageCycle ?? DEFAULT_AGE_CYCLE;
   const rules = computeWorldRules({ base: project.playedWorld, mods, ageCycle });
   const mapStats = createMapStats(project, rules, kingdomRecords.counters);
-  const document: SaveDocument = {
+  const document: Omit<SaveDocument, keyof TerrainRuns> = {
     saveVersion: SAVE_VERSION,
     ...createFrameFields(grid),
     mapStats,
     worldLaws: { list: createLawEntries(rules.laws) },
-    ...terrainRuns,
+    ...terrainMembers,
     ...Object.fromEntries([...TILE_INDEX_LIST_KEYS, 'tiles'].map((key) => [key, []])),
     ...records,
   };
   return {
-    jsonBytes: encodeJson(document),
+    jsonBytes: encodeObject(document),
     saveVersion: SAVE_VERSION,
     mapStatsJson: encodeJson(mapStats),
     deathCount: 0,

@@ -2,7 +2,7 @@ import { RACE_IDS } from '../kingdoms/kingdom';
 import type { GridSize } from '../tileGrid';
 import { CHUNK_SIDE_LENGTH } from './chunks';
 import { type GameRecord, NO_ID, readId, type RecordLists } from './gameRecords';
-import { joinMembers } from './rawJson';
+import { encodeObject } from './jsonEncoding';
 
 /** The JSON of a save, and the parts of it that map.meta repeats. */
 export interface EncodedSave {
@@ -53,7 +53,7 @@ export function encodeSaveMetadata(
   paddedSize: GridSize,
   exportTime: Date,
 ): Uint8Array {
-  return joinMembers(new Map(), {
+  return encodeObject({
     saveVersion: save.saveVersion,
     width: paddedSize.width / CHUNK_SIDE_LENGTH,
     height: paddedSize.height / CHUNK_SIDE_LENGTH,

@@ -2,7 +2,7 @@ import { listKingdomProblems } from '../kingdoms/kingdomProblems';
 import { resolveMods } from '../mods/modStack';
 import type { RuleMod } from '../mods/ruleMod';
 import type { WorldProject } from '../project/worldProject';
-import { type PngEncoder, renderGridImage } from '../rgbaImage';
+import { type PngEncoder, renderGridImage, renderGridImageInSteps } from '../rgbaImage';
 import { runTask, scaleProgress, type Task, type TaskOptions } from '../task';
 import { copyGrid } from '../tileGrid';
 import { anonymizeSave } from './anonymizeSave';
@@ -42,7 +42,9 @@ export function* encodeSlotFiles(
   { exportTime, encodePng, customMods, isAnonymous }: SlotFileOptions,
 ): Task<SlotFiles> {
   assertExportable(project);
+  yield 0;
   const grid = padToChunks(project);
+  yield 0;
   const mods = resolveMods(project.modIds, customMods);
   const saveTask = project.sourceSave
     ? encodePlayedSave(project, project.sourceSave, grid, mods)
@@ -55,7 +57,7 @@ export function* encodeSlotFiles(
   yield 0.35;
   const saveBytes = yield* scaleProgress(compressSave(save.jsonBytes), 0.35, 0.9);
   yield 0.9;
-  const previewImage = renderGridImage(grid);
+  const previewImage = yield* scaleProgress(renderGridImageInSteps(grid), 0.9, 0.95);
   yield 0.95;
   return {
     'map.wbox': saveBytes,

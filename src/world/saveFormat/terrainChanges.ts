@@ -8,8 +8,8 @@ import { hasPositionedRecords, readInteger, readList, TILE_INDEX_LIST_KEYS } fro
 import type { GameSave } from './gameSave';
 import type { MemberChanges } from './rawJson';
 import { CELLS_PER_STEP } from './stepSizes';
-import { createFrameFields, encodeCatalogTerrain } from './saveDocument';
-import { encodeTerrainRuns } from './terrainRuns';
+import { createFrameFields } from './saveDocument';
+import { createCatalogTerrain, encodeTerrainMembers } from './terrainRuns';
 import { matchPalette } from './tileMatching';
 
 export function isResized({ terrain }: GameSave, paddedSize: GridSize): boolean {
@@ -24,7 +24,7 @@ function* replaceTerrain(save: GameSave, grid: PaddedGrid): Task<MemberChanges> 
   const { hotkey_tabs_data, ...frameFields } = createFrameFields(grid);
   return {
     ...frameFields,
-    ...(yield* encodeCatalogTerrain(grid)),
+    ...(yield* encodeTerrainMembers(createCatalogTerrain(grid))),
     ...Object.fromEntries(TILE_INDEX_LIST_KEYS.map((key) => [key, []])),
   };
 }
@@ -82,7 +82,7 @@ export function* createTerrainChanges(save: GameSave, grid: PaddedGrid): Task<Me
     return {};
   }
   return {
-    ...(yield* scaleProgress(encodeTerrainRuns({ ...save.terrain, palette, cells }), 0.4, 1)),
+    ...(yield* scaleProgress(encodeTerrainMembers({ ...save.terrain, palette, cells }), 0.4, 1)),
     ...(yield* scaleProgress(filterTileIndexLists(save, cells), 1, 1)),
   };
 }

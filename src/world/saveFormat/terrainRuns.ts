@@ -1,5 +1,9 @@
-import type { Task } from '../task';
+import { type Task, scaleProgress } from '../task';
 import type { GridSize } from '../tileGrid';
+import { TILE_KEYS } from '../tiles/tileCatalog';
+import type { PaddedGrid } from './chunks';
+import { encodeRows } from './jsonEncoding';
+import type { MemberChanges } from './rawJson';
 
 /** A map of game tile ids, which need not be in the catalog. Row 0 is the top. */
 export interface PalettedTerrain extends GridSize {
@@ -54,4 +58,22 @@ export function* encodeTerrainRuns(terrain: PalettedTerrain): Task<TerrainRuns> 
     }
   }
   return runs;
+}
+
+/** Returns the members of `TerrainRuns`, with the two long ones as encoded JSON. */
+export function* encodeTerrainMembers(terrain: PalettedTerrain): Task<MemberChanges> {
+  const { tileMap, tileArray, tileAmounts } = yield* scaleProgress(
+    encodeTerrainRuns(terrain),
+    0,
+    0.6,
+  );
+  return {
+    tileMap,
+    tileArray: yield* scaleProgress(encodeRows(tileArray), 0.6, 0.8),
+    tileAmounts: yield* scaleProgress(encodeRows(tileAmounts), 0.8, 1),
+  };
+}
+
+export function createCatalogTerrain({ width, height, tiles }: PaddedGrid): PalettedTerrain {
+  return { width, height, palette: TILE_KEYS, cells: tiles };
 }

@@ -1,28 +1,31 @@
 import JSZip from 'jszip';
+import { interpolate } from '../arithmetic';
 import { resolveMods } from '../mods/modStack';
 import type { WorldProject } from '../project/worldProject';
 import { runTask, TaskCancelledError, scaleProgress, type Task, type TaskOptions } from '../task';
-import { encodeJson } from '../jsonBytes';
-import { createManifest, MANIFEST_FILE_NAME } from './manifest';
+import { encodeManifest, MANIFEST_FILE_NAME } from './manifest';
 import { formatReadme } from './readme';
 import { encodeSlotFiles, type SlotFileOptions, snapshotProject } from './slotFiles';
 import { formatSlotDirectoryName, slotSchema } from './slots';
+import { readZipStream } from './zipStream';
 
 export interface WorldZipOptions extends SlotFileOptions, TaskOptions {
   slot: number;
 }
+
+const ARCHIVE_PROGRESS = 0.95;
 
 function* createArchive(project: WorldProject, options: WorldZipOptions): Task<JSZip> {
   const directoryName = formatSlotDirectoryName(slotSchema.parse(options.slot));
   const slotFiles = yield* scaleProgress(encodeSlotFiles(project, options), 0, 0.8);
   yield 0.8;
   const mods = resolveMods(project.modIds, options.customMods);
-  const manifest = yield* scaleProgress(
-    createManifest(project, mods, slotFiles['map.wbox']),
+  const manifestBytes = yield* scaleProgress(
+    encodeManifest(project, mods, slotFiles['map.wbox']),
     0.8,
-    0.95,
+    ARCHIVE_PROGRESS,
   );
-  yield 0.95;
+  yield ARCHIVE_PROGRESS;
 
   const date = options.exportTime;
   const archive = new JSZip().file(directoryName, null, { date, dir: true });
@@ -32,7 +35,7 @@ function* createArchive(project: WorldProject, options: WorldZipOptions): Task<J
   const readmeBytes = new TextEncoder().encode(formatReadme(project.name, options.slot));
   return archive
     .file('README.txt', readmeBytes, { date })
-    .file(MANIFEST_FILE_NAME, encodeJson(manifest), { date });
+    .file(MANIFEST_FILE_NAME, manifestBytes, { date });
 }
 
 /**
@@ -45,7 +48,11 @@ export async function exportWorldZip(
 ): Promise<Uint8Array> {
   const archive = await runTask(createArchive(snapshotProject(project), options), options);
   // Every large entry is compressed already.
-  const zipBytes = await archive.generateAsync({ type: 'uint8array', compression: 'STORE' });
+  const stream = archive.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
+  const zipBytes = await readZipStream(stream, {
+    signal: options.signal,
+    onProgress: (progress) => options.onProgress?.(interpolate(ARCHIVE_PROGRESS, 1, progress)),
+  });
   if (options.signal?.aborted) {
     throw new TaskCancelledError();
   }

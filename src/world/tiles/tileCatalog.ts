@@ -44,6 +44,8 @@ export const TILES: readonly Tile[] = [...SINGLE_TILE_DEFINITIONS, ...biomeTileD
   createTile,
 );
 
+export const TILE_KEYS = TILES.map((tile) => tile.key);
+
 const TILES_BY_KEY = new Map(TILES.map((tile) => [tile.key, tile]));
 
 export function findTile(key: string): Tile | undefined {

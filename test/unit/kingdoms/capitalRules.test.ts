@@ -4,6 +4,7 @@ import {
   describeCapitalProblem,
   findCapitalProblem,
   findNearestCapitalSite,
+  searchNearestCapitalSite,
 } from '../../../src/world/kingdoms/capitalRules';
 import { listKingdomProblems } from '../../../src/world/kingdoms/kingdomProblems';
 import type { KingdomWorld } from '../../../src/world/kingdoms/kingdomWorld';
@@ -80,6 +81,28 @@ it('offers the nearer of two shores', () => {
     'deep_ocean',
   );
   expect(findNearestCapitalSite(project, { x: 60, y: 52 })).toEqual({ x: 84, y: 52 });
+});
+
+it('finds the smallest island at every offset from the zone grid', () => {
+  for (let offset = 0; offset < 64; offset++) {
+    const island = { x: 91 - (offset % 8), y: 89 - Math.floor(offset / 8), width: 7, height: 9 };
+    const project = fillArea(
+      createLandProject({ width: 98, height: 98 }, 'deep_ocean'),
+      island,
+      GRASS_KEY,
+    );
+
+    expect(findNearestCapitalSite(project, { x: 0, y: 0 })).toBeDefined();
+  }
+});
+
+it('searches land without room in many steps', () => {
+  const project = createLandProject();
+  for (let x = 0; x < project.width; x += 5) {
+    fillArea(project, { x, y: 0, width: 1, height: project.height }, 'mountains');
+  }
+
+  expect([...searchNearestCapitalSite(project, { x: 50, y: 50 })].length).toBeGreaterThan(100);
 });
 
 describe('listKingdomProblems', () => {

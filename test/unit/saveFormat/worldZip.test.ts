@@ -1,8 +1,10 @@
 import { inflateSync } from 'node:zlib';
 import { DEFAULT_GEN_PARAMS } from '../../../src/world/generation/genParams';
+import { createRandom, pickInteger } from '../../../src/world/random';
 import { getInstallSteps, PC_SAVE_DIRECTORIES } from '../../../src/world/saveFormat/installSteps';
 import { TaskCancelledError } from '../../../src/world/task';
 import { getTile } from '../../../src/world/tiles/tileCatalog';
+import { hashGrid } from '../generation/frozenWorlds';
 import {
   createOceanProject,
   decodeManifestHeights,
@@ -10,6 +12,7 @@ import {
   exportProject,
   readWorldZip,
   simulateSlowSteps,
+  decodeSaveGrid,
 } from './worldZipFixtures';
 
 function computeAdler32(bytes: Uint8Array) {
@@ -41,6 +44,19 @@ describe('the world zip', () => {
     const project = createOceanProject();
 
     expect(await exportProject(project)).toEqual(await exportProject(project));
+  });
+
+  it('keeps tiles and heights that span many slices of the zip', async () => {
+    const project = createOceanProject(576, 576);
+    const random = createRandom('noise');
+    project.tiles.set(project.tiles.map(() => pickInteger(random, 0, 9)));
+    project.heights.set(project.heights.map(() => pickInteger(random, 0, 255)));
+
+    const { saveBytes, manifest } = await exportAndRead(project);
+
+    expect(
+      hashGrid({ ...decodeSaveGrid(saveBytes), heights: decodeManifestHeights(manifest) ?? [] }),
+    ).toBe(hashGrid(project));
   });
 
   it.each([0, 31, 1.5])('is refused for slot %d', async (slot) => {
