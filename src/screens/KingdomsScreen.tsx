@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../components/common/AppText';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
+import { HeaderCount } from '../components/common/HeaderCount';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { StackScreen } from '../components/common/StackScreen';
 import { GameKingdomList, KingdomList } from '../components/kingdoms/KingdomList';
@@ -43,9 +43,7 @@ export function KingdomsScreen({ navigation }: RootScreenProps<'Kingdoms'>): Rea
     <StackScreen
       title="Kingdoms"
       headerAccessory={
-        <AppText variant="label" color={isFull ? 'accent' : 'textSecondary'} style={styles.count}>
-          {kingdomCount} of {MAXIMUM_KINGDOM_COUNT}
-        </AppText>
+        <HeaderCount text={`${kingdomCount} of ${MAXIMUM_KINGDOM_COUNT}`} isAtLimit={isFull} />
       }
       footer={
         <View style={styles.buttons}>
@@ -117,7 +115,6 @@ export function KingdomsScreen({ navigation }: RootScreenProps<'Kingdoms'>): Rea
 }
 
 const styles = StyleSheet.create({
-  count: { marginRight: spacing.md },
   content: {
     flexGrow: 1,
     gap: spacing.md,

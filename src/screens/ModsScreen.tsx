@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText } from '../components/common/AppText';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
+import { HeaderCount } from '../components/common/HeaderCount';
 import { Section } from '../components/common/Section';
 import { StackScreen } from '../components/common/StackScreen';
 import { AgeCycleCard } from '../components/mods/AgeCycleCard';
@@ -58,11 +58,7 @@ export function ModsScreen({ navigation }: RootScreenProps<'Mods'>): ReactElemen
       </View>
     </>
   );
-  const enabledCount = (
-    <AppText variant="label" color="textSecondary" style={styles.enabledCount}>
-      {enabledMods.length} on
-    </AppText>
-  );
+  const enabledCount = <HeaderCount text={`${enabledMods.length} on`} />;
 
   return (
     <StackScreen title="Mods" headerAccessory={enabledCount} footer={footer}>
@@ -112,7 +108,6 @@ export function ModsScreen({ navigation }: RootScreenProps<'Mods'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  enabledCount: { marginHorizontal: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
   buttons: { flexDirection: 'row', gap: spacing.md },
   button: { flexGrow: 1 },

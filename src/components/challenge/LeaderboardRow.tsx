@@ -4,19 +4,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ApiSchemas } from '../../api/apiTypes';
 import type { RootNavigation } from '../../navigation/routes';
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { colors, radii } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
+import { TouchableRow } from '../common/RowList';
 
 /** A row of a `RowList`. It opens the entry's world, where it can be reported. */
 export function LeaderboardRow({ entry }: { entry: ApiSchemas['LeaderboardEntry'] }): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { rank, creatorName, score, isMine, worldId, thumbUrl } = entry;
   return (
-    <Touchable
+    <TouchableRow
       label={`Rank ${rank}, ${creatorName}${isMine ? ' (you)' : ''}, ${score} points`}
       onPress={() => navigation.navigate('CommunityWorld', { worldId })}
-      style={[styles.row, isMine && styles.ownRow]}
+      style={isMine && styles.ownRow}
     >
       <AppText variant="number" color={rank === 1 ? 'accent' : 'textSecondary'} style={styles.rank}>
         {rank}
@@ -31,21 +31,11 @@ export function LeaderboardRow({ entry }: { entry: ApiSchemas['LeaderboardEntry'
         </AppText>
       )}
       <AppText variant="number">{score}</AppText>
-    </Touchable>
+    </TouchableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  // The negative margin extends the target over the list's row padding.
-  row: {
-    minHeight: sizes.button,
-    margin: -spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
   ownRow: { backgroundColor: colors.accentFill },
   rank: { minWidth: 20 },
   thumbnail: {

@@ -4,9 +4,9 @@ import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import type { ChecklistItem } from '../../world/challenge/checklist';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { ProgressTrack } from '../common/ProgressBar';
 import { Touchable } from '../common/Touchable';
 import { describeChecklistItem } from './challengeTexts';
-import { RuleBar } from './RuleBar';
 import { RuleSymbol } from './RuleSymbol';
 
 const SYMBOL_SIZE = 14;
@@ -34,7 +34,7 @@ export function ProgressPill({ items, statusText, onPress }: ProgressPillProps):
             </View>
             <View style={styles.line}>
               <View style={styles.bar}>
-                <RuleBar item={item} />
+                <ProgressTrack progress={item.progress} color={item.isMet ? 'success' : 'accent'} />
               </View>
               {item.isMet && <Icon name="check-circle" color="success" size={SYMBOL_SIZE} />}
             </View>

@@ -4,8 +4,8 @@ import { spacing } from '../../theme/tokens';
 import type { ChecklistItem } from '../../world/challenge/checklist';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { ProgressTrack } from '../common/ProgressBar';
 import { describeChecklistItem } from './challengeTexts';
-import { RuleBar } from './RuleBar';
 
 interface RuleRowProps {
   item: ChecklistItem;
@@ -30,7 +30,7 @@ export function RuleRow({ item, trailingControl }: RuleRowProps): ReactElement {
               {item.valueText}
             </AppText>
           </View>
-          <RuleBar item={item} />
+          <ProgressTrack progress={item.progress} color={item.isMet ? 'success' : 'accent'} />
         </View>
       </View>
       {trailingControl}

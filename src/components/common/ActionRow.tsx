@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
+import { TouchableRow } from './RowList';
 
 interface ActionRowProps {
   title: string;
@@ -22,12 +21,11 @@ export function ActionRow({
   onPress,
 }: ActionRowProps): ReactElement {
   return (
-    <Touchable
+    <TouchableRow
       label={title}
       accessibilityHint={caption}
       disabled={disabled}
       onPress={onPress}
-      style={styles.row}
     >
       <Icon name={icon} color="accent" />
       <View style={styles.text}>
@@ -38,21 +36,10 @@ export function ActionRow({
           </AppText>
         )}
       </View>
-      <Icon name="chevron-right" color="textSecondary" size={20} />
-    </Touchable>
+      <Icon name="chevron-right" color="textSecondary" />
+    </TouchableRow>
   );
 }
 
-const styles = StyleSheet.create({
-  // The negative margin extends the target over the list's row padding.
-  row: {
-    minHeight: sizes.button,
-    margin: -spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  text: { flex: 1 },
+const styles = StyleSheet.create({  text: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
@@ -8,7 +8,8 @@ export interface EmptyStateProps {
   illustration: ReactNode;
   title: string;
   message: string;
-  action: { label: string; onPress: () => void };
+  /** Absent when the screen's footer has the action. */
+  action?: { label: string; onPress: () => void };
 }
 
 export function EmptyState({
@@ -26,7 +27,7 @@ export function EmptyState({
       <AppText color="textSecondary" style={styles.message}>
         {message}
       </AppText>
-      <Button {...action} style={styles.button} />
+      {action && <Button {...action} style={styles.button} />}
     </ScrollView>
   );
 }
@@ -37,7 +38,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.xl,
+    padding: sizes.screenMargin,
   },
   title: { marginTop: spacing.md, textAlign: 'center' },
   message: { maxWidth: 320, textAlign: 'center' },

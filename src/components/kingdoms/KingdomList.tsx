@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/formatting';
 import { decodeBanner, getGameKingdomBanner } from '../../world/kingdoms/banner';
 import type { Kingdom, RelationState } from '../../world/kingdoms/kingdom';
@@ -8,9 +6,8 @@ import { createRelationMatrix, type Diplomacy } from '../../world/kingdoms/relat
 import type { GameKingdom } from '../../world/project/playedWorld';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { RowList } from '../common/RowList';
+import { RowList, TouchableRow } from '../common/RowList';
 import { Section } from '../common/Section';
-import { Touchable } from '../common/Touchable';
 import { RACE_NAMES } from './kingdomLabels';
 import { KingdomRow } from './KingdomRow';
 
@@ -38,11 +35,10 @@ export function KingdomList({ diplomacy, onOpen }: KingdomListProps): ReactEleme
       {diplomacy.kingdoms.map((kingdom, index) => {
         const caption = describeKingdom(kingdom, matrix[index]);
         return (
-          <Touchable
+          <TouchableRow
             key={kingdom.id}
             label={`${kingdom.name}, ${caption}`}
             onPress={() => onOpen(kingdom.id)}
-            style={styles.fullRowTarget}
           >
             <KingdomRow
               design={decodeBanner(kingdom.bannerId)}
@@ -50,7 +46,7 @@ export function KingdomList({ diplomacy, onOpen }: KingdomListProps): ReactEleme
               caption={caption}
               accessory={<Icon name="chevron-right" color="textSecondary" />}
             />
-          </Touchable>
+          </TouchableRow>
         );
       })}
     </RowList>
@@ -83,5 +79,3 @@ export function GameKingdomList({ kingdoms }: { kingdoms: GameKingdom[] }): Reac
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ fullRowTarget: { margin: -spacing.md, padding: spacing.md } });

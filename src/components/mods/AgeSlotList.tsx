@@ -1,14 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/tokens';
 import { AGE_IDS, NAMED_AGE_IDS, type AgeId } from '../../world/mods/ages';
 import { AGE_TEXTS } from '../../world/mods/ageTexts';
 import type { WorldRules } from '../../world/mods/worldRules';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { RowList } from '../common/RowList';
+import { RowList, TouchableRow } from '../common/RowList';
 import { Sheet } from '../common/Sheet';
-import { Touchable } from '../common/Touchable';
 import { AgeList, describeAge } from './AgeList';
 import { AGE_SYMBOLS } from './modSymbols';
 import { SymbolLabel } from './SymbolLabel';
@@ -38,11 +35,10 @@ export function AgeSlotList({ ageCycle, rules, onChange }: AgeSlotListProps): Re
     <>
       <RowList>
         {ageCycle.map((ageId, index) => (
-          <Touchable
+          <TouchableRow
             key={index}
             label={`Age ${index + 1}, ${AGE_TEXTS[ageId].name}`}
             onPress={() => openSlot(index)}
-            style={styles.row}
           >
             <AppText variant="number" color="textSecondary">
               {index + 1}
@@ -53,7 +49,7 @@ export function AgeSlotList({ ageCycle, rules, onChange }: AgeSlotListProps): Re
               caption={describeAge(ageId, rules)}
             />
             <Icon name="chevron-right" color="textSecondary" />
-          </Touchable>
+          </TouchableRow>
         ))}
       </RowList>
       <Sheet
@@ -71,7 +67,3 @@ export function AgeSlotList({ ageCycle, rules, onChange }: AgeSlotListProps): Re
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-});

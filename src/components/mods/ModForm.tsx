@@ -13,6 +13,7 @@ import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { DiscardDialog } from '../common/DiscardDialog';
+import { HeaderCount } from '../common/HeaderCount';
 import { StackScreen } from '../common/StackScreen';
 import { TextField } from '../common/TextField';
 import { SwitchBrowser } from './SwitchBrowser';
@@ -77,11 +78,7 @@ export function ModForm({
       <Button label="Save" icon="check" isBusy={isBusy} onPress={handleSave} />
     </>
   );
-  const lawCount = (
-    <AppText variant="label" color="textSecondary" style={styles.lawCount}>
-      {formatCount(Object.keys(laws.field.value).length, 'law')}
-    </AppText>
-  );
+  const lawCount = <HeaderCount text={formatCount(Object.keys(laws.field.value).length, 'law')} />;
 
   return (
     <StackScreen title={title} headerAccessory={lawCount} footer={footer}>
@@ -112,6 +109,5 @@ export function ModForm({
 }
 
 const styles = StyleSheet.create({
-  lawCount: { marginHorizontal: spacing.md },
   content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
 });

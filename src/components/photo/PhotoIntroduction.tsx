@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { createExamplePair } from '../../world/photo/examplePicture';
-import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
 import { MapPreview } from '../map/MapPreview';
 import { PictureView } from './PictureView';
@@ -17,8 +17,7 @@ interface PhotoIntroductionProps {
 
 export function PhotoIntroduction({ title, message }: PhotoIntroductionProps): ReactElement {
   const [{ picture, grid }] = useState(createExamplePair);
-  return (
-    <ScrollView contentContainerStyle={styles.container}>
+  const illustration = (
       <View aria-hidden style={styles.example}>
         <Card>
           <PictureView picture={picture} size={EXAMPLE_SIZE} />
@@ -30,29 +29,10 @@ export function PhotoIntroduction({ title, message }: PhotoIntroductionProps): R
           </View>
         </Card>
       </View>
-      <AppText role="heading" variant="screenTitle" style={styles.text}>
-        {title}
-      </AppText>
-      <AppText color="textSecondary" style={styles.text}>
-        {message}
-      </AppText>
-    </ScrollView>
   );
+  return <EmptyState illustration={illustration} title={title} message={message} />;
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-  },
-  example: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginBottom: spacing.md,
-  },
-  text: { maxWidth: 320, textAlign: 'center' },
+  example: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,17 +1,23 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStartProject } from '../../hooks/useStartProject';
+import { useTaskAction } from '../../hooks/useTaskAction';
 import { sizes, spacing } from '../../theme/tokens';
+import { buildTemplate } from '../../world/templates/buildTemplate';
 import type { Template } from '../../world/templates/template';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
-import { useTemplateStart } from './useTemplateStart';
 
+/** Builds `template` and stores it as a new project. Leaving the screen cancels the build. */
 export function TemplateActions({ template }: { template: Template }): ReactElement {
-  const { isBusy, progress, errorMessage, editTemplate, installTemplate, cancelBuild } =
-    useTemplateStart(template);
+  const openInEditor = useStartProject();
+  const openInInstall = useStartProject('Install');
+  const { isBusy, progress, errorMessage, startTask, cancelTask } = useTaskAction();
+  useFocusEffect(useCallback(() => cancelTask, [cancelTask]));
 
   if (isBusy) {
     // A wide Cancel button would take the second tap of a double tap on Edit or Install.
@@ -23,7 +29,7 @@ export function TemplateActions({ template }: { template: Template }): ReactElem
           </AppText>
           <ProgressBar label="Building the world" progress={progress} />
         </View>
-        <IconButton label="Cancel" icon="close" disabled={progress === 1} onPress={cancelBuild} />
+        <IconButton label="Cancel" icon="close" disabled={progress === 1} onPress={cancelTask} />
       </View>
     );
   }
@@ -37,10 +43,10 @@ export function TemplateActions({ template }: { template: Template }): ReactElem
           label="Edit"
           variant="secondary"
           icon="pencil-outline"
-          onPress={editTemplate}
+          onPress={() => startTask(buildTemplate(template), openInEditor)}
           style={styles.button}
         />
-        <Button label="Install" onPress={installTemplate} style={styles.button} />
+        <Button label="Install" onPress={() => startTask(buildTemplate(template), openInInstall)} style={styles.button} />
       </View>
     </>
   );

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TouchableOpacity } from 'react-native';
-import { Menu, MenuOption, MenuOptions, MenuTrigger } from 'react-native-popup-menu';
+import { StyleSheet, TouchableOpacity, useWindowDimensions } from 'react-native';
+import { Menu, MenuOption, MenuOptions, MenuTrigger, renderers } from 'react-native-popup-menu';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RootNavigation } from '../../navigation/routes';
 import { colors, opacities, radii, sizes, spacing, type ColorName } from '../../theme/tokens';
 import { playHaptic } from '../../utils/haptics';
@@ -41,15 +42,15 @@ function renderOption(
       accessibilityLabel={label}
       onSelect={onSelect}
     >
-      <Icon name={icon} color={color} size={20} />
-      <AppText variant="bodyStrong" color={color}>
+      <Icon name={icon} color={color} />
+      <AppText variant="itemTitle" color={color}>
         {label}
       </AppText>
     </MenuOption>
   );
 }
 
-/** The button in a card's corner and the menu that it, or a long press on the card, opens. */
+/** The button in a card's corner and the bottom sheet that it, or a long press on the card, opens. */
 export function WorldMenu({
   ref,
   worldName,
@@ -58,8 +59,15 @@ export function WorldMenu({
   onSelect,
 }: WorldMenuProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
+  const windowWidth = useWindowDimensions().width;
+  const width = Math.min(windowWidth, sizes.maximumContentWidth);
+  const sheetLayout = {
+    width,
+    marginLeft: (windowWidth - width) / 2,
+    paddingBottom: useSafeAreaInsets().bottom + spacing.sm,
+  };
   return (
-    <Menu ref={ref} onOpen={() => playHaptic('selection')} style={styles.menu}>
+    <Menu ref={ref} renderer={renderers.SlideInMenu} onOpen={() => playHaptic('selection')} style={styles.menu}>
       <MenuTrigger
         accessibilityRole="button"
         accessibilityLabel={`Options for ${worldName}`}
@@ -67,8 +75,8 @@ export function WorldMenu({
       >
         <Icon name="dots-horizontal" size={20} />
       </MenuTrigger>
-      <MenuOptions customStyles={optionStyles}>
-        <AppText variant="label" color="textSecondary" numberOfLines={2} style={styles.title}>
+      <MenuOptions optionsContainerStyle={sheetLayout} customStyles={optionStyles}>
+        <AppText role="heading" variant="stackTitle" numberOfLines={2} style={styles.title}>
           {worldName}
         </AppText>
         {projectId !== undefined &&
@@ -95,16 +103,16 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   options: {
-    overflow: 'hidden',
-    paddingVertical: spacing.xs,
     borderWidth: 1,
+    borderBottomWidth: 0,
     borderColor: colors.border,
-    borderRadius: radii.card,
-    backgroundColor: colors.surfaceRaised,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
   },
-  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  title: { padding: sizes.screenMargin, paddingBottom: spacing.sm },
   option: {
-    minHeight: sizes.touchTarget + spacing.xs,
+    minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
