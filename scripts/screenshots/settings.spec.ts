@@ -45,6 +45,10 @@ test('with an account', async ({ app, page }) => {
   await page.goto('/');
   await app.tapButton('Settings');
   await captureScreen(app, 'settings-offline');
+  await app.tapButton('Blocked creators');
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureScreen(app, 'settings-blocked-offline');
+  await app.tapButton('Back');
   await app.tapButton('Delete my account data');
   await app.tapButton('Delete');
   await captureScreen(app, 'settings-delete-offline');

@@ -5,6 +5,9 @@ test('create and templates', async ({ app, page }) => {
   await captureScreen(app, 'create');
   await app.tapButton(/^Template,/);
   await captureScreen(app, 'templates');
+  await app.tapButton(/^Blank Ocean/);
+  await captureScreen(app, 'templates-blank-ocean');
+  await app.tapButton('Cancel');
   await app.getButton(/^The Labyrinth,/).scrollIntoViewIfNeeded();
   await captureScreen(app, 'templates-designed');
 

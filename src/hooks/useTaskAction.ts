@@ -8,7 +8,10 @@ interface TaskAction {
   progress: number;
   errorMessage?: string;
   /** Does nothing while an earlier task is running. */
-  startTask: <Result>(task: Task<Result>, onResult: (result: Result) => void | Promise<void>) => void;
+  startTask: <Result>(
+    task: Task<Result>,
+    onResult: (result: Result) => void | Promise<void>,
+  ) => void;
   cancelTask: () => void;
 }
 

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { BLOCKS_QUERY_KEY } from '../api/queryClient';
 import { AppText } from '../components/common/AppText';
 import { EmptyState } from '../components/common/EmptyState';
-import { Icon } from '../components/common/Icon';
 import { RetryBanner } from '../components/common/RetryBanner';
 import { RowList } from '../components/common/RowList';
 import { ScrollColumn } from '../components/common/ScrollColumn';
 import { Skeleton } from '../components/common/Skeleton';
 import { StackScreen } from '../components/common/StackScreen';
+import { StateSymbol } from '../components/common/StateSymbol';
 import { BlockedCreatorRow } from '../components/settings/BlockedCreatorRow';
 import { useServices } from '../hooks/useAppContext';
 import type { RootScreenProps } from '../navigation/routes';
@@ -28,7 +28,7 @@ export function BlockedCreatorsScreen({
     <StackScreen title="Blocked creators">
       {data === null || data?.creators.length === 0 ? (
         <EmptyState
-          illustration={<Icon name="account-check-outline" color="textSecondary" size={64} />}
+          illustration={<StateSymbol icon="account-check-outline" color="info" />}
           title="Nobody is blocked"
           message="Block a creator from one of their worlds to hide everything they publish."
           action={{ label: 'Done', onPress: () => navigation.goBack() }}

@@ -13,15 +13,14 @@ import type { HomeScreenProps } from '../navigation/routes';
 import { sizes, spacing } from '../theme/tokens';
 
 const PHONE_ASPECT_RATIOS = { realMap: 2.65, generate: 3.9, halfWidth: 1.65 };
-const SHORT_PHONE_ASPECT_RATIOS = { realMap: 3.3, generate: 5.5, halfWidth: 2.1 };
+const SHORT_PHONE_ASPECT_RATIOS = { realMap: 3.9, generate: 6, halfWidth: 2.3 };
 const TABLET_ASPECT_RATIOS = { realMap: 1.3, generate: 1.3, halfWidth: 1.3 };
-const SHORT_PHONE_MAXIMUM_HEIGHT = 760;
 
 export function CreateScreen({ navigation }: HomeScreenProps<'Create'>): ReactElement {
   const { width, height } = useWindowDimensions();
   const isWide = width > sizes.maximumContentWidth;
   const phoneAspectRatios =
-    height > SHORT_PHONE_MAXIMUM_HEIGHT ? PHONE_ASPECT_RATIOS : SHORT_PHONE_ASPECT_RATIOS;
+    height > sizes.shortWindowHeight ? PHONE_ASPECT_RATIOS : SHORT_PHONE_ASPECT_RATIOS;
   const aspectRatios = isWide ? TABLET_ASPECT_RATIOS : phoneAspectRatios;
   return (
     <TabScreen overline="Start a world" title="Create">

@@ -53,6 +53,7 @@ export function GeneratorScreen({ route }: RootScreenProps<'Generator'>): ReactE
 
   return (
     <StackScreen
+      isWide
       title="Generate"
       headerAccessory={<ShareSeedButton seed={seed} params={params} />}
       footer={footer}

@@ -73,6 +73,7 @@ function KingdomForm({
 
   return (
     <StackScreen
+      isWide
       title={savedKingdom ? 'Edit kingdom' : 'New kingdom'}
       headerAccessory={
         savedKingdom && (

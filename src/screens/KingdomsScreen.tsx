@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
+import { ButtonRow } from '../components/common/ButtonRow';
 import { HeaderCount } from '../components/common/HeaderCount';
 import { SegmentedControl } from '../components/common/SegmentedControl';
 import { StackScreen } from '../components/common/StackScreen';
@@ -41,28 +42,27 @@ export function KingdomsScreen({ navigation }: RootScreenProps<'Kingdoms'>): Rea
 
   return (
     <StackScreen
+      isWide
       title="Kingdoms"
       headerAccessory={
         <HeaderCount text={`${kingdomCount} of ${MAXIMUM_KINGDOM_COUNT}`} isAtLimit={isFull} />
       }
       footer={
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             label="Place for me"
             icon="auto-fix"
             variant="secondary"
             disabled={isFull}
             onPress={() => setIsPlacing(true)}
-            style={styles.button}
           />
           <Button
             label="Add"
             icon="plus"
             disabled={isFull}
             onPress={() => navigation.navigate('KingdomForm')}
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       }
     >
       <ScrollView contentContainerStyle={styles.content}>
@@ -121,6 +121,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingBottom: spacing.lg,
   },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
+import { ButtonRow } from '../components/common/ButtonRow';
 import { HeaderCount } from '../components/common/HeaderCount';
 import { Section } from '../components/common/Section';
 import { StackScreen } from '../components/common/StackScreen';
@@ -44,18 +45,17 @@ export function ModsScreen({ navigation }: RootScreenProps<'Mods'>): ReactElemen
   const footer = (
     <>
       <SaveFailureBanners />
-      <View style={styles.buttons}>
+      <ButtonRow>
         {enabledMods.length > 1 && (
           <Button
             label="Reorder"
             variant="secondary"
             icon="swap-vertical"
             onPress={() => setIsOrderSheetVisible(true)}
-            style={styles.button}
           />
         )}
-        <Button label="New mod" icon="plus" onPress={() => openBuilder()} style={styles.button} />
-      </View>
+        <Button label="New mod" icon="plus" onPress={() => openBuilder()} />
+      </ButtonRow>
     </>
   );
   const enabledCount = <HeaderCount text={`${enabledMods.length} on`} />;
@@ -79,7 +79,7 @@ export function ModsScreen({ navigation }: RootScreenProps<'Mods'>): ReactElemen
             text="“Wars and treaties” is off, so the game may end the wars you set up in Kingdoms."
           />
         )}
-        <Section title="Rule mods · tap one to see its laws">
+        <Section title="Rule mods · tap for details">
           <ModsStatus />
           <ModChecklist
             world={world}
@@ -109,6 +109,4 @@ export function ModsScreen({ navigation }: RootScreenProps<'Mods'>): ReactElemen
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flexGrow: 1 },
 });

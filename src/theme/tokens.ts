@@ -74,6 +74,10 @@ export const sizes = {
   button: 52,
   /** Forms and sheets stay this narrow on a tablet. */
   maximumContentWidth: 600,
+  /** The limit for a screen that is built around a map or a gallery. */
+  maximumWideContentWidth: 840,
+  /** Pictures shrink in a window of at most this height, so that the actions stay in view. */
+  shortWindowHeight: 760,
 } as const;
 
 export const opacities = { pressed: 0.65, disabled: 0.38 } as const;

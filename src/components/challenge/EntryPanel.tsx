@@ -1,14 +1,13 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useChallengeSubmission } from '../../hooks/useChallengeSubmission';
 import { useChecklistLoader } from '../../hooks/useChecklistLoader';
 import type { RootNavigation } from '../../navigation/routes';
 import type { DailyChallenge } from '../../services/challengeStorage';
-import { spacing } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { SUBMISSION_DISCLOSURE } from './challengeTexts';
 import { RuleList } from './RuleList';
 import { SubmissionNotice } from './SubmissionNotice';
@@ -36,21 +35,19 @@ export function EntryPanel({ challenge, projectId }: EntryPanelProps): ReactElem
     <>
       <RuleList rules={challenge.rules} checklist={checklist} />
       <SubmissionNotice submission={submission} />
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label="Continue"
           variant={isComplete ? 'secondary' : 'primary'}
           onPress={() => navigation.navigate('Editor', { projectId })}
-          style={isComplete ? styles.narrowButton : styles.wideButton}
         />
         <Button
           label="Submit"
           variant={isComplete ? 'primary' : 'secondary'}
           isBusy={submission.isPending}
           onPress={() => submission.mutate({ challenge, projectId })}
-          style={isComplete ? styles.wideButton : styles.narrowButton}
         />
-      </View>
+      </ButtonRow>
       {isComplete && (
         <AppText variant="caption" color="textSecondary">
           {SUBMISSION_DISCLOSURE}
@@ -59,9 +56,3 @@ export function EntryPanel({ challenge, projectId }: EntryPanelProps): ReactElem
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  wideButton: { flex: 3 },
-  narrowButton: { flex: 2 },
-});

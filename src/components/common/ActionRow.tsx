@@ -21,12 +21,7 @@ export function ActionRow({
   onPress,
 }: ActionRowProps): ReactElement {
   return (
-    <TouchableRow
-      label={title}
-      accessibilityHint={caption}
-      disabled={disabled}
-      onPress={onPress}
-    >
+    <TouchableRow label={title} accessibilityHint={caption} disabled={disabled} onPress={onPress}>
       <Icon name={icon} color="accent" />
       <View style={styles.text}>
         <AppText variant="itemTitle">{title}</AppText>
@@ -41,5 +36,4 @@ export function ActionRow({
   );
 }
 
-const styles = StyleSheet.create({  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ text: { flex: 1 } });

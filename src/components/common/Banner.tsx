@@ -41,7 +41,7 @@ export function Banner({ tone, title, text, action }: BannerProps): ReactElement
         </View>
         {action && (
           <Touchable {...action} style={styles.action}>
-            <AppText variant="bodyStrong" color={color}>
+            <AppText variant="bodyStrong" color={color} style={styles.actionLabel}>
               {action.label}
             </AppText>
           </Touchable>
@@ -66,7 +66,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
   },
   message: { flex: 1, paddingVertical: spacing.md },
+  actionLabel: { textAlign: 'center' },
   action: {
+    maxWidth: '33%',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',

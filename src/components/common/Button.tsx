@@ -51,7 +51,11 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} size={20} />
       )}
-      <AppText variant={text} color={color} style={styles.label}>
+      <AppText
+        variant={text}
+        color={color}
+        style={[styles.label, isCompact && styles.compactLabel]}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -62,6 +66,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -71,4 +76,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.touchTarget },
   label: { flexShrink: 1, textAlign: 'center' },
+  compactLabel: { letterSpacing: 0 },
 });

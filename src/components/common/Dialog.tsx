@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../hooks/useAppContext';
 import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { ButtonRow } from './ButtonRow';
 
 const MAXIMUM_WIDTH = 380;
+const MAXIMUM_HEIGHT_SHARE = 0.7;
 
 interface DialogProps {
   title: string;
@@ -27,7 +29,9 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { DialogContainer } = useServices();
-  const width = Math.min(useWindowDimensions().width - 2 * spacing.xl, MAXIMUM_WIDTH);
+  const windowSize = useWindowDimensions();
+  const width = Math.min(windowSize.width - 2 * spacing.xl, MAXIMUM_WIDTH);
+  const maxHeight = windowSize.height * MAXIMUM_HEIGHT_SHARE;
 
   function handleDismiss(): void {
     if (!hasUnsavedInput) {
@@ -39,22 +43,22 @@ export function Dialog({
 
   return (
     <DialogContainer onDismiss={handleDismiss}>
-      <View style={[styles.panel, { width }]}>
+      <View style={[styles.panel, { width, maxHeight }]}>
         <AppText role="heading" variant="stackTitle">
           {title}
         </AppText>
-        {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
-        {children}
-        <View style={styles.buttons}>
-          <Button
-            label="Cancel"
-            variant="secondary"
-            isCompact
-            onPress={onCancel}
-            style={styles.button}
-          />
-          <Button {...confirmButton} isCompact style={styles.button} />
-        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+          {children}
+        </ScrollView>
+        <ButtonRow>
+          <Button label="Cancel" variant="secondary" isCompact onPress={onCancel} />
+          <Button {...confirmButton} isCompact />
+        </ButtonRow>
       </View>
     </DialogContainer>
   );
@@ -69,6 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  buttons: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.sm },
-  button: { flex: 1 },
+  content: { gap: spacing.md, paddingBottom: spacing.sm },
 });

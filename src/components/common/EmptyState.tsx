@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: spacing.md, textAlign: 'center' },
   message: { maxWidth: 320, textAlign: 'center' },
-  button: { minWidth: 200, paddingHorizontal: spacing.xl, marginTop: spacing.md },
+  button: { minWidth: 200, paddingHorizontal: spacing.lg, marginTop: spacing.md },
 });

@@ -12,12 +12,20 @@ interface ProgressTrackProps {
 export function ProgressTrack({ progress, color = 'accent' }: ProgressTrackProps): ReactElement {
   return (
     <View style={styles.track}>
-      <View style={[styles.fill, { width: `${progress * 100}%`, backgroundColor: colors[color] }]} />
+      <View
+        style={[styles.fill, { width: `${progress * 100}%`, backgroundColor: colors[color] }]}
+      />
     </View>
   );
 }
 
-export function ProgressBar({ label, progress }: { label: string; progress: number }): ReactElement {
+export function ProgressBar({
+  label,
+  progress,
+}: {
+  label: string;
+  progress: number;
+}): ReactElement {
   return (
     <View
       accessible

@@ -8,7 +8,7 @@ interface ScrollColumnProps {
   children: ReactNode;
 }
 
-/** A screen's sections, in a column that stays narrow on a tablet. */
+/** A screen's sections, in a scrolling column. */
 export function ScrollColumn({ onRefresh, children }: ScrollColumnProps): ReactElement {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -35,9 +35,6 @@ export function ScrollColumn({ onRefresh, children }: ScrollColumnProps): ReactE
 
 const styles = StyleSheet.create({
   content: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maximumContentWidth,
     gap: spacing.lg,
     padding: sizes.screenMargin,
     paddingTop: 0,

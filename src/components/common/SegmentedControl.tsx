@@ -49,7 +49,9 @@ const INSET = spacing.xs - 1;
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', padding: INSET },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.xs,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -12,6 +12,8 @@ export interface SheetPanelProps {
   isFullHeight?: boolean;
   /** Stays above the scrolling content. */
   header?: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -21,9 +23,10 @@ export function SheetPanel({
   onClose,
   isFullHeight,
   header,
+  footer,
   children,
 }: SheetPanelProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: useSafeAreaInsets().bottom + spacing.lg };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -37,10 +40,11 @@ export function SheetPanel({
         {header && <View style={styles.header}>{header}</View>}
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+          contentContainerStyle={[styles.content, !footer && bottomPadding]}
         >
           {children}
         </ScrollView>
+        {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );
@@ -73,5 +77,12 @@ const styles = StyleSheet.create({
     paddingLeft: sizes.screenMargin,
   },
   title: { flex: 1 },
-  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin },
+  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

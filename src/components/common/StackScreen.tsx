@@ -12,6 +12,8 @@ interface StackScreenProps {
   headerAccessory?: ReactNode;
   /** The content of a bar at the bottom, which rises with the keyboard. */
   footer?: ReactNode;
+  /** Gives a map or a gallery more of a tablet's width than a form has. */
+  isWide?: boolean;
   children: ReactNode;
 }
 
@@ -19,12 +21,13 @@ export function StackScreen({
   title,
   headerAccessory,
   footer,
+  isWide,
   children,
 }: StackScreenProps): ReactElement {
   const navigation = useNavigation();
   return (
     <SafeAreaView style={styles.screen}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.column, isWide && styles.wideColumn]}>
         <View style={styles.header}>
           <IconButton label="Back" icon="chevron-left" onPress={() => navigation.goBack()} />
           <AppText role="heading" variant="stackTitle" numberOfLines={1} style={styles.title}>
@@ -42,6 +45,7 @@ export function StackScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%', maxWidth: sizes.maximumContentWidth },
+  wideColumn: { maxWidth: sizes.maximumWideContentWidth },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,8 +9,8 @@ import { Banner } from './Banner';
 
 const SUCCESS_DURATION_MILLISECONDS = 2500;
 const PROBLEM_DURATION_MILLISECONDS = 8000;
-/** Keeps a toast clear of a screen's header, its tab bar and its bottom bar. */
-const EDGE_OFFSET = sizes.button + spacing.xxl + spacing.xs;
+/** Below a screen's header, so that it covers neither Back and Undo nor the bottom controls. */
+const TOP_OFFSET = sizes.touchTarget + spacing.xxl;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
@@ -34,13 +34,8 @@ export function ToastHost(): ReactElement | null {
   if (!toast) {
     return null;
   }
-  // A problem stays for longer, so it goes where it cannot cover the editor's tray.
-  const position =
-    toast.tone === 'success'
-      ? { bottom: insets.bottom + EDGE_OFFSET }
-      : { top: insets.top + EDGE_OFFSET };
   return (
-    <View style={[styles.container, position]}>
+    <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
       <Animated.View entering={FadeIn.duration(TRANSITION_MILLISECONDS)} style={styles.toast}>
         <Banner tone={toast.tone} text={toast.text} />
       </Animated.View>

@@ -40,7 +40,7 @@ export function Toggle({ title, caption, isOn, onChange, disabled }: ToggleProps
       style={styles.row}
     >
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="itemTitle">{title}</AppText>
         {caption !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {caption}

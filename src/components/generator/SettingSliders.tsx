@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../theme/tokens';
 import { SLIDER_MAXIMUM } from '../../world/generation/genParams';
 import { AppText } from '../common/AppText';
 import { Slider } from '../common/Slider';
@@ -13,7 +13,6 @@ const SLIDER_NAMES = {
   climate: 'Climate',
   rain: 'Rain',
 };
-const LABEL_WIDTH = 84;
 
 interface SettingSlidersProps<Id extends string> {
   ids: readonly Id[];
@@ -26,27 +25,35 @@ export function SettingSliders<Id extends keyof typeof SLIDER_NAMES>({
   values,
   onChange,
 }: SettingSlidersProps<Id>): ReactElement {
-  const labelWidth = LABEL_WIDTH * useWindowDimensions().fontScale;
+  // Separate columns give the labels the width of the longest one at any font size.
   return (
-    <View>
-      {ids.map((id) => (
-        <View key={id} style={styles.row}>
-          <AppText aria-hidden style={{ width: labelWidth }}>
-            {SLIDER_NAMES[id]}
-          </AppText>
-          <Slider
-            label={SLIDER_NAMES[id]}
-            value={values[id]}
-            minimum={0}
-            maximum={SLIDER_MAXIMUM}
-            onChange={(value) => onChange(id, value)}
-          />
-        </View>
-      ))}
+    <View style={styles.columns}>
+      <View aria-hidden>
+        {ids.map((id) => (
+          <View key={id} style={styles.row}>
+            <AppText>{SLIDER_NAMES[id]}</AppText>
+          </View>
+        ))}
+      </View>
+      <View style={styles.sliders}>
+        {ids.map((id) => (
+          <View key={id} style={styles.row}>
+            <Slider
+              label={SLIDER_NAMES[id]}
+              value={values[id]}
+              minimum={0}
+              maximum={SLIDER_MAXIMUM}
+              onChange={(value) => onChange(id, value)}
+            />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  columns: { flexDirection: 'row', gap: spacing.md },
+  sliders: { flex: 1 },
+  row: { height: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
 });

@@ -80,14 +80,11 @@ export function BackupsButton(): ReactElement | null {
 
   return (
     <>
-      <Button
+      <IconButton
         label="Backups"
-        variant="secondary"
         icon="history"
-        isCompact
         disabled={isWriting || progress !== undefined}
         onPress={() => setIsSheetVisible(true)}
-        style={styles.headerButton}
       />
       <Sheet title="Backups" isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>
         <AppText color="textSecondary">
@@ -119,7 +116,6 @@ export function BackupsButton(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  headerButton: { marginRight: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   text: { flex: 1, marginRight: spacing.sm },
 });

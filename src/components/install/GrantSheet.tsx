@@ -30,20 +30,8 @@ export function GrantSheet({ onSaveZip }: { onSaveZip?: () => void }): ReactElem
   const requestGrant = useInstallStore((state) => state.requestGrant);
   const dismissGrantPrompt = useInstallStore((state) => state.dismissGrantPrompt);
   const { isBusy, runAction } = useAsyncAction();
-  return (
-    <Sheet
-      title="The game’s folder"
-      isVisible={grantPrompt !== undefined}
-      onClose={dismissGrantPrompt}
-    >
-      {grantPrompt && grantPrompt !== 'never-granted' ? (
-        <Banner tone="warning" text={PROBLEM_TEXTS[grantPrompt]} />
-      ) : (
-        <AppText color="textSecondary">
-          Choose WorldBox’s folder once, and every install takes one tap.
-        </AppText>
-      )}
-      <StepList steps={GRANT_STEPS} />
+  const footer = (
+    <>
       {onSaveZip && (
         <Button label="Save a zip instead" variant="secondary" isCompact onPress={onSaveZip} />
       )}
@@ -53,6 +41,23 @@ export function GrantSheet({ onSaveZip }: { onSaveZip?: () => void }): ReactElem
         isBusy={isBusy}
         onPress={() => runAction(requestGrant)}
       />
+    </>
+  );
+  return (
+    <Sheet
+      title="The game’s folder"
+      isVisible={grantPrompt !== undefined}
+      onClose={dismissGrantPrompt}
+      footer={footer}
+    >
+      {grantPrompt && grantPrompt !== 'never-granted' ? (
+        <Banner tone="warning" text={PROBLEM_TEXTS[grantPrompt]} />
+      ) : (
+        <AppText color="textSecondary">
+          Choose WorldBox’s folder once, and every install takes one tap.
+        </AppText>
+      )}
+      <StepList steps={GRANT_STEPS} />
     </Sheet>
   );
 }

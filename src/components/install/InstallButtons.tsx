@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useInstallStore, useServices } from '../../hooks/useAppContext';
-import { spacing } from '../../theme/tokens';
 import { formatZipFileName } from '../../world/saveFormat/slots';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { ShareButton } from './ShareButton';
 import { StepsSheet } from './StepsSheet';
 
@@ -30,31 +29,26 @@ export function InstallButtons({
   const saveZip = (): Promise<void> => state.deliverZip(projectId, 'downloads');
 
   return (
-    <View style={styles.buttons}>
-      <Button
-        label={isExporting ? 'Cancel' : 'On a PC'}
-        variant="secondary"
-        icon={isExporting ? 'close' : 'monitor'}
-        onPress={isExporting ? state.cancelExport : () => setIsPcSheetVisible(true)}
-        style={styles.button}
-      />
-      {isInstallNext ? (
+    <>
+      <ButtonRow>
         <Button
-          label="Install"
-          icon="tray-arrow-down"
-          isBusy={isBusy}
-          disabled={!isCheckPassed || gameSlots?.status === 'loading'}
-          onPress={() => void (gameSlots ? state.installDirectly(projectId) : saveZip())}
-          style={styles.button}
+          label={isExporting ? 'Cancel' : 'On a PC'}
+          variant="secondary"
+          icon={isExporting ? 'close' : 'monitor'}
+          onPress={isExporting ? state.cancelExport : () => setIsPcSheetVisible(true)}
         />
-      ) : (
-        <ShareButton
-          projectId={projectId}
-          isBusy={isBusy}
-          disabled={!isCheckPassed}
-          style={styles.button}
-        />
-      )}
+        {isInstallNext ? (
+          <Button
+            label="Install"
+            icon="tray-arrow-down"
+            isBusy={isBusy}
+            disabled={!isCheckPassed || gameSlots?.status === 'loading'}
+            onPress={() => void (gameSlots ? state.installDirectly(projectId) : saveZip())}
+          />
+        ) : (
+          <ShareButton projectId={projectId} isBusy={isBusy} disabled={!isCheckPassed} />
+        )}
+      </ButtonRow>
       <StepsSheet
         target="pc"
         slot={slot}
@@ -76,11 +70,6 @@ export function InstallButtons({
           />
         )}
       </StepsSheet>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
-});

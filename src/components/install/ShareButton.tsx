@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useInstallStore } from '../../hooks/useAppContext';
 import { Button, type ButtonProps } from '../common/Button';
 
-interface ShareButtonProps extends Pick<ButtonProps, 'isBusy' | 'disabled' | 'style'> {
+interface ShareButtonProps extends Pick<ButtonProps, 'isBusy' | 'disabled'> {
   projectId: string;
 }
 

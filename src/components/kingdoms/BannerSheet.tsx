@@ -40,12 +40,12 @@ export function BannerSheet({
       title="Banner"
       isVisible
       onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
       header={
         <KingdomRow
           design={design}
           title={kingdomName}
           caption="The game keeps the colour and uses its own art."
-          accessory={<Button label="Done" isCompact onPress={onClose} />}
         />
       }
     >

@@ -144,4 +144,5 @@ export function CapitalPicker({
   );
 }
 
-const styles = StyleSheet.create({ map: { flex: 1 } });
+// With the keyboard open the map has no height, and a border would remain as a line.
+const styles = StyleSheet.create({ map: { flex: 1, borderWidth: 0 } });

@@ -30,6 +30,6 @@ export function KingdomRow({ design, title, caption, accessory }: KingdomRowProp
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import type { RuleMod } from '../../world/mods/ruleMod';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { RowList } from '../common/RowList';
 
 interface ModDeletionProps {
@@ -41,13 +42,15 @@ export function ModDeletion({ mod, onCancel, onDeleted }: ModDeletionProps): Rea
       {errorMessage !== undefined && (
         <Banner tone="danger" title="The mod was not deleted" text={errorMessage} />
       )}
-      <Button
-        label="Delete mod"
-        variant="danger"
-        isBusy={isBusy}
-        onPress={() => runAction(() => deleteMod(mod.id).then(onDeleted))}
-      />
-      <Button label="Keep it" variant="secondary" disabled={isBusy} onPress={onCancel} />
+      <ButtonRow>
+        <Button label="Cancel" variant="secondary" disabled={isBusy} onPress={onCancel} />
+        <Button
+          label="Delete mod"
+          variant="danger"
+          isBusy={isBusy}
+          onPress={() => runAction(() => deleteMod(mod.id).then(onDeleted))}
+        />
+      </ButtonRow>
     </>
   );
 }

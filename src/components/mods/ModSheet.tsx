@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
 import type { ModConflict } from '../../world/mods/modStack';
 import type { RuleMod } from '../../world/mods/ruleMod';
 import { listSetSwitches } from '../../world/mods/ruleSwitches';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
 import { LawValueList } from './LawValueList';
@@ -55,17 +54,11 @@ export function ModSheet({ mod, conflicts, onOpenBuilder, onClose }: ModSheetPro
   return (
     <Sheet title={mod.name} isVisible onClose={onClose}>
       <AppText color="textSecondary">{describeMod(mod)}</AppText>
-      <View style={styles.actions}>
+      <ButtonRow>
         {actions.map((action) => (
-          <Button
-            key={action.label}
-            {...action}
-            variant="secondary"
-            isCompact
-            style={styles.action}
-          />
+          <Button key={action.label} {...action} variant="secondary" isCompact />
         ))}
-      </View>
+      </ButtonRow>
       <Section title="What it changes">
         <LawValueList laws={mod.laws} getNote={describeOverride} />
         {hasInferredEffect && (
@@ -77,8 +70,3 @@ export function ModSheet({ mod, conflicts, onOpenBuilder, onClose }: ModSheetPro
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flexGrow: 1 },
-});

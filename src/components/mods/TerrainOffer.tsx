@@ -6,6 +6,7 @@ import { playHaptic } from '../../utils/haptics';
 import { addModTerrain, hasModTerrain, type ModTerrainId } from '../../world/mods/modTerrain';
 import type { WorldProject } from '../../world/project/worldProject';
 import type { TileGrid } from '../../world/tileGrid';
+import { DEEP_OCEAN } from '../../world/tiles/tileCatalog';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { ProgressBar } from '../common/ProgressBar';
@@ -63,4 +64,4 @@ export function TerrainOffer({ terrainId, project }: TerrainOfferProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ preview: { height: 200, borderWidth: 0 } });
+const styles = StyleSheet.create({ preview: { height: 200, backgroundColor: DEEP_OCEAN.color } });

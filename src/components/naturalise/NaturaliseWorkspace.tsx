@@ -60,6 +60,7 @@ export function NaturaliseWorkspace({ project, onApply }: NaturaliseWorkspacePro
 
   return (
     <StackScreen
+      isWide
       title="Naturalise"
       headerAccessory={
         <IconButton

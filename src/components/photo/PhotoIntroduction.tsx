@@ -18,17 +18,17 @@ interface PhotoIntroductionProps {
 export function PhotoIntroduction({ title, message }: PhotoIntroductionProps): ReactElement {
   const [{ picture, grid }] = useState(createExamplePair);
   const illustration = (
-      <View aria-hidden style={styles.example}>
-        <Card>
-          <PictureView picture={picture} size={EXAMPLE_SIZE} />
-        </Card>
-        <Icon name="arrow-right" color="accent" />
-        <Card>
-          <View style={EXAMPLE_SIZE}>
-            <MapPreview label="Example map" grid={grid} />
-          </View>
-        </Card>
-      </View>
+    <View aria-hidden style={styles.example}>
+      <Card>
+        <PictureView picture={picture} size={EXAMPLE_SIZE} />
+      </Card>
+      <Icon name="arrow-right" color="accent" />
+      <Card>
+        <View style={EXAMPLE_SIZE}>
+          <MapPreview label="Example map" grid={grid} />
+        </View>
+      </Card>
+    </View>
   );
   return <EmptyState illustration={illustration} title={title} message={message} />;
 }

@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useServices, useToastStore } from '../../hooks/useAppContext';
-import { describeRequestError } from '../../store/requestMessages';
 import { playHaptic } from '../../utils/haptics';
-import { Banner } from '../common/Banner';
 import { Dialog } from '../common/Dialog';
+import { RetryBanner } from '../common/RetryBanner';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { apiClient } = useServices();
@@ -35,7 +34,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
       }}
       onCancel={handleCancel}
     >
-      {error && <Banner tone="danger" text={describeRequestError(error)} />}
+      <RetryBanner error={error} />
     </Dialog>
   );
 }

@@ -9,6 +9,7 @@ import type { Template } from '../../world/templates/template';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { IconButton } from '../common/IconButton';
 import { ProgressBar } from '../common/ProgressBar';
 
@@ -38,16 +39,19 @@ export function TemplateActions({ template }: { template: Template }): ReactElem
       {errorMessage !== undefined && (
         <Banner tone="danger" title="The world was not created" text={errorMessage} />
       )}
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           label="Edit"
           variant="secondary"
           icon="pencil-outline"
           onPress={() => startTask(buildTemplate(template), openInEditor)}
-          style={styles.button}
         />
-        <Button label="Install" onPress={() => startTask(buildTemplate(template), openInInstall)} style={styles.button} />
-      </View>
+        <Button
+          label="Install"
+          icon="tray-arrow-down"
+          onPress={() => startTask(buildTemplate(template), openInInstall)}
+        />
+      </ButtonRow>
     </>
   );
 }
@@ -55,5 +59,4 @@ export function TemplateActions({ template }: { template: Template }): ReactElem
 const styles = StyleSheet.create({
   row: { minHeight: sizes.button, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   progress: { flex: 1, gap: spacing.sm },
-  button: { flex: 1 },
 });

@@ -15,14 +15,16 @@ import { TEMPLATE_IMAGES } from './templateImages';
 import type { TemplateScreenProps } from './templateRoutes';
 
 const BLANK_OCEAN_CAPTION = 'Any size, yours to paint';
+const MINIMUM_COLUMN_WIDTH = 190;
 
 export function TemplateGallery({
   navigation,
 }: TemplateScreenProps<'TemplateGallery'>): ReactElement {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const columnCount = useWindowDimensions().width >= sizes.maximumContentWidth ? 3 : 2;
+  const width = Math.min(useWindowDimensions().width, sizes.maximumWideContentWidth);
+  const columnCount = Math.max(2, Math.floor(width / MINIMUM_COLUMN_WIDTH));
   return (
-    <StackScreen title="Templates">
+    <StackScreen isWide title="Templates">
       <ScrollView contentContainerStyle={styles.content}>
         <TouchableCard
           label={`${BLANK_OCEAN_NAME}, ${BLANK_OCEAN_CAPTION}`}

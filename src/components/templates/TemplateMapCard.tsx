@@ -32,5 +32,5 @@ export function TemplateMapCard({ image, mapSize, kingdoms }: TemplateMapCardPro
 }
 
 const styles = StyleSheet.create({
-  badge: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+  badge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
 });

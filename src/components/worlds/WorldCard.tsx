@@ -61,7 +61,7 @@ export function WorldCard({ entry, currentTime, onOpen, onAction }: WorldCardPro
           <AppText variant="itemTitle" numberOfLines={2}>
             {name}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          <AppText variant="caption" color="textSecondary">
             {caption}
           </AppText>
         </View>

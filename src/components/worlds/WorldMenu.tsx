@@ -67,7 +67,12 @@ export function WorldMenu({
     paddingBottom: useSafeAreaInsets().bottom + spacing.sm,
   };
   return (
-    <Menu ref={ref} renderer={renderers.SlideInMenu} onOpen={() => playHaptic('selection')} style={styles.menu}>
+    <Menu
+      ref={ref}
+      renderer={renderers.SlideInMenu}
+      onOpen={() => playHaptic('selection')}
+      style={styles.menu}
+    >
       <MenuTrigger
         accessibilityRole="button"
         accessibilityLabel={`Options for ${worldName}`}

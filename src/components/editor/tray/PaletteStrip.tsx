@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useToolStore } from '../../../hooks/useAppContext';
 import { colors, sizes, spacing } from '../../../theme/tokens';
@@ -31,6 +31,17 @@ export function PaletteStrip({ onOpenAllTiles }: { onOpenAllTiles: () => void })
     setRevealCount(revealCount + 1);
   }
 
+  // With a large font the tabs overflow, and the selected one is within the nearer end.
+  const tabListRef = useRef<ScrollView>(null);
+  const revealTab = useCallback(() => {
+    if (TAB_IDS.indexOf(tab) < TAB_IDS.length / 2) {
+      tabListRef.current?.scrollTo({ x: 0, animated: false });
+    } else {
+      tabListRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [tab]);
+  useEffect(revealTab, [revealTab]);
+
   function handleSelect(paint: Paint): void {
     setRevealedPaint(paint);
     selectPaint(paint);
@@ -46,7 +57,9 @@ export function PaletteStrip({ onOpenAllTiles }: { onOpenAllTiles: () => void })
   return (
     <View style={styles.strip}>
       <ScrollView
+        ref={tabListRef}
         horizontal
+        onContentSizeChange={revealTab}
         role="tablist"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}

@@ -63,6 +63,6 @@ export function ToolRow({ onOpenMenu }: { onOpenMenu: () => void }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: spacing.sm },
-  tool: { flex: 1, minHeight: sizes.button, paddingHorizontal: 0 },
+  row: { flexDirection: 'row', paddingHorizontal: spacing.xs },
+  tool: { flex: 1, minHeight: sizes.button, paddingHorizontal: 0, borderWidth: 0 },
 });
