@@ -31,7 +31,7 @@ export function CommunityMapScreen({ route }: RootScreenProps<'CommunityMap'>): 
   });
 
   return (
-    <StackScreen title={title}>
+    <StackScreen isWide title={title}>
       {query.data ? (
         <Card style={styles.map}>
           <ZoomableMap

@@ -23,7 +23,7 @@ export function CreatorScreen({ route }: RootScreenProps<'Creator'>): ReactEleme
 
   if (!creator || hasErrorCode(query.error, 'not_found')) {
     return (
-      <StackScreen title="Creator">
+      <StackScreen isWide title="Creator">
         <PendingContent query={query} notFound={CREATOR_NOT_FOUND} />
       </StackScreen>
     );
@@ -32,10 +32,10 @@ export function CreatorScreen({ route }: RootScreenProps<'Creator'>): ReactEleme
     ? 'Nothing here yet. Open a world’s menu in My Worlds and choose Publish or Share.'
     : `${creator.creatorName} has not published a world yet.`;
   return (
-    <StackScreen title={creator.isMine ? 'Your page' : 'Creator'}>
+    <StackScreen isWide title={creator.isMine ? 'Your page' : 'Creator'}>
       <CommunityWorldList
         source={creator.isMine ? { kind: 'own' } : { kind: 'creator', creatorId }}
-        maximumWidth={sizes.maximumContentWidth}
+        maximumWidth={sizes.maximumWideContentWidth}
         header={<CreatorHeader creator={creator} />}
         emptyContent={<Banner tone="info" text={emptyText} />}
       />

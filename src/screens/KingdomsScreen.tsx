@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Banner } from '../components/common/Banner';
 import { Button } from '../components/common/Button';
 import { ButtonRow } from '../components/common/ButtonRow';

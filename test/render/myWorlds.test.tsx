@@ -1,16 +1,27 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestProject } from '../fakes/testWorlds';
 import { pressControl, renderApp, reportLayouts, waitForPendingWork } from './renderApp';
 
 const projects = [createTestProject()];
 
-async function selectMenuAction(name: string) {
+async function openMenu() {
   await reportLayouts();
   fireEvent(await screen.findByRole('button', { name: /^Gaia, / }), 'longPress');
   await waitForPendingWork();
   await reportLayouts();
+}
+
+async function selectMenuAction(name: string) {
+  await openMenu();
   await pressControl('menuitem', name);
 }
+
+it('closes the menu of a world with its Close button', async () => {
+  await renderApp({ projects });
+  await openMenu();
+  await pressControl('button', 'Close');
+  await waitFor(() => expect(screen.queryByRole('menuitem', { name: 'Rename' })).toBeNull());
+});
 
 it('shows the name, size and edit time of a world', async () => {
   await renderApp({ projects });

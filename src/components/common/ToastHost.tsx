@@ -2,19 +2,20 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToastStore } from '../../hooks/useAppContext';
+import { useEditorStore, useToastStore } from '../../hooks/useAppContext';
 import { sizes, spacing, TRANSITION_MILLISECONDS } from '../../theme/tokens';
 import { playHaptic } from '../../utils/haptics';
 import { Banner } from './Banner';
 
 const SUCCESS_DURATION_MILLISECONDS = 2500;
 const PROBLEM_DURATION_MILLISECONDS = 8000;
-/** Below a screen's header, so that it covers neither Back and Undo nor the bottom controls. */
-const TOP_OFFSET = sizes.touchTarget + spacing.xxl;
+/** Keeps a toast clear of a screen's header, its tab bar and its bottom bar. */
+const EDGE_OFFSET = sizes.button + spacing.xxl + spacing.xs;
 
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const dismissToast = useToastStore((state) => state.dismissToast);
+  const isEditing = useEditorStore((state) => state.session !== undefined);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -34,8 +35,13 @@ export function ToastHost(): ReactElement | null {
   if (!toast) {
     return null;
   }
+  // The bottom of the editor has its tray, and a problem stays for too long to cover a form's end.
+  const position =
+    toast.tone === 'success' && !isEditing
+      ? { bottom: insets.bottom + EDGE_OFFSET }
+      : { top: insets.top + EDGE_OFFSET };
   return (
-    <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.container, position]}>
       <Animated.View entering={FadeIn.duration(TRANSITION_MILLISECONDS)} style={styles.toast}>
         <Banner tone={toast.tone} text={toast.text} />
       </Animated.View>

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import type { CommunityWorld } from '../../api/apiTypes';
 import { cacheWorld } from '../../api/communityCache';
 import type { RootNavigation } from '../../navigation/routes';
-import { spacing } from '../../theme/tokens';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { StackScreen } from '../common/StackScreen';
@@ -28,15 +28,10 @@ export function UploadResult({ world }: { world: CommunityWorld }): ReactElement
   }
 
   const footer = (
-    <View style={styles.buttons}>
-      <Button label="View world" variant="secondary" onPress={showWorld} style={styles.button} />
-      <Button
-        label="Send link"
-        icon="share-variant-outline"
-        onPress={() => shareLink(world)}
-        style={styles.button}
-      />
-    </View>
+    <ButtonRow>
+      <Button label="View world" variant="secondary" onPress={showWorld} />
+      <Button label="Send link" icon="share-variant-outline" onPress={() => shareLink(world)} />
+    </ButtonRow>
   );
 
   return (
@@ -61,8 +56,3 @@ export function UploadResult({ world }: { world: CommunityWorld }): ReactElement
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
-});

@@ -75,12 +75,7 @@ export function WorldFooter({ world, downloadedProjectId }: WorldFooterProps): R
             style={styles.mainButton}
           />
         ) : (
-          <Button
-            label="Open in editor"
-            icon="brush"
-            onPress={openEditor}
-            style={styles.mainButton}
-          />
+          <Button label="Open in editor" onPress={openEditor} style={styles.mainButton} />
         )}
       </View>
     </>

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CommunityWorld } from '../../api/apiTypes';
-import { colors, radii, spacing } from '../../theme/tokens';
-import { AppText } from '../common/AppText';
+import { colors, spacing } from '../../theme/tokens';
+import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
 import { getWorldBadge } from './communityLabels';
 
@@ -28,12 +28,12 @@ export function WorldPicture({ world, aspectRatio, hasBadge }: WorldPictureProps
         style={StyleSheet.absoluteFill}
       />
       {badge && (
-        <View style={styles.badge}>
-          <Icon name={isListed ? 'star' : 'link-variant'} color={badgeColor} size={12} />
-          <AppText variant="label" color={badgeColor}>
-            {badge}
-          </AppText>
-        </View>
+        <Badge
+          text={badge}
+          icon={isListed ? 'star' : 'link-variant'}
+          color={badgeColor}
+          style={styles.badge}
+        />
       )}
     </View>
   );
@@ -46,16 +46,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.surfaceRaised,
   },
-  badge: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.badge,
-    backgroundColor: colors.surfaceOverlay,
-  },
+  badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

@@ -52,6 +52,7 @@ export function MapSizeFields({ initialSize, onChange }: MapSizeFieldsProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  field: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // The basis fits the label and four digits at a font scale of 1.3.
+  field: { flexGrow: 1, flexBasis: 156 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TouchableOpacity, useWindowDimensions } from 'react-native';
+import type { ReactElement, RefObject } from 'react';
+import { StyleSheet, TouchableOpacity, useWindowDimensions, View } from 'react-native';
 import { Menu, MenuOption, MenuOptions, MenuTrigger, renderers } from 'react-native-popup-menu';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RootNavigation } from '../../navigation/routes';
@@ -8,6 +8,7 @@ import { colors, opacities, radii, sizes, spacing, type ColorName } from '../../
 import { playHaptic } from '../../utils/haptics';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 
 const ACTIONS = {
   rename: { label: 'Rename', icon: 'pencil-outline', color: 'textPrimary' },
@@ -23,7 +24,7 @@ const UPLOAD_ROUTES = [
 export type WorldAction = keyof typeof ACTIONS;
 
 interface WorldMenuProps {
-  ref: Ref<Menu>;
+  ref: RefObject<Menu | null>;
   worldName: string;
   /** Present for a readable world, which can also be shared and published. */
   projectId?: string;
@@ -81,9 +82,17 @@ export function WorldMenu({
         <Icon name="dots-horizontal" size={20} />
       </MenuTrigger>
       <MenuOptions optionsContainerStyle={sheetLayout} customStyles={optionStyles}>
-        <AppText role="heading" variant="stackTitle" numberOfLines={2} style={styles.title}>
-          {worldName}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText role="heading" variant="stackTitle" numberOfLines={2} style={styles.title}>
+            {worldName}
+          </AppText>
+          <IconButton
+            label="Close"
+            icon="close"
+            color="textSecondary"
+            onPress={() => void ref.current?.close()}
+          />
+        </View>
         {projectId !== undefined &&
           UPLOAD_ROUTES.map(({ route, ...appearance }) =>
             renderOption(appearance, () => navigation.navigate(route, { projectId })),
@@ -115,7 +124,13 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  title: { padding: sizes.screenMargin, paddingBottom: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: sizes.screenMargin,
+  },
+  title: { flex: 1 },
   option: {
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
