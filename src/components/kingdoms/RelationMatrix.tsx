@@ -141,6 +141,7 @@ const styles = StyleSheet.create({
   names: {
     flexGrow: 1,
     flexBasis: NAME_COLUMN_WIDTH,
+    maxWidth: 2 * NAME_COLUMN_WIDTH,
     minWidth: 0,
     gap: spacing.xs,
     paddingLeft: spacing.md,
