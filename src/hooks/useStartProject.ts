@@ -5,7 +5,9 @@ import type { ProjectDraft } from '../world/project/worldProject';
 import { useProjectsStore } from './useAppContext';
 
 /** Returns a function that stores a new project and opens it in `routeName`, directly above Home. */
-export function useStartProject(routeName: 'Editor' | 'Install' = 'Editor'): (draft: ProjectDraft) => Promise<void> {
+export function useStartProject(
+  routeName: 'Editor' | 'Install' = 'Editor',
+): (draft: ProjectDraft) => Promise<void> {
   const navigation = useNavigation<RootNavigation>();
   const addProject = useProjectsStore((state) => state.addProject);
 
