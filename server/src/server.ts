@@ -1,17 +1,17 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { Logger } from 'pino';
 import { createApp } from './app.js';
 import type { Config } from './config.js';
 import { formatDatabaseAddress } from './database/address.js';
 import { runPeriodicCleanup } from './files/cleanup.js';
+import { createHttpServer } from './http/httpServer.js';
 import { openDependencies } from './openDependencies.js';
 import { registerGracefulShutdown } from './shutdown.js';
 
 /** Resolves once the server is listening. The database does not have to be reachable. */
 export async function startServer(config: Config, logger: Logger): Promise<void> {
   const dependencies = await openDependencies(config, logger);
-  const server = createServer(createApp(dependencies));
+  const server = createHttpServer(createApp(dependencies));
   registerGracefulShutdown(server, {
     logger,
     timeoutMs: config.shutdownTimeoutMs,

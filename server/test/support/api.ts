@@ -1,5 +1,4 @@
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, onTestFinished, vi } from 'vitest';
@@ -12,6 +11,7 @@ import {
   runMigrations,
 } from '../../scripts/databaseAdministration.js';
 import { createApp } from '../../src/app.js';
+import { createHttpServer } from '../../src/http/httpServer.js';
 import type { Config } from '../../src/config.js';
 import { deleteAbandonedFiles } from '../../src/files/cleanup.js';
 import { createLogger } from '../../src/logger.js';
@@ -58,7 +58,7 @@ async function startApi(databaseUrl: string | undefined, configOverrides: Partia
     await executeSql(databaseUrl, 'DELETE FROM creators; DELETE FROM unreferenced_files');
   }
 
-  const port = await listenOnLoopback(createServer(createApp(dependencies)));
+  const port = await listenOnLoopback(createHttpServer(createApp(dependencies)));
   const guest = new ApiClient(`http://127.0.0.1:${port}`);
 
   const register = (deviceId?: string) => guest.register(deviceId);

@@ -1,8 +1,8 @@
-import { createServer } from 'node:http';
 import type { Express } from 'express';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 import { createApp } from '../../src/app.js';
+import { createHttpServer } from '../../src/http/httpServer.js';
 import { createLogger } from '../../src/logger.js';
 import { openDependencies } from '../../src/openDependencies.js';
 import { createTestConfig } from './config.js';
@@ -16,7 +16,7 @@ export function createMemoryLogger() {
 }
 
 export async function createHttpClient(app: Express) {
-  const port = await listenOnLoopback(createServer(app));
+  const port = await listenOnLoopback(createHttpServer(app));
   return supertest(`http://127.0.0.1:${port}`);
 }
 
