@@ -3,20 +3,21 @@ import type { AppDependencies } from '../dependencies.js';
 import { ApiError } from '../http/ApiError.js';
 import type { Access } from '../http/operation.js';
 import { AccountDeletedError } from './AccountDeletedError.js';
-import { verifyToken } from './tokens.js';
+import type { TokenVerifier } from './tokens.js';
 
 async function authenticate(
-  { config, creatorRepository, getCurrentTime }: AppDependencies,
+  { creatorRepository, getCurrentTime }: AppDependencies,
+  verifyToken: TokenVerifier,
   authorizationHeader: string,
 ): Promise<Creator> {
   const token = /^Bearer +(\S+)$/i.exec(authorizationHeader)?.[1] ?? '';
-  const { creatorId, isExpired } = await verifyToken(token, config.tokenSecret, getCurrentTime());
+  const { creatorId, expiresAtMs } = await verifyToken(token);
   const creator = await creatorRepository.findCreator(creatorId);
   // Deletion takes precedence, because the app answers token_expired by registering again.
   if (!creator) {
     throw new AccountDeletedError();
   }
-  if (isExpired) {
+  if (getCurrentTime().getTime() >= expiresAtMs) {
     throw new ApiError('token_expired', 'Your session has ended. Please try again.');
   }
   return creator;
@@ -25,6 +26,7 @@ async function authenticate(
 /** Returns the caller, if any. Throws unless the request satisfies `access`. */
 export async function authorize(
   dependencies: AppDependencies,
+  verifyToken: TokenVerifier,
   access: Access,
   authorizationHeader: string | undefined,
 ): Promise<Creator | undefined> {
@@ -35,7 +37,7 @@ export async function authorize(
     throw new ApiError('token_missing', 'You need to be signed in to do that.');
   }
 
-  const caller = await authenticate(dependencies, authorizationHeader);
+  const caller = await authenticate(dependencies, verifyToken, authorizationHeader);
   if (caller.isBanned && (access === 'member' || access === 'staff')) {
     throw new ApiError(
       'account_banned',

@@ -1,4 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
+import { createBatchedLookup } from '../database/batchedLookup.js';
 import { prepareQuery } from '../database/prepareQuery.js';
 import { getOnlyRow } from '../database/rows.js';
 import { runCreatorTransaction } from '../database/transaction.js';
@@ -11,6 +12,17 @@ import {
 
 const CREATOR_COLUMNS = `id, display_name AS "displayName", is_moderator AS "isModerator",
   is_banned AS "isBanned", created_at AS "createdAt"`;
+
+async function selectCreators(pool: Pool, creatorIds: string[]): Promise<Creator[]> {
+  // The subquery hides the array's length from the planner, which then keeps one plan.
+  const { rows } = await pool.query<Creator>(
+    prepareQuery(
+      `SELECT ${CREATOR_COLUMNS} FROM unnest((SELECT $1::uuid[])) AS id JOIN creators USING (id)`,
+      [creatorIds],
+    ),
+  );
+  return rows;
+}
 
 async function insertBlock(
   client: PoolClient,
@@ -53,12 +65,7 @@ export function createPostgresCreatorRepository(pool: Pool): CreatorRepository {
       return getOnlyRow(result);
     },
 
-    async findCreator(creatorId): Promise<Creator | undefined> {
-      const { rows } = await pool.query<Creator>(
-        prepareQuery(`SELECT ${CREATOR_COLUMNS} FROM creators WHERE id = $1`, [creatorId]),
-      );
-      return rows[0];
-    },
+    findCreator: createBatchedLookup((creatorIds) => selectCreators(pool, creatorIds)),
 
     async setDisplayName(creatorId, displayName): Promise<void> {
       await pool.query('UPDATE creators SET display_name = $2 WHERE id = $1', [

@@ -1,6 +1,7 @@
 import { Router, type RequestHandler, type Response } from 'express';
 import type { z } from 'zod';
 import { authorize } from '../auth/authorize.js';
+import { createTokenVerifier } from '../auth/tokens.js';
 import type { Creator } from '../creators/repository.js';
 import type { AppDependencies } from '../dependencies.js';
 import { receiveUpload } from '../uploads/receiveUpload.js';
@@ -35,13 +36,19 @@ export interface ApiRouter {
 export function createApiRouter(dependencies: AppDependencies): ApiRouter {
   const router = Router();
   const rateLimiters = createRateLimiters(dependencies.config.hourlyRateLimits);
+  const verifyToken = createTokenVerifier(dependencies.config.tokenSecret);
 
   function addRoute<Route extends Operation>(operation: Route, handler: Handler<Route>): void {
     const { method, access, rateLimit, isUpload, input } = operation;
     const route = router.route(operation.path.replace(/\{(\w+)\}/g, ':$1'));
 
     route[method](async (request, response: Response<unknown, CallerLocals>, next) => {
-      response.locals.caller = await authorize(dependencies, access, request.get('Authorization'));
+      response.locals.caller = await authorize(
+        dependencies,
+        verifyToken,
+        access,
+        request.get('Authorization'),
+      );
       next();
     });
     if (rateLimit) {

@@ -85,10 +85,20 @@ describeContract((startApi) => {
       }
     });
 
+    it('identify each caller among simultaneous requests', async () => {
+      const api = await startApi();
+      const creators = await Promise.all(Array.from({ length: 5 }, () => api.register()));
+
+      const accounts = await Promise.all(creators.map((creator) => creator.call('GET /me')));
+
+      expect(accounts).toMatchObject(creators.map(({ id }) => ({ id })));
+    });
+
     it('expire, also for browsing, until the device registers again', async () => {
       const api = await startApi();
       const deviceId = randomUUID();
       const creator = await api.register(deviceId);
+      await creator.call('GET /worlds');
       api.setTime(TIME_AFTER_TOKEN_EXPIRY);
 
       expectError(await creator.send('GET /worlds'), 'token_expired');
