@@ -15,7 +15,8 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     statement_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
     // Starting a parallel worker or the JIT compiler takes longer than any query of this server.
-    options: '-c max_parallel_workers_per_gather=0 -c jit=off',
+    // Memoize allocates a hash table for all creators before it joins the few rows of a page.
+    options: '-c max_parallel_workers_per_gather=0 -c jit=off -c enable_memoize=off',
   });
   // Without a listener, this event terminates the process. The pool discards the client itself.
   pool.on('error', (error) => {
