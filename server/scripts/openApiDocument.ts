@@ -111,6 +111,6 @@ export function createOpenApiDocument() {
   ]);
   return generator.generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Terraquill API', version: '0.1.0' },
+    info: { title: 'Terraquill API', version: '0.2.0' },
   });
 }
