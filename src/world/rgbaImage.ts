@@ -45,8 +45,8 @@ export function* renderGridImageInSteps(
     for (let y = start; y < end; y++) {
       const sourceRow = Math.floor(((y + 0.5) * grid.height) / height);
       renderRow(
-        pixelWords.subarray(y * width),
-        grid.tiles.subarray(sourceRow * grid.width),
+        pixelWords.subarray(y * width, (y + 1) * width),
+        grid.tiles.subarray(sourceRow * grid.width, (sourceRow + 1) * grid.width),
         sourceColumns,
       );
     }

@@ -84,7 +84,8 @@ export function* resamplePicture(
     bottom - rectangle.y,
   );
   const isUnscaled = picture.width === rectangle.width && picture.height === rectangle.height;
-  const getPixelRow = (y: number): Int32Array => pixelWords.subarray(y * picture.width);
+  const getPixelRow = (y: number): Int32Array =>
+    pixelWords.subarray(y * picture.width, (y + 1) * picture.width);
 
   yield* processRowsInSteps(layer, (start, end) => {
     for (let y = Math.max(start / width, top); y < Math.min(end / width, bottom); y++) {
