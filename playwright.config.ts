@@ -45,5 +45,10 @@ export default defineConfig({
       testDir: 'scripts/screenshots',
       use: { viewport, deviceScaleFactor: 2 },
     })),
+    {
+      name: 'screenshots-large-font',
+      testDir: 'scripts/screenshots',
+      use: { viewport: SCREENSHOT_VIEWPORTS[0], deviceScaleFactor: 2 },
+    },
   ],
 });

@@ -5,7 +5,7 @@ import { UnreadableImageError } from '../../src/services/imageSource';
 import { PermissionDeniedError } from '../../src/services/serviceErrors';
 import type { RgbaImage } from '../../src/world/rgbaImage';
 import { TILES } from '../../src/world/tiles/tileCatalog';
-import { parsePicture } from '../fakes/testPictures';
+import { createPicture, parsePicture } from '../fakes/testPictures';
 import { createTestProject, formatGrid, parseGrid } from '../fakes/testWorlds';
 import { pressControl, renderApp, reportLayouts, selectEditorAction } from './renderApp';
 
@@ -122,4 +122,14 @@ describe('an overlay', () => {
     await pressControl('button', 'Apply');
     await expectSavedRows(app, ['gghh', 'glhh']);
   });
+});
+
+it('turns a logo on white into an island without a change of mode', async () => {
+  const isInside = (position: number) => position >= 12 && position < 28;
+  const logo = createPicture(40, 40, (x, y) =>
+    isInside(x) && isInside(y) ? [40, 160, 60] : [255, 255, 255],
+  );
+  await openPhotoScreen((source) => (source.results.gallery = logo));
+  await pressControl('button', 'Choose a picture');
+  expect(await screen.findByText('16% land · 384×384')).toBeOnTheScreen();
 });

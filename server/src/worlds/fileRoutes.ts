@@ -1,16 +1,26 @@
 import { pipeline } from 'node:stream';
 import type { Response } from 'express';
+import { getUtcDate } from '../challenge/dates.js';
 import type { AppDependencies } from '../dependencies.js';
+import { ApiError } from '../http/ApiError.js';
 import type { ApiRouter } from '../http/apiRouter.js';
 import { getWorldFileOperation, getWorldThumbnailOperation } from './schemas.js';
 import { getVisibleWorld, rejectUnknownWorld } from './visibleWorld.js';
 import { getWorldFileKey, type WorldFileType } from './worldFiles.js';
 
 export function addWorldFileRoutes(router: ApiRouter, dependencies: AppDependencies): void {
-  const { fileStore, worldRepository } = dependencies;
+  const { fileStore, worldRepository, getCurrentTime } = dependencies;
 
   async function sendFile(id: string, fileType: WorldFileType, response: Response): Promise<void> {
     const world = await getVisibleWorld(worldRepository, id);
+    // A copy of the leading entry could otherwise be submitted as one's own.
+    const isFromToday = getUtcDate(new Date(world.createdAtMs)) === getUtcDate(getCurrentTime());
+    if (fileType === 'zip' && world.visibility === 'challenge' && isFromToday) {
+      throw new ApiError(
+        'forbidden',
+        'Entries can be opened once today’s challenge ends, at 00:00 UTC.',
+      );
+    }
     // A file never changes, but a cache must revalidate it, because its world can become hidden.
     response.set({ ETag: `"${world.id}"`, 'Cross-Origin-Resource-Policy': 'cross-origin' });
     if (response.req.fresh) {

@@ -98,10 +98,11 @@ export const getWorldFileOperation = {
   operationId: 'getWorldFile',
   method: 'get',
   path: '/worlds/{id}/file',
-  summary: 'Download the world zip',
+  summary: 'Download the world zip. That of a challenge entry is refused until its day ends.',
   access: 'public',
   input: z.object({ params: idParamsSchema }),
   response: { status: 200, mediaType: 'application/zip' },
+  errors: ['forbidden'],
 } satisfies Operation;
 
 export const getWorldThumbnailOperation = {
@@ -110,6 +111,7 @@ export const getWorldThumbnailOperation = {
   path: '/worlds/{id}/thumbnail',
   summary: 'Download the thumbnail',
   response: { status: 200, mediaType: 'image/png' },
+  errors: [],
 } satisfies Operation;
 
 export const getWorldByCodeOperation = {

@@ -54,6 +54,16 @@ describeContract((startApi) => {
       expect(await creator.listTitles('/me/worlds')).toEqual([]);
     });
 
+    it('keeps the zip of an entry from others until its day ends', async () => {
+      const api = await startApi();
+      const { leaderboard } = await (await api.register()).submitEntry();
+      const request = `GET /worlds/${String(leaderboard.ownEntry?.worldId)}/file`;
+
+      expectError(await api.guest.send(request), 'forbidden');
+      api.setTime('2027-03-11T00:00:00.000Z');
+      expect(await api.guest.getStatus(request)).toBe(200);
+    });
+
     it('names the rule that fails, and stores nothing', async () => {
       const api = await startApi();
       const creator = await api.register();

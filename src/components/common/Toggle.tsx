@@ -6,8 +6,8 @@ import { playHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-const THUMB_SIZE = 20;
-const THUMB_TRAVEL = 20;
+const KNOB_DIAMETER = 20;
+const KNOB_OFFSET = 20;
 const TRACK_PADDING = 3;
 
 interface ToggleProps {
@@ -20,9 +20,9 @@ interface ToggleProps {
 
 /** A settings row with a switch. The whole row is the touch target. */
 export function Toggle({ title, caption, isOn, onChange, disabled }: ToggleProps): ReactElement {
-  const thumbStyle = useAnimatedStyle(() => ({
+  const knobStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_MILLISECONDS }) },
+      { translateX: withTiming(isOn ? KNOB_OFFSET : 0, { duration: TRANSITION_MILLISECONDS }) },
     ],
   }));
   function handlePress(): void {
@@ -48,7 +48,7 @@ export function Toggle({ title, caption, isOn, onChange, disabled }: ToggleProps
         )}
       </View>
       <View style={[styles.track, isOn && styles.activeTrack]}>
-        <Animated.View style={[styles.thumb, isOn && styles.activeThumb, thumbStyle]} />
+        <Animated.View style={[styles.knob, isOn && styles.activeKnob, knobStyle]} />
       </View>
     </Touchable>
   );
@@ -64,18 +64,18 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   track: {
     padding: TRACK_PADDING,
-    paddingRight: TRACK_PADDING + THUMB_TRAVEL,
+    paddingRight: TRACK_PADDING + KNOB_OFFSET,
     borderWidth: 1,
     borderColor: colors.textSecondary,
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceRaised,
   },
   activeTrack: { borderColor: colors.accent, backgroundColor: colors.accentFill },
-  thumb: {
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
+  knob: {
+    width: KNOB_DIAMETER,
+    height: KNOB_DIAMETER,
     borderRadius: radii.pill,
     backgroundColor: colors.textSecondary,
   },
-  activeThumb: { backgroundColor: colors.accent },
+  activeKnob: { backgroundColor: colors.accent },
 });

@@ -2,14 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors, opacities, radii, sizes, spacing } from '../../theme/tokens';
+import { playHaptic } from '../../utils/haptics';
 import { decodeBanner } from '../../world/kingdoms/banner';
 import type { Kingdom, Relation } from '../../world/kingdoms/kingdom';
 import {
   createRelationMatrix,
+  setUnalliedRelations,
   type Diplomacy,
   type KingdomPair,
 } from '../../world/kingdoms/relations';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -48,6 +52,11 @@ export function RelationMatrix({ diplomacy, onChange }: RelationMatrixProps): Re
   const bannerRow = (
     <View style={styles.row}>{kingdoms.map((kingdom) => renderBannerCell(kingdom))}</View>
   );
+
+  function changeAllPairs(state: 'neutral' | 'war'): void {
+    playHaptic('selection');
+    onChange(setUnalliedRelations(diplomacy, state));
+  }
 
   function renderRelationCell(rowIndex: number, columnIndex: number): ReactElement {
     const pair = [kingdoms[rowIndex], kingdoms[columnIndex]] as const;
@@ -124,6 +133,22 @@ export function RelationMatrix({ diplomacy, onChange }: RelationMatrixProps): Re
           </View>
         ))}
       </View>
+      <ButtonRow>
+        <Button
+          label="End all wars"
+          icon="peace"
+          variant="secondary"
+          isCompact
+          onPress={() => changeAllPairs('neutral')}
+        />
+        <Button
+          label="Total war"
+          icon="sword-cross"
+          variant="secondary"
+          isCompact
+          onPress={() => changeAllPairs('war')}
+        />
+      </ButtonRow>
       {selectedPair && (
         <RelationSheet
           diplomacy={diplomacy}

@@ -6,8 +6,8 @@ import {
   NATURALISE_SLIDER_IDS,
   type NaturaliseParams,
 } from '../../world/generation/sketch/naturaliseParams';
-import { naturaliseSketch } from '../../world/generation/sketch/naturaliseSketch';
 import { createRandomSeed } from '../../world/generation/worldNames';
+import { naturaliseProject } from '../../world/naturaliseProject';
 import type { WorldProject } from '../../world/project/worldProject';
 import type { TileGrid } from '../../world/tileGrid';
 import { AppText } from '../common/AppText';
@@ -43,7 +43,7 @@ export function NaturaliseWorkspace({ project, onApply }: NaturaliseWorkspacePro
     currentResult: currentGrid,
     progress,
   } = useTaskPreview(
-    useCallback(() => naturaliseSketch(project, seed, params), [project, seed, params]),
+    useCallback(() => naturaliseProject(project, seed, params), [project, seed, params]),
   );
   const visibleResult = view === 'after' ? grid : undefined;
 
@@ -93,8 +93,10 @@ export function NaturaliseWorkspace({ project, onApply }: NaturaliseWorkspacePro
           onChange={(id, value) => changeParams({ [id]: value })}
         />
         <AppText variant="caption" color="textSecondary">
-          Your land, lakes and mountains stay, and everything else is repainted. Coasts sets how
-          ragged the shores get, and Mountains adds ranges to yours.
+          {project.playedWorld?.hasRecords
+            ? 'Only the land that you added is repainted, so the game’s towns and people are safe.'
+            : 'Your land, lakes and mountains stay, and everything else is repainted.'}{' '}
+          Coasts sets how ragged the shores get, and Mountains adds ranges to yours.
         </AppText>
       </SettingsScrollView>
     </StackScreen>

@@ -3,6 +3,7 @@ import { shallow } from 'zustand/shallow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { usePhotoPreview } from '../../hooks/usePhotoPreview';
+import { isLogoColorKey } from '../../world/photo/colorKey';
 import { mapPhoto } from '../../world/photo/mapPhoto';
 import {
   DEFAULT_PHOTO_SETTINGS,
@@ -53,7 +54,9 @@ export function PhotoWorkspace({
   const handlePick = useCallback(
     (nextPicture: RgbaImage, colorKey: ColorKeyEntry[]) => {
       setPicture(nextPicture);
-      changeSettings({ colorKey, placement: DEFAULT_PLACEMENT });
+      // The nearest tile to a white background is snow, but a logo should stand in the sea.
+      const modeChange = isLogoColorKey(colorKey) && { mode: 'color-key' as const };
+      changeSettings({ colorKey, placement: DEFAULT_PLACEMENT, ...modeChange });
     },
     [changeSettings],
   );

@@ -92,6 +92,17 @@ export function setRelation(
   return completeAlliances({ kingdoms, relations: [...otherRelations, ...newRelations] });
 }
 
+/** Keeps the alliances, and gives every other pair `state`. */
+export function setUnalliedRelations(diplomacy: Diplomacy, state: 'neutral' | 'war'): Relation[] {
+  const alliedRelations = completeAlliances(diplomacy).filter(
+    (relation) => relation.state === 'allied',
+  );
+  const wars = listPairs(diplomacy.kingdoms)
+    .filter((pair) => state === 'war' && !hasState(alliedRelations, pair, 'allied'))
+    .map(([first, second]): Relation => ({ a: first.id, b: second.id, state }));
+  return [...alliedRelations, ...wars];
+}
+
 /** Returns why the alliance rule forbids `state` for `pair`, in the user's words. */
 export function findRelationRefusal(
   diplomacy: Diplomacy,

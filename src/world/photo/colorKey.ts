@@ -24,6 +24,7 @@ const WALKABLE_TILES = SAFE_TILES.filter(({ isLand, group }) => isLand && group 
 
 const WHITE = { r: 255, g: 255, b: 255 };
 const BLACK = { r: 0, g: 0, b: 0 };
+const MAXIMUM_LOGO_COLOR_COUNT = 6;
 const MINIMUM_BACKGROUND_BORDER_SHARE = 0.75;
 
 /** Squared RGB distances. */
@@ -123,4 +124,13 @@ export function* suggestColorKey(picture: RgbaImage): Task<ColorKeyEntry[]> {
     yield 1;
   }
   return dominantColors.map((entry, index) => ({ ...entry, paint: getPalettePaint(tiles[index]) }));
+}
+
+/** Returns whether `colorKey` is that of a drawing in few colours on a white or black background. */
+export function isLogoColorKey(colorKey: readonly ColorKeyEntry[]): boolean {
+  const oceanPaint = getPalettePaint(DEEP_OCEAN);
+  return (
+    colorKey.length <= MAXIMUM_LOGO_COLOR_COUNT &&
+    colorKey.some(({ color, paint }) => paint === oceanPaint && isWhiteOrBlack(color))
+  );
 }

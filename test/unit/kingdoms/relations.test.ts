@@ -8,6 +8,7 @@ import {
   listWarsWithinAlliances,
   removeKingdom,
   setRelation,
+  setUnalliedRelations,
   type Diplomacy,
 } from '../../../src/world/kingdoms/relations';
 import { createKingdom } from '../../fakes/testKingdoms';
@@ -86,4 +87,16 @@ it('shows every accepted change on both sides and never has a war inside an alli
       expect(listWarsWithinAlliances(diplomacy)).toEqual([]);
     }),
   );
+});
+
+it.each(['war', 'neutral'] as const)('makes every pair %s but keeps the alliances', (state) => {
+  const diplomacy = createDiplomacy({ AB: 'allied', BC: 'allied', AD: 'war' });
+  const relations = setUnalliedRelations(diplomacy, state);
+  expect(createRelationMatrix({ ...diplomacy, relations })[0]).toEqual([
+    'neutral',
+    'allied',
+    'allied',
+    state,
+    state,
+  ]);
 });
