@@ -107,7 +107,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/world/generation/**'],
+    files: ['src/world/generation/**', 'src/world/{arithmetic,geometry,random}.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',

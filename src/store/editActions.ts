@@ -1,19 +1,18 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { CellRectangle } from '../world/editing/chunks';
 import type { MapEditor } from '../world/editing/mapEditor';
-import type { MapPoint } from '../world/editing/mapPoint';
 import { getPalettePaint } from '../world/editing/palette';
 import type { PasteShape, TextShape } from '../world/editing/shapes/shape';
 import { TOOLS } from '../world/editing/tools/tools';
 import type { ToolId } from '../world/editing/tools/toolTypes';
+import type { CellRectangle, Point } from '../world/geometry';
 import { runTask, runTaskSync, type Task } from '../world/task';
 import type { TileGrid } from '../world/tileGrid';
 import type { ToolState } from './toolStore';
 
 export interface EditActions {
   /** `touchRadius` is the distance in cells that a finger can move within a tap. */
-  beginGesture: (point: MapPoint, touchRadius?: number) => void;
-  moveGesture: (point: MapPoint) => void;
+  beginGesture: (point: Point, touchRadius?: number) => void;
+  moveGesture: (point: Point) => void;
   endGesture: () => void;
   cancelGesture: () => void;
   /** Ends a gesture in progress and returns only when its edit is committed. */

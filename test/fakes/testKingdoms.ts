@@ -1,5 +1,5 @@
+import type { CellRectangle } from '../../src/world/geometry';
 import type { Kingdom } from '../../src/world/kingdoms/kingdom';
-import type { Area } from '../../src/world/kingdoms/townLayout';
 import type { PlayedWorld } from '../../src/world/project/playedWorld';
 import type { WorldProject } from '../../src/world/project/worldProject';
 import { createTileGrid, type TileGrid } from '../../src/world/tileGrid';
@@ -18,7 +18,11 @@ export function createLandProject(
 }
 
 /** Paints the part of `area` that is inside `grid`, in place. */
-export function fillArea<Grid extends TileGrid>(grid: Grid, area: Area, tileKey: string): Grid {
+export function fillArea<Grid extends TileGrid>(
+  grid: Grid,
+  area: CellRectangle,
+  tileKey: string,
+): Grid {
   const tile = getTile(tileKey);
   for (let y = area.y; y < Math.min(area.y + area.height, grid.height); y++) {
     const start = y * grid.width + area.x;

@@ -48,10 +48,6 @@ export function formatGrid({ width, height, tiles }: TileGrid): string[] {
   );
 }
 
-export function copyGrid({ width, height, tiles, heights }: TileGrid): TileGrid {
-  return { width, height, tiles: tiles.slice(), heights: heights.slice() };
-}
-
 export function createDraft(name = 'Gaia', grid = createTileGrid(8, 8)): ProjectDraft {
   return { ...grid, name, source: 'generated' };
 }

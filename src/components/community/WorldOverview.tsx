@@ -6,7 +6,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { RootNavigation } from '../../navigation/routes';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { formatCount, formatEditTime, formatGridSize } from '../../utils/formatting';
-import { clamp } from '../../world/generation/arithmetic';
+import { clamp } from '../../world/arithmetic';
 import { ActionRow } from '../common/ActionRow';
 import { AppText } from '../common/AppText';
 import { TouchableCard } from '../common/Card';

@@ -3,13 +3,14 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useTaskAction } from '../../hooks/useTaskAction';
 import { opacities } from '../../theme/tokens';
 import { playHaptic } from '../../utils/haptics';
+import type { Point } from '../../world/geometry';
 import type { BannerDesign } from '../../world/kingdoms/banner';
 import {
   describeCapitalProblem,
   findCapitalProblem,
   findNearestCapitalSite,
 } from '../../world/kingdoms/capitalRules';
-import type { KingdomWorld, Position } from '../../world/kingdoms/kingdomWorld';
+import type { KingdomWorld } from '../../world/kingdoms/kingdomWorld';
 import { findCapitalSite } from '../../world/kingdoms/placeKingdoms';
 import type { TileGrid } from '../../world/tileGrid';
 import { Banner } from '../common/Banner';
@@ -23,10 +24,10 @@ const NO_ROOM_ADVICE = 'Paint more open, flat land in the editor first.';
 
 interface Refusal {
   readonly reason: string;
-  readonly nearestSite?: Position;
+  readonly nearestSite?: Point;
 }
 
-function findRefusal(world: KingdomWorld, cell: Position): Refusal | undefined {
+function findRefusal(world: KingdomWorld, cell: Point): Refusal | undefined {
   const problem = findCapitalProblem(world, cell);
   return (
     problem && {
@@ -41,9 +42,9 @@ interface CapitalPickerProps {
   /** Has only the other kingdoms. */
   world: KingdomWorld;
   design: BannerDesign;
-  capital?: Position;
+  capital?: Point;
   errorMessage?: string;
-  onChange: (capital: Position) => void;
+  onChange: (capital: Point) => void;
 }
 
 /** A map and a status line. `onChange` gets only positions where the town fits. */
@@ -56,10 +57,10 @@ export function CapitalPicker({
   onChange,
 }: CapitalPickerProps): ReactElement {
   const [refusal, setRefusal] = useState(() => capital && findRefusal(world, capital));
-  const [revealedCell, setRevealedCell] = useState<Position>();
+  const [revealedCell, setRevealedCell] = useState<Point>();
   const { startTask } = useTaskAction();
 
-  function selectCell(cell: Position): void {
+  function selectCell(cell: Point): void {
     Keyboard.dismiss();
     const nextRefusal = findRefusal(world, cell);
     playHaptic(nextRefusal ? 'refusal' : 'selection');
@@ -70,7 +71,7 @@ export function CapitalPicker({
     }
   }
 
-  function selectSuggestedSite(site: Position | undefined): void {
+  function selectSuggestedSite(site: Point | undefined): void {
     if (site) {
       selectCell(site);
       // A new object, so that the map pans again if the user has moved it since the offer.

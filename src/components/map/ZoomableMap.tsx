@@ -10,7 +10,7 @@ import {
 } from 'react-native-reanimated';
 import { useLayoutSize, type LayoutSize } from '../../hooks/useLayoutSize';
 import { colors, radii, spacing, TRANSITION_MILLISECONDS } from '../../theme/tokens';
-import { clamp } from '../../world/generation/arithmetic';
+import { clamp } from '../../world/arithmetic';
 import type { TileGrid } from '../../world/tileGrid';
 import { DEEP_OCEAN } from '../../world/tiles/tileCatalog';
 import { IconButton } from '../common/IconButton';

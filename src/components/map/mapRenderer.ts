@@ -11,13 +11,9 @@ import {
   type SkShader,
 } from '@shopify/react-native-skia';
 import { createSkiaImage } from '../../services/skiaImages';
-import {
-  countChunks,
-  getTextureRectangle,
-  listChunkRectangles,
-  type CellRectangle,
-} from '../../world/editing/chunks';
+import { countChunks, getTextureRectangle, listChunkRectangles } from '../../world/editing/chunks';
 import { cropValues } from '../../world/editing/gridTransforms';
+import type { CellRectangle } from '../../world/geometry';
 import type { TileGrid } from '../../world/tileGrid';
 import { getMapEffect, TILE_TABLE_IMAGE } from './mapShader';
 

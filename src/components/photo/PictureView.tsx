@@ -1,7 +1,7 @@
 import { Canvas, ColorType, FilterMode, Image, MipmapMode } from '@shopify/react-native-skia';
 import { useMemo, type ReactElement } from 'react';
 import { createSkiaImage } from '../../services/skiaImages';
-import type { CellRectangle } from '../../world/editing/chunks';
+import type { CellRectangle } from '../../world/geometry';
 import type { RgbaImage } from '../../world/rgbaImage';
 import type { GridSize } from '../../world/tileGrid';
 

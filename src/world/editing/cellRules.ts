@@ -1,11 +1,13 @@
-import { clamp } from '../generation/arithmetic';
+import { clamp } from '../arithmetic';
 import {
   ELEVATION,
   ELEVATION_COUNT,
   getElevationOfHeight,
   getMinimumHeight,
+  getMaximumHeight,
 } from '../tiles/elevation';
-import { getTile, TILES } from '../tiles/tileCatalog';
+import { TILES } from '../tiles/tileCatalog';
+import { PLAIN_TILE_BY_ELEVATION } from '../tiles/tileTables';
 import type { Tile } from '../tiles/tileTypes';
 import { getPaintedTile, type Paint } from './paint';
 import { getPalettePaint } from './palette';
@@ -16,18 +18,6 @@ export interface CellRule {
   /** Without it, a cell whose elevation level changes takes the default height of the new level. */
   readonly heightByOldHeight?: Uint8Array;
 }
-
-const PLAIN_TILE_BY_ELEVATION = [
-  'deep_ocean',
-  'close_ocean',
-  'shallow_waters',
-  'sand',
-  'soil_low',
-  'soil_high',
-  'hills',
-  'mountains',
-  'summit',
-].map(getTile);
 
 const SNOW_TILES = TILES.filter(({ kind }) => kind === 'snow');
 const MAXIMUM_HEIGHT = 255;
@@ -58,7 +48,7 @@ function shiftHeight(height: number, direction: number): number {
     return elevation < 0 ? 0 : MAXIMUM_HEIGHT;
   }
   const shiftedHeight = height - getMinimumHeight(oldElevation) + getMinimumHeight(elevation);
-  return Math.min(shiftedHeight, getMinimumHeight(elevation + 1) - 1);
+  return Math.min(shiftedHeight, getMaximumHeight(elevation));
 }
 
 /** Moves a cell one elevation level up for `direction` 1 and down for -1. */

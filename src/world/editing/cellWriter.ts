@@ -1,3 +1,4 @@
+import type { Point } from '../geometry';
 import type { TileGrid } from '../tileGrid';
 import { ELEVATION, getDefaultHeight } from '../tiles/elevation';
 import { TILES } from '../tiles/tileCatalog';
@@ -6,7 +7,6 @@ import type { CellRule } from './cellRules';
 import { clipRectangle } from './chunks';
 import { addCoast, type Span } from './coast';
 import type { MapDraft } from './mapDraft';
-import type { MapPoint } from './mapPoint';
 import { getMirrorAxes, isWritable, type WriteOptions } from './writeOptions';
 
 /**
@@ -50,7 +50,7 @@ export class CellWriter {
   }
 
   /** Copies `stamp` with its top left cell at `origin`, without its water if `isWaterSkipped`. */
-  writeStamp(stamp: TileGrid, origin: MapPoint, isWaterSkipped: boolean): void {
+  writeStamp(stamp: TileGrid, origin: Point, isWaterSkipped: boolean): void {
     const { committed } = this.draft;
     const area = clipRectangle({ ...origin, width: stamp.width, height: stamp.height }, committed);
     const isCopiedByTile = Uint8Array.from(TILES, ({ group }) =>

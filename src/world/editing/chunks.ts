@@ -1,12 +1,8 @@
+import type { CellRectangle } from '../geometry';
 import type { GridSize } from '../tileGrid';
 
 /** Side length, in cells, of the squares in which the map is drawn. */
 export const DRAW_CHUNK_SIZE = 128;
-
-export interface CellRectangle extends GridSize {
-  readonly x: number;
-  readonly y: number;
-}
 
 export function countChunks(cellCount: number): number {
   return Math.ceil(cellCount / DRAW_CHUNK_SIZE);

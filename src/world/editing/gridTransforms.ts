@@ -1,5 +1,6 @@
+import type { CellRectangle } from '../geometry';
 import { createTileGrid, type GridSize, type TileGrid } from '../tileGrid';
-import { clipRectangle, type CellRectangle } from './chunks';
+import { clipRectangle } from './chunks';
 
 /** Returns the values of `rectangle`, which must lie inside a map that is `gridWidth` cells wide. */
 export function cropValues(

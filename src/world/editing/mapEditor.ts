@@ -1,12 +1,12 @@
+import type { CellRectangle, Point } from '../geometry';
 import { runTaskSync, type Task } from '../task';
 import type { TileGrid } from '../tileGrid';
 import { TILES } from '../tiles/tileCatalog';
 import type { Tile } from '../tiles/tileTypes';
 import { CellWriter } from './cellWriter';
-import type { CellRectangle } from './chunks';
 import { extractGrid } from './gridTransforms';
 import { MapDraft } from './mapDraft';
-import { findCellIndex, type MapPoint } from './mapPoint';
+import { findCellIndex } from './mapPoint';
 import { drawShape, type Shape } from './shapes/shape';
 import { MINIMUM_POLYGON_POINT_COUNT } from './tools/shapeTools';
 import { getCellRule, TOOLS } from './tools/tools';
@@ -32,7 +32,7 @@ export class MapEditor {
   private readonly previewListeners = new Set<() => void>();
   private draft: MapDraft;
   private edit?: PendingEdit;
-  private lastPoint?: MapPoint;
+  private lastPoint?: Point;
 
   /** `onStepApplied` is called after each change of `grid`, with the inverted step for an undo. */
   constructor(
@@ -70,7 +70,7 @@ export class MapEditor {
   }
 
   /** Returns the cell that the pointer was last on, unless that was outside the map. */
-  findPointedCell(): (MapPoint & { tile: Tile }) | undefined {
+  findPointedCell(): (Point & { tile: Tile }) | undefined {
     const { width, tiles } = this.previewGrid;
     const cellIndex = this.lastPoint && findCellIndex(this.previewGrid, this.lastPoint);
     return cellIndex === undefined
@@ -93,7 +93,7 @@ export class MapEditor {
     return this.draft.takeStaleChunks();
   }
 
-  beginGesture(settings: ToolSettings, startPoint: MapPoint, touchRadius = 0): void {
+  beginGesture(settings: ToolSettings, startPoint: Point, touchRadius = 0): void {
     this.cancelGesture();
     const floatingShape = this.shape;
     const edit = this.startEdit(settings, floatingShape);
@@ -116,7 +116,7 @@ export class MapEditor {
     this.notifyListeners();
   }
 
-  moveGesture(point: MapPoint): void {
+  moveGesture(point: Point): void {
     if (this.edit?.gesture) {
       this.edit.gesture.tool.movePointer?.(point);
       this.lastPoint = point;

@@ -1,28 +1,24 @@
+import type { CellRectangle, Point } from '../geometry';
 import type { GridSize } from '../tileGrid';
-import type { CellRectangle } from './chunks';
 
-/** A position in cell units: (2.5, 0.5) is the centre of the third cell of the top row. */
-export interface MapPoint {
-  readonly x: number;
-  readonly y: number;
-}
+// Points are in cell units: (2.5, 0.5) is the centre of the third cell of the top row.
 
-export function getDistance(first: MapPoint, second: MapPoint): number {
+export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-export function getCellCenter({ x, y }: MapPoint): MapPoint {
+export function getCellCenter({ x, y }: Point): Point {
   return { x: Math.floor(x) + 0.5, y: Math.floor(y) + 0.5 };
 }
 
 /** Returns the index of the cell that contains `point`, or `undefined` outside the map. */
-export function findCellIndex({ width, height }: GridSize, { x, y }: MapPoint): number | undefined {
+export function findCellIndex({ width, height }: GridSize, { x, y }: Point): number | undefined {
   const isOnMap = x >= 0 && x < width && y >= 0 && y < height;
   return isOnMap ? Math.floor(y) * width + Math.floor(x) : undefined;
 }
 
 /** Returns the rectangle of whole cells that has `size` and whose centre is nearest to `center`. */
-export function centerRectangle({ width, height }: GridSize, center: MapPoint): CellRectangle {
+export function centerRectangle({ width, height }: GridSize, center: Point): CellRectangle {
   return {
     x: Math.round(center.x - width / 2),
     y: Math.round(center.y - height / 2),
@@ -32,7 +28,7 @@ export function centerRectangle({ width, height }: GridSize, center: MapPoint): 
 }
 
 /** Returns the rectangle whose opposite corner cells contain the two points. */
-export function getRectangleBetween(first: MapPoint, second: MapPoint): CellRectangle {
+export function getRectangleBetween(first: Point, second: Point): CellRectangle {
   const x = Math.floor(Math.min(first.x, second.x));
   const y = Math.floor(Math.min(first.y, second.y));
   return {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import type { CellRectangle, Point } from '../geometry';
 import type { Kingdom } from '../kingdoms/kingdom';
 import type { GridSize } from '../tileGrid';
-import type { CellRectangle } from './chunks';
-import { findCellIndex, type MapPoint } from './mapPoint';
+import { findCellIndex } from './mapPoint';
 
 export const MINIMUM_SIDE_LENGTH = 64;
 export const MAXIMUM_SIDE_LENGTH = 1024;
@@ -30,7 +30,7 @@ export function createSideLengthSchema(currentLength?: number): z.ZodType<number
 export function getResizeRectangle(
   oldSize: GridSize,
   newSize: GridSize,
-  anchor: MapPoint,
+  anchor: Point,
 ): CellRectangle {
   const { width, height } = newSize;
   return {
@@ -53,7 +53,7 @@ export function listKingdomsOutside(
 }
 
 /** Undoing a resize can leave a later capital outside the map. It stays there, so a redo is exact. */
-export function moveCapitals(kingdoms: readonly Kingdom[], offset: MapPoint): Kingdom[] {
+export function moveCapitals(kingdoms: readonly Kingdom[], offset: Point): Kingdom[] {
   return kingdoms.map((kingdom) => ({
     ...kingdom,
     capitalX: kingdom.capitalX + offset.x,

@@ -1,6 +1,6 @@
+import type { Point } from '../geometry';
 import type { TileGrid } from '../tileGrid';
 import type { CellChanges } from './cellChanges';
-import type { MapPoint } from './mapPoint';
 
 /** The result of one edit. It lists each cell at most once. */
 export interface CellStep extends CellChanges {
@@ -14,7 +14,7 @@ export interface ResizeStep {
   readonly oldGrid: TileGrid;
   readonly newGrid: TileGrid;
   /** The position of the old top left corner in the new grid. */
-  readonly offset: MapPoint;
+  readonly offset: Point;
 }
 
 export type UndoStep = CellStep | ResizeStep;

@@ -10,8 +10,6 @@ export interface KingdomWorld extends Omit<TileGrid, 'heights'> {
   readonly playedWorld?: PlayedWorld;
 }
 
-export type Position = Point;
-
 export function getCapital(kingdom: Kingdom): Point {
   return { x: kingdom.capitalX, y: kingdom.capitalY };
 }

@@ -2,8 +2,6 @@ import { getSquaredDistance, type Point, type CellRectangle } from '../geometry'
 import type { GridSize } from '../tileGrid';
 import { ZONE_SIDE_LENGTH } from './zones';
 
-export type Area = CellRectangle;
-
 /** The footprints of a town's two buildings. */
 export interface TownLayout {
   readonly stockpile: CellRectangle;

@@ -5,8 +5,8 @@ import {
   flipTopBottom,
   rotateClockwise,
 } from '../../../src/world/editing/gridTransforms';
-import type { MapPoint } from '../../../src/world/editing/mapPoint';
 import type { PasteShape, Shape } from '../../../src/world/editing/shapes/shape';
+import type { Point } from '../../../src/world/geometry';
 import { formatGrid, parseGrid } from '../../fakes/testWorlds';
 import {
   applyShape,
@@ -21,7 +21,7 @@ import {
 const COPY = { ...SAND_BRUSH, tool: 'copy' } as const;
 const PASTE = { ...SAND_BRUSH, tool: 'paste' } as const;
 
-function createPaste(rows: string[], center: MapPoint, isWaterSkipped = false): PasteShape {
+function createPaste(rows: string[], center: Point, isWaterSkipped = false): PasteShape {
   return { kind: 'paste', stamp: parseGrid(rows), center, isWaterSkipped };
 }
 
@@ -76,7 +76,7 @@ it.each([
   expect(transformGrid(parseGrid(['s.m', 'lgh']))).toEqual(parseGrid(expectedRows));
 });
 
-describe.each<[string, (point: MapPoint) => Shape]>([
+describe.each<[string, (point: Point) => Shape]>([
   ['stamp', (center) => createPaste(['smsms', 'ghghg', 'lllll', 'smsms'], center)],
   ['text', (center) => ({ kind: 'text', text: 'Wg', scale: 1, center })],
   ['line', (start) => ({ kind: 'line', start, end: { x: start.x + 7, y: start.y - 7 } })],

@@ -5,10 +5,10 @@ import { PAINTS } from '../../../src/world/editing/palette';
 import type { ToolSettings } from '../../../src/world/editing/tools/toolTypes';
 import { MIRROR_MODES } from '../../../src/world/editing/writeOptions';
 import { runTaskSync } from '../../../src/world/task';
-import { createTileGrid, type TileGrid } from '../../../src/world/tileGrid';
+import { createTileGrid, type TileGrid, copyGrid } from '../../../src/world/tileGrid';
 import { getElevationOfHeight } from '../../../src/world/tiles/elevation';
 import { TILES } from '../../../src/world/tiles/tileCatalog';
-import { copyGrid, createGridArbitrary } from '../../fakes/testWorlds';
+import { createGridArbitrary } from '../../fakes/testWorlds';
 import { applyShape, performGesture, undoAll } from './editorGestures';
 
 type Edit = (editor: MapEditor, overrides?: Partial<ToolSettings>) => void;

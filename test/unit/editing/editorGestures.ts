@@ -1,9 +1,9 @@
 import { MapEditor } from '../../../src/world/editing/mapEditor';
-import type { MapPoint } from '../../../src/world/editing/mapPoint';
 import type { Paint } from '../../../src/world/editing/paint';
 import type { Shape } from '../../../src/world/editing/shapes/shape';
 import type { ToolSettings } from '../../../src/world/editing/tools/toolTypes';
 import { DEFAULT_WRITE_OPTIONS } from '../../../src/world/editing/writeOptions';
+import type { Point } from '../../../src/world/geometry';
 import { runTaskSync } from '../../../src/world/task';
 import { createTileGrid } from '../../../src/world/tileGrid';
 import { getBiome } from '../../../src/world/tiles/tileCatalog';
@@ -27,7 +27,7 @@ export function createOceanEditor(width: number, height: number) {
   return new MapEditor(createTileGrid(width, height));
 }
 
-export function getCellCenter(x: number, y: number): MapPoint {
+export function getCellCenter(x: number, y: number): Point {
   return { x: x + 0.5, y: y + 0.5 };
 }
 
@@ -35,7 +35,7 @@ export function getCellCenter(x: number, y: number): MapPoint {
 export function performGesture(
   editor: MapEditor,
   settings: ToolSettings,
-  ...[start, ...moves]: MapPoint[]
+  ...[start, ...moves]: Point[]
 ) {
   editor.beginGesture(settings, start, 0.25);
   moves.forEach((point) => editor.moveGesture(point));

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { MapEditor } from '../../../src/world/editing/mapEditor';
 import { getPalettePaint } from '../../../src/world/editing/palette';
-import { createTileGrid, type TileGrid } from '../../../src/world/tileGrid';
+import { createTileGrid, type TileGrid, copyGrid } from '../../../src/world/tileGrid';
 import { DEEP_OCEAN, getBiome, getTile } from '../../../src/world/tiles/tileCatalog';
-import { copyGrid, createGridArbitrary, formatGrid } from '../../fakes/testWorlds';
+import { createGridArbitrary, formatGrid } from '../../fakes/testWorlds';
 import {
   createEditor,
   formatPreview,

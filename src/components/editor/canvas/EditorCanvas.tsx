@@ -4,9 +4,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useEditorStore, useToolStore } from '../../../hooks/useAppContext';
 import { TRANSITION_MILLISECONDS } from '../../../theme/tokens';
-import { clipRectangle, type CellRectangle } from '../../../world/editing/chunks';
+import { clipRectangle } from '../../../world/editing/chunks';
 import { isBrushSizeUsed } from '../../../world/editing/tools/tools';
 import type { ToolSettings } from '../../../world/editing/tools/toolTypes';
+import type { CellRectangle } from '../../../world/geometry';
 import { CapitalMarkers } from '../../kingdoms/CapitalMarkers';
 import {
   convertToMapPoint,

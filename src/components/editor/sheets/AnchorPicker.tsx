@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../../theme/tokens';
-import type { MapPoint } from '../../../world/editing/mapPoint';
+import type { Point } from '../../../world/geometry';
 import { Card } from '../../common/Card';
 import { ToolButton } from '../ToolButton';
 import type { Display } from '../toolDisplay';
 
-const ANCHORS: readonly (MapPoint & Display)[] = [
+const ANCHORS: readonly (Point & Display)[] = [
   { x: 0, y: 0, label: 'Top left', icon: 'arrow-top-left' },
   { x: 0.5, y: 0, label: 'Top', icon: 'arrow-up' },
   { x: 1, y: 0, label: 'Top right', icon: 'arrow-top-right' },
@@ -19,8 +19,8 @@ const ANCHORS: readonly (MapPoint & Display)[] = [
 ];
 
 interface AnchorPickerProps {
-  anchor: MapPoint;
-  onChange: (anchor: MapPoint) => void;
+  anchor: Point;
+  onChange: (anchor: Point) => void;
 }
 
 export function AnchorPicker({ anchor, onChange }: AnchorPickerProps): ReactElement {

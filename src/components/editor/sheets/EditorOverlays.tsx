@@ -1,8 +1,7 @@
 import type { ReactElement, RefObject } from 'react';
 import { useEditorStore, useToolStore } from '../../../hooks/useAppContext';
-import type { CellRectangle } from '../../../world/editing/chunks';
-import type { MapPoint } from '../../../world/editing/mapPoint';
 import { fitTextScale } from '../../../world/editing/text/pixelText';
+import type { CellRectangle, Point } from '../../../world/geometry';
 import { TilePickerSheet } from '../../palette/TilePickerSheet';
 import type { EditorCanvasHandle } from '../canvas/EditorCanvas';
 import { EditorMenu } from './EditorMenu';
@@ -20,7 +19,7 @@ interface EditorOverlaysProps {
   onChangeOverlay: (overlay: OverlayId | undefined) => void;
 }
 
-function getCenter({ x, y, width, height }: CellRectangle): MapPoint {
+function getCenter({ x, y, width, height }: CellRectangle): Point {
   return { x: x + width / 2, y: y + height / 2 };
 }
 

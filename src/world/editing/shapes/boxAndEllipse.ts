@@ -1,5 +1,5 @@
+import type { CellRectangle } from '../../geometry';
 import type { CellWriter } from '../cellWriter';
-import type { CellRectangle } from '../chunks';
 import { computeEllipseInsets } from './stroke';
 
 /** Paints one row from each side of `bounds`, from `outerInset` up to `innerInset`, exclusive. */

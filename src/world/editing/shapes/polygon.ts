@@ -1,21 +1,21 @@
+import type { Point } from '../../geometry';
 import type { CellWriter } from '../cellWriter';
-import type { MapPoint } from '../mapPoint';
 import { drawStroke } from './stroke';
 
-function listEdges(points: readonly MapPoint[]): [MapPoint, MapPoint][] {
+function listEdges(points: readonly Point[]): [Point, Point][] {
   return points.map((point, index) => [point, points[(index + 1) % points.length]]);
 }
 
 export function drawPolygonOutline(
   writer: CellWriter,
-  points: readonly MapPoint[],
+  points: readonly Point[],
   brushSize: number,
 ): void {
   listEdges(points).forEach(([start, end]) => drawStroke(writer, start, end, brushSize));
 }
 
 /** Paints the edges and the cells whose centre is inside by the even-odd rule. */
-export function drawFilledPolygon(writer: CellWriter, points: readonly MapPoint[]): void {
+export function drawFilledPolygon(writer: CellWriter, points: readonly Point[]): void {
   const edges = listEdges(points);
   const pointYs = points.map(({ y }) => y);
   const bottomY = Math.max(...pointYs);

@@ -1,7 +1,7 @@
+import type { CellRectangle, Point } from '../../geometry';
 import type { TileGrid } from '../../tileGrid';
 import type { CellWriter } from '../cellWriter';
-import type { CellRectangle } from '../chunks';
-import { centerRectangle, getRectangleBetween, type MapPoint } from '../mapPoint';
+import { centerRectangle, getRectangleBetween } from '../mapPoint';
 import { drawText, measureText } from '../text/pixelText';
 import { drawBox, drawEllipse } from './boxAndEllipse';
 import { drawFilledPolygon, drawPolygonOutline } from './polygon';
@@ -9,13 +9,13 @@ import { drawStroke } from './stroke';
 
 export interface DraggedShape {
   readonly kind: 'line' | 'box' | 'ellipse' | 'selection';
-  readonly start: MapPoint;
-  readonly end: MapPoint;
+  readonly start: Point;
+  readonly end: Point;
 }
 
 export interface PolygonShape {
   readonly kind: 'polygon';
-  readonly points: readonly MapPoint[];
+  readonly points: readonly Point[];
 }
 
 export interface TextShape {
@@ -23,14 +23,14 @@ export interface TextShape {
   readonly text: string;
   /** The side length of a font pixel, in cells. */
   readonly scale: number;
-  readonly center: MapPoint;
+  readonly center: Point;
 }
 
 export interface PasteShape {
   readonly kind: 'paste';
   readonly stamp: TileGrid;
   readonly isWaterSkipped: boolean;
-  readonly center: MapPoint;
+  readonly center: Point;
 }
 
 /** An edit that is shown on the map, and drawn anew after each change, until it is committed. */
@@ -77,7 +77,7 @@ export function drawShape(
 }
 
 /** Returns the corners of the guide line that marks `shape`. Shapes that end with the drag have none. */
-export function listGuidePoints(shape: Shape): readonly MapPoint[] {
+export function listGuidePoints(shape: Shape): readonly Point[] {
   if (shape.kind === 'polygon') {
     return shape.points;
   }

@@ -1,5 +1,6 @@
+import type { Point } from '../../geometry';
 import type { CellWriter } from '../cellWriter';
-import { centerRectangle, type MapPoint } from '../mapPoint';
+import { centerRectangle } from '../mapPoint';
 
 /** Shrinks the disc slightly, so that small brushes are round and size 3 is a plus sign. */
 const RADIUS_REDUCTION = 0.1;
@@ -18,8 +19,8 @@ export function computeEllipseInsets(width: number, height: number): number[] {
 /** Paints what a round brush covers between two points. That area has one span in each row. */
 export function drawStroke(
   writer: CellWriter,
-  startPoint: MapPoint,
-  endPoint: MapPoint,
+  startPoint: Point,
+  endPoint: Point,
   brushSize: number,
 ): void {
   const rowInsets = computeEllipseInsets(brushSize, brushSize);

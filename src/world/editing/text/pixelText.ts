@@ -1,7 +1,7 @@
-import { clamp } from '../../generation/arithmetic';
+import { clamp } from '../../arithmetic';
+import type { Point } from '../../geometry';
 import type { GridSize } from '../../tileGrid';
 import type { CellWriter } from '../cellWriter';
-import type { MapPoint } from '../mapPoint';
 import { foldText } from './foldText';
 import { CAPITAL_HEIGHT, GLYPHS } from './glyphs';
 
@@ -37,7 +37,7 @@ export function fitTextScale(text: string, width: number): number {
   return clamp(scale, MINIMUM_TEXT_SCALE, MAXIMUM_TEXT_SCALE);
 }
 
-export function drawText(writer: CellWriter, text: string, scale: number, origin: MapPoint): void {
+export function drawText(writer: CellWriter, text: string, scale: number, origin: Point): void {
   layOutText(text).forEach((pixels, row) => {
     for (const { 0: run, index: column } of pixels.matchAll(/#+/g)) {
       const firstX = origin.x + column * scale;

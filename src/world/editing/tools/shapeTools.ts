@@ -1,6 +1,7 @@
+import type { Point } from '../../geometry';
 import { clipRectangle } from '../chunks';
 import { extractGrid } from '../gridTransforms';
-import { getCellCenter, getDistance, getRectangleBetween, type MapPoint } from '../mapPoint';
+import { getCellCenter, getDistance, getRectangleBetween } from '../mapPoint';
 import type { DraggedShape } from '../shapes/shape';
 import type { ToolContext, ToolGesture } from './toolTypes';
 
@@ -12,7 +13,7 @@ export function startDragGesture(
   kind: DraggedShape['kind'],
   { startPoint, showShape }: ToolContext,
 ): ToolGesture {
-  const movePointer = (end: MapPoint): void => showShape({ kind, start: startPoint, end });
+  const movePointer = (end: Point): void => showShape({ kind, start: startPoint, end });
   movePointer(startPoint);
   return { movePointer };
 }
@@ -21,10 +22,10 @@ export function startDragGesture(
 export function startPolygonGesture(context: ToolContext): ToolGesture {
   const { startPoint, touchRadius, floatingShape, showShape } = context;
   const points = floatingShape?.kind === 'polygon' ? floatingShape.points : [];
-  const isClosing = (point: MapPoint): boolean =>
+  const isClosing = (point: Point): boolean =>
     points.length >= MINIMUM_POLYGON_POINT_COUNT &&
     getDistance(point, points[0]) <= touchRadius * CLOSING_RADIUS_FACTOR;
-  const movePointer = (point: MapPoint): void =>
+  const movePointer = (point: Point): void =>
     showShape({
       kind: 'polygon',
       points: isClosing(point) ? points : [...points, getCellCenter(point)],

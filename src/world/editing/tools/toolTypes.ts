@@ -1,7 +1,7 @@
+import type { Point } from '../../geometry';
 import type { Task } from '../../task';
 import type { TileGrid } from '../../tileGrid';
 import type { CellWriter } from '../cellWriter';
-import type { MapPoint } from '../mapPoint';
 import type { Paint } from '../paint';
 import type { Shape, ShapeStyle } from '../shapes/shape';
 import type { WriteOptions } from '../writeOptions';
@@ -35,7 +35,7 @@ export interface ToolContext {
   readonly settings: ToolSettings;
   readonly grid: TileGrid;
   readonly writer: CellWriter;
-  readonly startPoint: MapPoint;
+  readonly startPoint: Point;
   /** Two points within this many cells of each other count as the same point for a finger. */
   readonly touchRadius: number;
   /** The shape that was floating at pointer down. */
@@ -44,9 +44,9 @@ export interface ToolContext {
 }
 
 export interface ToolGesture {
-  movePointer?(point: MapPoint): void;
+  movePointer?(point: Point): void;
   /** Returns `float` to leave the shape uncommitted, or the work that precedes the commit. */
-  releasePointer?(point: MapPoint): 'float' | Task<void> | undefined;
+  releasePointer?(point: Point): 'float' | Task<void> | undefined;
 }
 
 export type StartGesture = (context: ToolContext) => ToolGesture;
