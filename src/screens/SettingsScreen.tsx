@@ -51,7 +51,6 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           <Button
             label="Delete my account data"
             variant="danger"
-            disabled={me === null}
             isCompact
             onPress={() => setOpenDialog('deletion')}
           />

@@ -51,22 +51,28 @@ export function createLikesStore({
     sendQueue,
   }));
 
-  let isStoredQueueLoaded = false;
+  /** Puts the stored likes before those in memory. Resolves with whether the read succeeded. */
+  function readStoredQueue(): Promise<boolean> {
+    return keyValueStorage.getItem(STORAGE_KEY).then(
+      (json) => {
+        const storedQueue = parseStoredJson(queueSchema, json) ?? [];
+        store.setState(({ queue }) => ({ queue: queue.reduce(appendLike, storedQueue) }));
+        return true;
+      },
+      () => false,
+    );
+  }
+
+  let storedQueueRead = readStoredQueue();
 
   /** After a failed read the queue works from memory, and the next call reads again. */
-  function loadStoredQueue(): Promise<void> {
-    return runStorageOperation(async () => {
-      if (!isStoredQueueLoaded) {
-        const storedQueue =
-          parseStoredJson(queueSchema, await keyValueStorage.getItem(STORAGE_KEY)) ?? [];
-        isStoredQueueLoaded = true;
-        store.setState(({ queue }) => ({ queue: queue.reduce(appendLike, storedQueue) }));
-      }
-    }).catch(() => undefined);
+  function loadStoredQueue(): Promise<boolean> {
+    storedQueueRead = storedQueueRead.then((isRead) => isRead || readStoredQueue());
+    return storedQueueRead;
   }
 
   async function updateQueue(update: (queue: QueuedLike[]) => QueuedLike[]): Promise<void> {
-    await loadStoredQueue();
+    const isStoredQueueLoaded = await loadStoredQueue();
     const queue = update(store.getState().queue);
     store.setState({ queue });
     if (isStoredQueueLoaded) {
@@ -130,6 +136,5 @@ export function createLikesStore({
   });
   // Sending the likes of a deleted account would register a new one.
   apiClient.subscribeToIdentity((event) => event === 'deleted' && void updateQueue(() => []));
-  void loadStoredQueue();
   return store;
 }
