@@ -105,6 +105,14 @@ describe('an overlay', () => {
     );
   }
 
+  it('is taken back by one undo', async () => {
+    const app = await openOverlay();
+    const { project } = await app.repository.loadProject('project-a');
+    await pressControl('button', 'Apply');
+    await pressControl('button', 'Undo');
+    await expectSavedRows(app, formatGrid(project));
+  });
+
   it('is applied where it was dragged to', async () => {
     const app = await openOverlay();
     act(() => fireGestureHandler(getByGestureTestId('picture-pan'), [{}, { translationX: 300 }]));
