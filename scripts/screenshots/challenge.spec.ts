@@ -73,3 +73,11 @@ test('offline and on the next day', async ({ app, page }) => {
   await app.tapButton('Challenge ended');
   await captureScreen(app, 'challenge-editor-ended');
 });
+
+test('entry download refused', async ({ app, page }) => {
+  await app.selectTab('Challenge');
+  await app.tapButton(/^Rank 1, /);
+  await app.tapButton('Download');
+  await expect(page.getByText(/^Entries can be opened once/)).toBeVisible();
+  await captureScreen(app, 'challenge-entry-download-refused');
+});

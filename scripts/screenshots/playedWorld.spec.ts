@@ -37,6 +37,16 @@ test('played world', async ({ app }) => {
   await captureScreen(app, 'install-new-town-losses');
 });
 
+test('naturalise a played world', async ({ app, page }) => {
+  await openImportScreen(app);
+  await chooseFile(app, createPlayedSaveFile());
+  await app.tapButton('Import');
+  await app.selectEditorAction('Naturalise');
+  await app.waitForPreview();
+  await page.getByText(/^Only the land that you added/).scrollIntoViewIfNeeded();
+  await captureScreen(app, 'naturalise-played-world');
+});
+
 test('kingdom problems', async ({ app, page }) => {
   const kingdoms = [
     createKingdom('Western Wolfmere Marches', 50, 50),
