@@ -4,7 +4,7 @@ import { listKingdomProblems } from '../world/kingdoms/kingdomProblems';
 import { resolveMods } from '../world/mods/modStack';
 import type { RuleMod } from '../world/mods/ruleMod';
 import type { WorldProject } from '../world/project/worldProject';
-import { renderGridImage, type RgbaImage } from '../world/rgbaImage';
+import { renderScaledGridImage, type RgbaImage } from '../world/rgbaImage';
 import { computeCrc32 } from '../world/saveFormat/checksums';
 import { exportWorldZip } from '../world/saveFormat/worldZip';
 import { runTaskSync, type TaskOptions } from '../world/task';
@@ -35,10 +35,7 @@ function renderThumbnail(project: WorldProject): RgbaImage {
     MAXIMUM_THUMBNAIL_SIDE_LENGTH / Math.max(width, height),
     Math.sqrt(MAXIMUM_THUMBNAIL_PIXEL_COUNT / (width * height)),
   );
-  return renderGridImage(project, {
-    width: Math.ceil(width * scale),
-    height: Math.ceil(height * scale),
-  });
+  return renderScaledGridImage(project, scale);
 }
 
 export interface WorldUploadOptions extends TaskOptions {

@@ -9,15 +9,15 @@ import { AppText } from '../components/common/AppText';
 import { Button } from '../components/common/Button';
 import { IconButton } from '../components/common/IconButton';
 import { RetryBanner } from '../components/common/RetryBanner';
+import { screenStyles } from '../components/common/screenStyles';
 import { StackScreen } from '../components/common/StackScreen';
 import { TextField } from '../components/common/TextField';
 import { CODE_NOT_FOUND } from '../components/community/communityLabels';
-import { screenStyles } from '../components/community/screenStyles';
 import { useDownloadWorld } from '../components/community/useDownloadWorld';
 import { MapFan } from '../components/worlds/MapFan';
 import { useServices } from '../hooks/useAppContext';
 import type { RootScreenProps } from '../navigation/routes';
-import { colors, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 import { playHaptic } from '../utils/haptics';
 
 /** Enough for a whole shared message with its link. */
@@ -74,7 +74,6 @@ export function EnterCodeScreen({ navigation }: RootScreenProps<'EnterCode'>): R
           label="Code"
           variant="number"
           placeholder="ABCDEF"
-          placeholderTextColor={colors.textSecondary}
           value={text}
           onChangeText={changeText}
           onSubmitEditing={submitCode}

@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Banner } from '../components/common/Banner';
+import { screenStyles } from '../components/common/screenStyles';
 import { Section } from '../components/common/Section';
 import { StackScreen } from '../components/common/StackScreen';
 import { ShareOnlineButton } from '../components/community/ShareOnlineButton';
@@ -67,7 +68,7 @@ export function InstallScreen({ route }: RootScreenProps<'Install'>): ReactEleme
       <View style={styles.summary}>
         {summary && <InstallSummaryCard summary={summary} check={check} />}
       </View>
-      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollViewRef} contentContainerStyle={screenStyles.content}>
         <InstallChecklist check={check} />
         <GameSlotNotices />
         <Section title="Save slot">
@@ -88,5 +89,4 @@ export function InstallScreen({ route }: RootScreenProps<'Install'>): ReactEleme
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md },
-  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
 });

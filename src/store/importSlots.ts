@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import { type PngEncoder, renderGridImage } from '../world/rgbaImage';
+import { type PngEncoder, renderScaledGridImage } from '../world/rgbaImage';
 import { IMPORT_PROBLEMS, ImportError } from '../world/saveFormat/importLimits';
 import type { SaveCandidate } from '../world/saveFormat/importWorld';
 import type { GridSize } from '../world/tileGrid';
@@ -43,8 +43,7 @@ export async function readSlot(
     const { draft } = await candidate.readWorld({ signal });
     const { name, width, height } = draft;
     const scale = THUMBNAIL_SIDE_LENGTH / Math.max(width, height);
-    const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-    const pngBytes = encodePng(renderGridImage(draft, size));
+    const pngBytes = encodePng(renderScaledGridImage(draft, scale));
     const thumbnailUri = `data:image/png;base64,${fromByteArray(pngBytes)}`;
     const kingdomCount = (draft.playedWorld ?? draft).kingdoms?.length ?? 0;
     return { candidate, preview: { name, width, height, kingdomCount, thumbnailUri } };

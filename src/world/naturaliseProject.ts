@@ -6,7 +6,7 @@ import type { WorldProject } from './project/worldProject';
 import { parseGameSave } from './saveFormat/gameSave';
 import { convertToTileGrid } from './saveFormat/tileMatching';
 import { scaleProgress, type Task } from './task';
-import type { TileGrid } from './tileGrid';
+import { copyGrid, type TileGrid } from './tileGrid';
 import { TILES } from './tiles/tileCatalog';
 
 /** New land's ragged coast and shallows stay within this many zones of it. */
@@ -50,10 +50,8 @@ function* mergeNewLand(
   importedTiles: Uint8Array,
   naturalGrid: TileGrid,
 ): Task<TileGrid> {
-  const { width, height } = grid;
   const isNearByZone = yield* scaleProgress(findZonesNearNewLand(grid, importedTiles), 0, 0.5);
-  const tiles = grid.tiles.slice();
-  const heights = grid.heights.slice();
+  const { width, height, tiles, heights } = copyGrid(grid);
   const merge = processInStrips(grid, ({ start, end }) => {
     for (let y = start; y < end; y++) {
       const firstZoneIndex = Math.floor(y / ZONE_SIDE_LENGTH) * countZones(width);

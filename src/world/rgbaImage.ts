@@ -57,3 +57,11 @@ export function* renderGridImageInSteps(
 export function renderGridImage(grid: Omit<TileGrid, 'heights'>, size?: GridSize): RgbaImage {
   return runTaskSync(renderGridImageInSteps(grid, size));
 }
+
+/** Draws `grid` with `scale` pixels per cell, each side rounded up to a whole pixel. */
+export function renderScaledGridImage(grid: Omit<TileGrid, 'heights'>, scale: number): RgbaImage {
+  return renderGridImage(grid, {
+    width: Math.ceil(grid.width * scale),
+    height: Math.ceil(grid.height * scale),
+  });
+}

@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from './Button';
 import { ButtonRow } from './ButtonRow';
 
 const MAXIMUM_WIDTH = 380;
-const MAXIMUM_HEIGHT_SHARE = 0.7;
+const MAXIMUM_HEIGHT_FRACTION = 0.7;
 
 interface DialogProps {
   title: string;
@@ -31,7 +31,7 @@ export function Dialog({
   const { DialogContainer } = useServices();
   const windowSize = useWindowDimensions();
   const width = Math.min(windowSize.width - 2 * spacing.xl, MAXIMUM_WIDTH);
-  const maxHeight = windowSize.height * MAXIMUM_HEIGHT_SHARE;
+  const maxHeight = windowSize.height * MAXIMUM_HEIGHT_FRACTION;
 
   function handleDismiss(): void {
     if (!hasUnsavedInput) {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { colors } from '../../theme/tokens';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -26,7 +25,6 @@ export function SearchField({ label = 'Search', ...fieldProps }: SearchFieldProp
       {...fieldProps}
       label={label}
       role="searchbox"
-      placeholderTextColor={colors.textSecondary}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

@@ -38,6 +38,7 @@ export function TextField({
           {...inputProps}
           aria-label={label}
           keyboardAppearance="dark"
+          placeholderTextColor={colors.textSecondary}
           selectionColor={SELECTION_COLOR}
           cursorColor={colors.accent}
           selectionHandleColor={colors.accent}

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import { keepFirstPage } from '../../api/communityCache';
 import { createWorldListQuery, type WorldListSource } from '../../api/communityQueries';
 import { useServices } from '../../hooks/useAppContext';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import { Button } from '../common/Button';
 import { ColumnGrid } from '../common/ColumnGrid';
@@ -38,8 +39,7 @@ export function CommunityWorldList({
   const queryOptions = createWorldListQuery(useServices().apiClient, source);
   const query = useInfiniteQuery(queryOptions);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const width = Math.min(useWindowDimensions().width, maximumWidth);
-  const columnCount = Math.max(2, Math.floor(width / MINIMUM_COLUMN_WIDTH));
+  const columnCount = useColumnCount(MINIMUM_COLUMN_WIDTH, maximumWidth);
 
   const worlds = query.data ?? [];
   const isStaffTab = source.kind === 'tab' && source.tab === 'staff';

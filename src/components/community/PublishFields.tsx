@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import { colors } from '../../theme/tokens';
 import { AppText } from '../common/AppText';
 import { Checkbox } from '../common/Checkbox';
 import { Section } from '../common/Section';
@@ -49,7 +48,6 @@ export function PublishFields({ control }: { control: Control<PublishFormValues>
         <TextField
           label="Tags"
           placeholder={`Up to ${MAXIMUM_TAG_COUNT}, with commas between`}
-          placeholderTextColor={colors.textSecondary}
           value={tags.field.value}
           onChangeText={tags.field.onChange}
           errorMessage={tags.fieldState.error?.message}

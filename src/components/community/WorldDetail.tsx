@@ -6,11 +6,11 @@ import { createWorldQuery, type WorldAddress } from '../../api/communityQueries'
 import { useServices } from '../../hooks/useAppContext';
 import { IconButton } from '../common/IconButton';
 import { RetryBanner } from '../common/RetryBanner';
+import { screenStyles } from '../common/screenStyles';
 import { Section } from '../common/Section';
 import { StackScreen } from '../common/StackScreen';
 import { CODE_NOT_FOUND, WORLD_NOT_FOUND } from './communityLabels';
 import { PendingContent } from './PendingContent';
-import { screenStyles } from './screenStyles';
 import { ShareCodeCard } from './ShareCodeCard';
 import { useShareLink } from './useShareLink';
 import { WorldActions } from './WorldActions';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useAppContext';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { addPathBreakPoints } from '../../utils/formatting';
 import { ANDROID_SAVE_DIRECTORY } from '../../world/saveFormat/installSteps';
 import { AppText } from '../common/AppText';
 import { RowList } from '../common/RowList';
+import { screenStyles } from '../common/screenStyles';
 import { Section } from '../common/Section';
 import { PcSaveDirectories } from '../install/PcSaveDirectories';
 import { MapFan } from '../worlds/MapFan';
@@ -33,7 +34,7 @@ const SOURCES: readonly (DetailRowProps & { os?: 'android' })[] = [
 export function ImportGuide(): ReactElement {
   const { os } = useServices().platformInfo;
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={screenStyles.content}>
       <View style={styles.introduction}>
         <MapFan />
         <AppText role="heading" variant="stackTitle" style={styles.centered}>
@@ -57,7 +58,6 @@ export function ImportGuide(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
   introduction: { alignItems: 'center', gap: spacing.sm },
   centered: { maxWidth: 340, textAlign: 'center' },
 });

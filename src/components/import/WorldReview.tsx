@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { formatGridSize } from '../../utils/formatting';
+import { clamp } from '../../world/arithmetic';
 import { IMPORT_NOTICES, type ImportedWorld } from '../../world/saveFormat/importWorld';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -17,7 +18,7 @@ const MAXIMUM_ASPECT_RATIO = 3;
 export function WorldReview({ world }: { world: ImportedWorld }): ReactElement {
   const { draft, notice } = world;
   const details = listWorldDetails(world);
-  const aspectRatio = Math.min(Math.max(draft.width / draft.height, 1), MAXIMUM_ASPECT_RATIO);
+  const aspectRatio = clamp(draft.width / draft.height, 1, MAXIMUM_ASPECT_RATIO);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {notice && <Banner tone="warning" {...IMPORT_NOTICES[notice]} />}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { formatCount, formatGridSize } from '../../utils/formatting';
+import { countKingdoms } from '../../world/kingdoms/kingdomWorld';
 import type { ProjectSummary } from '../../world/project/worldProject';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -15,7 +16,7 @@ interface InstallSummaryCardProps {
 }
 
 function formatDetails(summary: ProjectSummary): string {
-  const kingdomCount = summary.kingdoms.length + (summary.playedWorld?.kingdoms.length ?? 0);
+  const kingdomCount = countKingdoms(summary);
   const modCount = summary.modIds.length;
   return [
     formatGridSize(summary),

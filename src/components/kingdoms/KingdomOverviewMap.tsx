@@ -11,7 +11,7 @@ import { fitViewport } from '../map/viewport';
 import { CapitalMarkers } from './CapitalMarkers';
 import { useProjectGrid } from './useProjectGrid';
 
-const WINDOW_HEIGHT_SHARE = 0.34;
+const WINDOW_HEIGHT_FRACTION = 0.34;
 /** Leaves room for the banner of a capital at the map's top edge. */
 const TOP_INSET = spacing.lg;
 
@@ -21,7 +21,7 @@ export function KingdomOverviewMap({ project }: { project: WorldProject }): Reac
   const [size = { width: 0, height: 0 }, handleLayout] = useLayoutSize();
   const windowSize = useWindowDimensions();
   const height = Math.min(
-    windowSize.height * WINDOW_HEIGHT_SHARE,
+    windowSize.height * WINDOW_HEIGHT_FRACTION,
     (windowSize.width * grid.height) / grid.width + TOP_INSET,
   );
   const bounds = {

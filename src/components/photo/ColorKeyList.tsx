@@ -18,7 +18,7 @@ interface ColorKeyListProps {
   onChange: (colorKey: ColorKeyEntry[]) => void;
 }
 
-function formatShare(share: number): string {
+function formatWholePercentage(share: number): string {
   return share < 0.01 ? '<1%' : `${Math.round(share * 100)}%`;
 }
 
@@ -38,7 +38,7 @@ export function ColorKeyList({ colorKey, onChange }: ColorKeyListProps): ReactEl
           return (
             <TouchableCard
               key={hexColor}
-              label={`Colour ${hexColor}, ${formatShare(entry.share)}, ${paintName}`}
+              label={`Colour ${hexColor}, ${formatWholePercentage(entry.share)}, ${paintName}`}
               onPress={() => setEditedEntry(entry)}
               style={styles.entry}
             >
@@ -47,7 +47,7 @@ export function ColorKeyList({ colorKey, onChange }: ColorKeyListProps): ReactEl
                 <Icon name="arrow-right" color="textSecondary" size={16} />
                 <PaintSwatch paint={entry.paint} {...SWATCH_SIZE} />
                 <AppText variant="label" color="textSecondary" style={styles.share}>
-                  {formatShare(entry.share)}
+                  {formatWholePercentage(entry.share)}
                 </AppText>
               </View>
               <AppText variant="caption">{paintName}</AppText>

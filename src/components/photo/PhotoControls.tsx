@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import type { PhotoSettings } from '../../world/photo/photoSettings';
+import { screenStyles } from '../common/screenStyles';
 import { Section } from '../common/Section';
 import { Toggle } from '../common/Toggle';
 import { FramingControls } from './FramingControls';
@@ -20,7 +21,7 @@ export function PhotoControls({ isNewWorld, ...controlProps }: PhotoControlsProp
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={styles.controls}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={screenStyles.content}
     >
       {!isNewWorld && framingControls}
       <ModeControls {...controlProps} />
@@ -45,5 +46,4 @@ export function PhotoControls({ isNewWorld, ...controlProps }: PhotoControlsProp
 
 const styles = StyleSheet.create({
   controls: { flex: 1.15, marginTop: spacing.md },
-  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
 });

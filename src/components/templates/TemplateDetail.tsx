@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { getTemplateSize } from '../../world/templates/buildTemplate';
 import { createTemplateDiplomacy } from '../../world/templates/template';
 import { getTemplate } from '../../world/templates/templates';
 import { AppText } from '../common/AppText';
+import { screenStyles } from '../common/screenStyles';
 import { StackScreen } from '../common/StackScreen';
 import { TemplateActions } from './TemplateActions';
 import { TemplateKingdoms, TemplateRules } from './TemplateContents';
@@ -18,7 +19,7 @@ export function TemplateDetail({ route }: TemplateScreenProps<'TemplateDetail'>)
   const diplomacy = createTemplateDiplomacy(template);
   return (
     <StackScreen title={template.name} footer={<TemplateActions template={template} />}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={screenStyles.content}>
         <TemplateMapCard
           image={TEMPLATE_IMAGES[templateId]}
           mapSize={getTemplateSize(template)}
@@ -38,6 +39,5 @@ export function TemplateDetail({ route }: TemplateScreenProps<'TemplateDetail'>)
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
   introduction: { gap: spacing.xs },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { TEMPLATE_GROUPS } from '../../world/templates/templates';
 import { DEEP_OCEAN } from '../../world/tiles/tileCatalog';
@@ -21,8 +22,7 @@ export function TemplateGallery({
   navigation,
 }: TemplateScreenProps<'TemplateGallery'>): ReactElement {
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const width = Math.min(useWindowDimensions().width, sizes.maximumWideContentWidth);
-  const columnCount = Math.max(2, Math.floor(width / MINIMUM_COLUMN_WIDTH));
+  const columnCount = useColumnCount(MINIMUM_COLUMN_WIDTH, sizes.maximumWideContentWidth);
   return (
     <StackScreen isWide title="Templates">
       <ScrollView contentContainerStyle={styles.content}>

@@ -4,6 +4,7 @@ import type { Menu } from 'react-native-popup-menu';
 import type { ProjectEntry, ProjectProblem } from '../../services/projects/projectRepository';
 import { colors, spacing } from '../../theme/tokens';
 import { formatCount, formatEditTime, formatGridSize } from '../../utils/formatting';
+import { countKingdoms } from '../../world/kingdoms/kingdomWorld';
 import { AppText } from '../common/AppText';
 import { Card, TouchableCard } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -36,9 +37,7 @@ export function WorldCard({ entry, currentTime, onOpen, onAction }: WorldCardPro
   const caption = isReadable
     ? `${formatGridSize(entry.summary)} · ${formatEditTime(new Date(entry.summary.updatedAt), currentTime)}`
     : PROBLEM_CAPTIONS[entry.problem];
-  const kingdomCount = isReadable
-    ? entry.summary.kingdoms.length + (entry.summary.playedWorld?.kingdoms.length ?? 0)
-    : 0;
+  const kingdomCount = isReadable ? countKingdoms(entry.summary) : 0;
   const kingdomLabel = kingdomCount > 0 ? `, ${formatCount(kingdomCount, 'kingdom')}` : '';
 
   return (

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useColumnCount } from '../../hooks/useColumnCount';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import type { ProjectEntry } from '../../services/projects/projectRepository';
 import { sizes, spacing } from '../../theme/tokens';
@@ -13,11 +14,6 @@ const MINIMUM_COLUMN_WIDTH = 175;
 const GAP = spacing.md;
 const SKELETON_ROW_COUNT = 2;
 
-function useColumnCount(): number {
-  const { width } = useWindowDimensions();
-  return Math.max(2, Math.floor(width / MINIMUM_COLUMN_WIDTH));
-}
-
 interface WorldGridProps {
   entries: ProjectEntry[];
   onOpen: (entry: ProjectEntry) => void;
@@ -25,7 +21,7 @@ interface WorldGridProps {
 }
 
 export function WorldGrid({ entries, onOpen, onAction }: WorldGridProps): ReactElement {
-  const columnCount = useColumnCount();
+  const columnCount = useColumnCount(MINIMUM_COLUMN_WIDTH);
   const currentTime = useCurrentTime();
   const listRef = useRef<FlashListRef<ProjectEntry>>(null);
   const firstEntryId = entries[0].id;
@@ -57,7 +53,7 @@ export function WorldGrid({ entries, onOpen, onAction }: WorldGridProps): ReactE
 }
 
 export function WorldGridSkeleton(): ReactElement {
-  const columnCount = useColumnCount();
+  const columnCount = useColumnCount(MINIMUM_COLUMN_WIDTH);
   return (
     <View accessible role="progressbar" aria-label="Loading worlds" style={styles.skeleton}>
       <ColumnGrid columnCount={columnCount} gap={GAP}>

@@ -1,5 +1,5 @@
 import type { ProjectSummary, WorldProject } from '../../world/project/worldProject';
-import { renderGridImage, type PngEncoder } from '../../world/rgbaImage';
+import { renderScaledGridImage, type PngEncoder } from '../../world/rgbaImage';
 import type { FileStorage } from '../appServices';
 import { getProjectDirectory, getProjectPath } from './projectPaths';
 
@@ -34,10 +34,7 @@ export class ThumbnailCache {
   async writeThumbnail(project: WorldProject): Promise<string> {
     const { id, width, height } = project;
     const scale = Math.min(1, MAXIMUM_SIDE_LENGTH / Math.max(width, height));
-    const image = renderGridImage(project, {
-      width: Math.ceil(width * scale),
-      height: Math.ceil(height * scale),
-    });
+    const image = renderScaledGridImage(project, scale);
 
     const earlierPaths = (await this.fileStorage.listDirectory(getProjectDirectory(id)))
       .filter((name) => name.startsWith(FILE_NAME_PREFIX))

@@ -1,4 +1,5 @@
 import { countTiles } from '../editing/mapStatistics';
+import { countKingdoms } from '../kingdoms/kingdomWorld';
 import { resolveMods } from '../mods/modStack';
 import type { RuleMod } from '../mods/ruleMod';
 import { computeWorldRules } from '../mods/worldRules';
@@ -24,7 +25,7 @@ export function summarizeSave(project: WorldProject, customMods: readonly RuleMo
   const { laws, changedLaws } = computeWorldRules({ base: playedWorld, mods, ageCycle });
   return {
     tileCounts: new Map(TILES.map(({ key, index }) => [key, counts[index]])),
-    kingdomCount: project.kingdoms.length + (playedWorld?.kingdoms.length ?? 0),
+    kingdomCount: countKingdoms(project),
     // A played world's save gains only the laws that changed, so it can lack the others.
     laws: playedWorld ? { ...playedWorld.laws, ...changedLaws } : laws,
   };

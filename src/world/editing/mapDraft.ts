@@ -1,6 +1,6 @@
 import type { IndexRange } from '../batches';
 import type { Task } from '../task';
-import type { TileGrid } from '../tileGrid';
+import { copyGrid, type TileGrid } from '../tileGrid';
 import { countChunks, DRAW_CHUNK_SIZE } from './chunks';
 import { appendDifferingCells, gatherValues, scatterValues } from './cellChanges';
 import type { CellStep } from './undoStep';
@@ -19,8 +19,8 @@ export class MapDraft {
   private readonly undrawnSegments = new Set<number>();
 
   constructor(readonly committed: TileGrid) {
-    const { width, height, tiles, heights } = committed;
-    this.preview = { width, height, tiles: tiles.slice(), heights: heights.slice() };
+    const { width, height } = committed;
+    this.preview = copyGrid(committed);
     this.columnCount = countChunks(width);
     this.isUncommittedBySegment = new Uint8Array(height * this.columnCount);
   }

@@ -1,4 +1,4 @@
-import type { CellRectangle, Point } from '../geometry';
+import { type CellRectangle, isInsideGrid, type Point } from '../geometry';
 import type { GridSize } from '../tileGrid';
 
 // Points are in cell units: (2.5, 0.5) is the centre of the third cell of the top row.
@@ -11,10 +11,15 @@ export function getCellCenter({ x, y }: Point): Point {
   return { x: Math.floor(x) + 0.5, y: Math.floor(y) + 0.5 };
 }
 
+export function getRectangleCenter({ x, y, width, height }: CellRectangle): Point {
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 /** Returns the index of the cell that contains `point`, or `undefined` outside the map. */
-export function findCellIndex({ width, height }: GridSize, { x, y }: Point): number | undefined {
-  const isOnMap = x >= 0 && x < width && y >= 0 && y < height;
-  return isOnMap ? Math.floor(y) * width + Math.floor(x) : undefined;
+export function findCellIndex(size: GridSize, point: Point): number | undefined {
+  return isInsideGrid(size, point)
+    ? Math.floor(point.y) * size.width + Math.floor(point.x)
+    : undefined;
 }
 
 /** Returns the rectangle of whole cells that has `size` and whose centre is nearest to `center`. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { CellRectangle, Point } from '../geometry';
+import { type CellRectangle, containsPoint, type Point } from '../geometry';
 import type { Kingdom } from '../kingdoms/kingdom';
+import { getCapital } from '../kingdoms/kingdomWorld';
 import type { GridSize } from '../tileGrid';
-import { findCellIndex } from './mapPoint';
 
 export const MINIMUM_SIDE_LENGTH = 64;
 export const MAXIMUM_SIDE_LENGTH = 1024;
@@ -45,11 +45,7 @@ export function listKingdomsOutside(
   kingdoms: readonly Kingdom[],
   rectangle: CellRectangle,
 ): Kingdom[] {
-  return kingdoms.filter(
-    ({ capitalX, capitalY }) =>
-      findCellIndex(rectangle, { x: capitalX - rectangle.x, y: capitalY - rectangle.y }) ===
-      undefined,
-  );
+  return kingdoms.filter((kingdom) => !containsPoint(rectangle, getCapital(kingdom)));
 }
 
 /** Undoing a resize can leave a later capital outside the map. It stays there, so a redo is exact. */

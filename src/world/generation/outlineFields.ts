@@ -25,19 +25,19 @@ interface Ranking {
   readonly rivalDepth: Field;
 }
 
-function createRanking(reach: number): Ranking {
-  const depth = new Float32Array(OUTLINE_SIDE * OUTLINE_SIDE).fill(-reach);
+function createRanking(maximumDistance: number): Ranking {
+  const depth = new Float32Array(OUTLINE_SIDE * OUTLINE_SIDE).fill(-maximumDistance);
   return { depth, owners: new Uint8Array(depth.length), rivalDepth: depth.slice() };
 }
 
-function stampDisc(ranking: Ranking, disc: Disc, owner: number, reach: number): void {
+function stampDisc(ranking: Ranking, disc: Disc, owner: number, maximumDistance: number): void {
   const { depth, owners, rivalDepth } = ranking;
   const { x: centerX, y: centerY, radius } = disc;
   const { sqrt } = Math;
   const side = OUTLINE_SIDE;
   const getCellCoordinate = (position: number): number =>
     clamp(Math.floor(position * side), 0, side - 1);
-  const extent = radius + reach;
+  const extent = radius + maximumDistance;
   const left = getCellCoordinate(centerX - extent);
   const right = getCellCoordinate(centerX + extent);
   const bottom = getCellCoordinate(centerY + extent);
@@ -59,24 +59,24 @@ function stampDisc(ranking: Ranking, disc: Disc, owner: number, reach: number): 
   }
 }
 
-function rankDiscGroups(groups: Outline['landmasses'], reach: number): Ranking {
-  const ranking = createRanking(reach);
+function rankDiscGroups(groups: Outline['landmasses'], maximumDistance: number): Ranking {
+  const ranking = createRanking(maximumDistance);
   groups.forEach((discs, owner) => {
-    discs.forEach((disc) => stampDisc(ranking, disc, owner, reach));
+    discs.forEach((disc) => stampDisc(ranking, disc, owner, maximumDistance));
   });
   return ranking;
 }
 
 /**
- * Distances are exact up to `reach` outside each disc. Those to basins are scaled, so that lakes
- * have one size whatever the layout's `typicalClearance`.
+ * Distances are exact up to `maximumDistance` outside each disc. Those to basins are scaled, so
+ * that lakes have one size whatever the layout's `typicalClearance`.
  */
 export function rasterizeOutline(
   outline: Outline,
-  reach: number,
+  maximumDistance: number,
   typicalClearance: number,
 ): OutlineFields {
-  const { depth, rivalDepth } = rankDiscGroups(outline.landmasses, reach);
+  const { depth, rivalDepth } = rankDiscGroups(outline.landmasses, maximumDistance);
   const basinDepth = rankDiscGroups([outline.basins ?? []], BASIN_REACH).depth;
   const basinScale = typicalClearance / BASIN_CLEARANCE;
   const clearance = depth.map((cellDepth, index) => {

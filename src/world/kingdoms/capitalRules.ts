@@ -26,11 +26,14 @@ export function listCapitalZones(world: KingdomWorld): Point[] {
 }
 
 /** Returns why a further kingdom of `world` cannot have its capital on `cell`. */
-export function findCapitalProblem(world: KingdomWorld, cell: Point): CapitalProblem | undefined {
+export function findCapitalProblem(
+  world: KingdomWorld,
+  cell: Point,
+  survey = new TownSurvey(world),
+): CapitalProblem | undefined {
   if (!isInsideGrid(world, cell)) {
     return { kind: 'outside-map' };
   }
-  const survey = new TownSurvey(world);
   const tile = survey.getTile(cell);
   if (!canHoldTown(tile)) {
     const tileName = tile.name.replace(/ \((low|high)\)$/, '');

@@ -64,7 +64,7 @@ function checkKingdom(
     return reportRemoval(project, kingdom, message);
   }
   const acceptedWorld = { ...project, kingdoms: acceptedKingdoms };
-  const capitalProblem = findCapitalProblem(acceptedWorld, getCapital(kingdom));
+  const capitalProblem = findCapitalProblem(acceptedWorld, getCapital(kingdom), survey);
   if (capitalProblem) {
     const message = describeInvalidCapital(kingdom, capitalProblem);
     const site = findNearestCapitalSite(

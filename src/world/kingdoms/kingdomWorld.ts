@@ -18,3 +18,11 @@ export function getCapital(kingdom: Kingdom): Point {
 export function excludeKingdom(world: KingdomWorld, kingdomId: string | undefined): KingdomWorld {
   return { ...world, kingdoms: world.kingdoms?.filter(({ id }) => id !== kingdomId) };
 }
+
+/** Counts the kingdoms that the save will hold: those added here and those from the game. */
+export function countKingdoms({
+  kingdoms,
+  playedWorld,
+}: Pick<KingdomWorld, 'kingdoms' | 'playedWorld'>): number {
+  return (kingdoms?.length ?? 0) + (playedWorld?.kingdoms.length ?? 0);
+}

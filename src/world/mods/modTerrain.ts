@@ -67,12 +67,12 @@ function isNextToWater({ width, tiles }: TileGrid, cellIndex: number): boolean {
 
 /** Changes no cell outside `patch`, which is small enough for all octaves to take one step. */
 function* paintPatch(grid: TileGrid, patch: Disc, recipe: PatchRecipe, random: Random): Task<void> {
-  const reach = Math.floor(patch.radius);
-  const side = 2 * reach + 1;
+  const cellRadius = Math.floor(patch.radius);
+  const side = 2 * cellRadius + 1;
   const outlineNoise = createNoiseField(random, OUTLINE_SPECTRUM, side);
   const veinNoise = createNoiseField(random, VEIN_SPECTRUM, side);
-  const left = patch.x - reach;
-  const top = patch.y - reach;
+  const left = patch.x - cellRadius;
+  const top = patch.y - cellRadius;
   for (let y = Math.max(0, top); y < Math.min(grid.height, top + side); y++) {
     for (let x = Math.max(0, left); x < Math.min(grid.width, left + side); x++) {
       const noiseIndex = (y - top) * side + x - left;

@@ -48,10 +48,14 @@ export function* removeFringes(
 
   function correctCell(cell: number): void {
     const x = cell % width;
-    for (let reach = fringeWidth; reach <= 2 * fringeWidth; reach += fringeWidth) {
-      const rowOffset = reach * width;
+    for (
+      let sampleDistance = fringeWidth;
+      sampleDistance <= 2 * fringeWidth;
+      sampleDistance += fringeWidth
+    ) {
+      const rowOffset = sampleDistance * width;
       if (
-        (x >= reach && x + reach < width && correctBlend(cell, reach)) ||
+        (x >= sampleDistance && x + sampleDistance < width && correctBlend(cell, sampleDistance)) ||
         (cell >= rowOffset && cell + rowOffset < words.length && correctBlend(cell, rowOffset))
       ) {
         return;

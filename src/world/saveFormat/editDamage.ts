@@ -1,8 +1,8 @@
 import { runInBatches } from '../batches';
 import { type CellRectangle, containsPoint } from '../geometry';
-import { getCapital, type KingdomWorld } from '../kingdoms/kingdomWorld';
+import { listCapitalZones } from '../kingdoms/capitalRules';
+import type { KingdomWorld } from '../kingdoms/kingdomWorld';
 import { TownSurvey } from '../kingdoms/townSurvey';
-import { getZone } from '../kingdoms/zones';
 import { scaleProgress, type Task } from '../task';
 import type { PaddedGrid } from './chunks';
 import { flipRow } from './flipRow';
@@ -20,8 +20,8 @@ export interface EditDamage extends FloodDamage {
 /** A capital without room for a town has no footprints. */
 function listTownFootprints(world: KingdomWorld): CellRectangle[] {
   const survey = new TownSurvey(world);
-  return (world.kingdoms ?? []).flatMap((kingdom) => {
-    const layout = survey.findLayout(getZone(getCapital(kingdom)));
+  return listCapitalZones(world).flatMap((zone) => {
+    const layout = survey.findLayout(zone);
     return layout ? [layout.stockpile, layout.bonfire] : [];
   });
 }

@@ -48,11 +48,11 @@ function paintSegment(
   end: Point,
 ): Task<void> {
   const { tiles, width } = grid;
-  const reach = radius + roughness;
-  const left = Math.max(0, Math.floor(Math.min(start.x, end.x) - reach));
-  const top = Math.max(0, Math.floor(Math.min(start.y, end.y) - reach));
-  const right = Math.min(width, Math.ceil(Math.max(start.x, end.x) + reach));
-  const bottom = Math.min(grid.height, Math.ceil(Math.max(start.y, end.y) + reach));
+  const maximumRadius = radius + roughness;
+  const left = Math.max(0, Math.floor(Math.min(start.x, end.x) - maximumRadius));
+  const top = Math.max(0, Math.floor(Math.min(start.y, end.y) - maximumRadius));
+  const right = Math.min(width, Math.ceil(Math.max(start.x, end.x) + maximumRadius));
+  const bottom = Math.min(grid.height, Math.ceil(Math.max(start.y, end.y) + maximumRadius));
   const spanX = end.x - start.x;
   const spanY = end.y - start.y;
   const squaredLength = spanX * spanX + spanY * spanY || 1;

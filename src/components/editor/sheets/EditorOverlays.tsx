@@ -1,7 +1,7 @@
 import type { ReactElement, RefObject } from 'react';
 import { useEditorStore, useToolStore } from '../../../hooks/useAppContext';
+import { getRectangleCenter } from '../../../world/editing/mapPoint';
 import { fitTextScale } from '../../../world/editing/text/pixelText';
-import type { CellRectangle, Point } from '../../../world/geometry';
 import { TilePickerSheet } from '../../palette/TilePickerSheet';
 import type { EditorCanvasHandle } from '../canvas/EditorCanvas';
 import { EditorMenu } from './EditorMenu';
@@ -11,16 +11,12 @@ import { StatisticsSheet } from './StatisticsSheet';
 import { TextDialog } from './TextDialog';
 
 /** A new text starts at most this fraction of the visible map wide. */
-const TEXT_WIDTH_SHARE = 0.7;
+const TEXT_WIDTH_FRACTION = 0.7;
 
 interface EditorOverlaysProps {
   overlay?: OverlayId;
   canvasRef: RefObject<EditorCanvasHandle | null>;
   onChangeOverlay: (overlay: OverlayId | undefined) => void;
-}
-
-function getCenter({ x, y, width, height }: CellRectangle): Point {
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** The editor's sheets and dialogs, of which one at most is open. */
@@ -45,7 +41,7 @@ export function EditorOverlays({
         kind: 'paste',
         stamp: clipboard,
         isWaterSkipped: false,
-        center: getCenter(area),
+        center: getRectangleCenter(area),
       });
     }
   }
@@ -55,8 +51,8 @@ export function EditorOverlays({
     if (floatingShape?.kind === 'text') {
       showShape({ ...floatingShape, text });
     } else if (area) {
-      const scale = fitTextScale(text, area.width * TEXT_WIDTH_SHARE);
-      showShape({ kind: 'text', text, scale, center: getCenter(area) });
+      const scale = fitTextScale(text, area.width * TEXT_WIDTH_FRACTION);
+      showShape({ kind: 'text', text, scale, center: getRectangleCenter(area) });
     }
   }
 

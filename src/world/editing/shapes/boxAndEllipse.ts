@@ -34,8 +34,8 @@ function getHoleInset(outerInsets: number[], row: number, thickness: number): nu
   }
   let holeInset = 0;
   for (let offset = -thickness; offset <= thickness; offset++) {
-    const reach = Math.floor(Math.sqrt(thickness * thickness - offset * offset));
-    holeInset = Math.max(holeInset, outerInsets[row + offset] + reach);
+    const horizontalThickness = Math.floor(Math.sqrt(thickness * thickness - offset * offset));
+    holeInset = Math.max(holeInset, outerInsets[row + offset] + horizontalThickness);
   }
   return holeInset;
 }

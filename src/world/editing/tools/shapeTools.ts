@@ -1,7 +1,7 @@
 import type { Point } from '../../geometry';
 import { clipRectangle } from '../chunks';
 import { extractGrid } from '../gridTransforms';
-import { getCellCenter, getDistance, getRectangleBetween } from '../mapPoint';
+import { getCellCenter, getDistance, getRectangleBetween, getRectangleCenter } from '../mapPoint';
 import type { DraggedShape } from '../shapes/shape';
 import type { ToolContext, ToolGesture } from './toolTypes';
 
@@ -70,7 +70,7 @@ export function startCopyGesture(context: ToolContext): ToolGesture {
       if (getDistance(point, startPoint) <= touchRadius || area.width * area.height === 0) {
         return undefined;
       }
-      const center = { x: area.x + area.width / 2, y: area.y + area.height / 2 };
+      const center = getRectangleCenter(area);
       showShape({ kind: 'paste', stamp: extractGrid(grid, area), isWaterSkipped: false, center });
       return 'float';
     },

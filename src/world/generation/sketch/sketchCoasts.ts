@@ -78,8 +78,9 @@ function displaceCoasts(coastDistance: Field, noise: Field, bayDepth: number): F
     const value = noise[index] * NOISE_GAIN;
     const shrinking = value < 0 ? land : water;
     const growthLimit = (value < 0 ? water : land) * GROWTH_RATIO + 1;
-    const reach = shrinking < growthLimit ? shrinking : growthLimit;
-    const displacement = (reach * MAXIMUM_THICKNESS_LOSS * value) / sqrt(1 + value * value);
+    const displacementLimit = shrinking < growthLimit ? shrinking : growthLimit;
+    const displacement =
+      (displacementLimit * MAXIMUM_THICKNESS_LOSS * value) / sqrt(1 + value * value);
     potential[index] = coastDistance[index] + displacement;
   }
   return potential;
